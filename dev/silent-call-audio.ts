@@ -1,0 +1,33 @@
+import type { AudioRouteState, CallAudio, CallAudioEvent } from "@/lib/platform/call-audio-types";
+
+/** Call audio for the fake gateway: every leg connects at once and carries no sound. */
+export function createSilentCallAudio(): CallAudio {
+  const listeners = new Set<(event: CallAudioEvent) => void>();
+  let routeState: AudioRouteState = { current: "earpiece", available: ["earpiece", "speaker"] };
+
+  function emitEvent(event: CallAudioEvent): void {
+    listeners.forEach((listener) => listener(event));
+  }
+
+  return {
+    getMicrophonePermission: async () => "granted",
+    requestMicrophonePermission: async () => "granted",
+    join(callId) {
+      emitEvent({ type: "connectionStateChanged", callId, state: "connecting" });
+      emitEvent({ type: "connectionStateChanged", callId, state: "connected" });
+    },
+    leave() {},
+    setMuted() {},
+    setHeld() {},
+    sendDtmf() {},
+    getRouteState: () => routeState,
+    selectRoute(route) {
+      routeState = { ...routeState, current: route };
+      emitEvent({ type: "routeChanged", routeState });
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
