@@ -24,7 +24,7 @@ class FailureReason(StrEnum):
 
 
 class RetryableSendError(Exception):
-    """The same submission can succeed later: no connection, throttling, or a lost response."""
+    """The carrier did not accept the current part, but can later: no connection, or throttling."""
 
     def __init__(self, message: str, *, retry_after_seconds: float | None = None) -> None:
         super().__init__(message)
@@ -37,6 +37,10 @@ class PermanentSendError(Exception):
     def __init__(self, message: str, *, reason: FailureReason = FailureReason.REJECTED) -> None:
         super().__init__(message)
         self.reason = reason
+
+
+class UnconfirmedSendError(Exception):
+    """The current part was transmitted but no response arrived, so a retry could repeat it."""
 
 
 @dataclass(frozen=True)
@@ -161,7 +165,7 @@ class MessagingGateway(Protocol):
         """Submit the segments in order, and yield each one as soon as the carrier accepts it.
 
         The caller stores a part before it requests the next, so a retry repeats no stored part.
-        Iteration raises `RetryableSendError` or `PermanentSendError`.
+        Iteration raises `RetryableSendError`, `PermanentSendError` or `UnconfirmedSendError`.
         """
 
     def send_mms(self, message: OutboundMms) -> Iterator[AcceptedPart]:
