@@ -1,0 +1,3 @@
+export function getMediaPath(key: string): string {
+  return `/media/${encodeURIComponent(key)}`;
+}

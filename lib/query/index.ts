@@ -1,0 +1,16 @@
+export { getIsOnline, subscribeToConnectivity, useIsForeground, useIsOnline } from './connectivity';
+export {
+  compareTimes,
+  cursorPagination,
+  findListItem,
+  flattenPages,
+  orderNewestFirst,
+  type PagedList,
+  removeListItem,
+  updateListItem,
+  upsertListItem,
+} from './paged-list';
+export { clearPersistedQueries } from './persistence';
+export { createQueryClient, shouldRetryTimeout } from './query-client';
+export { QueryProvider } from './query-provider';
+export { updateQueries } from './update-queries';

@@ -1,0 +1,100 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+import type { Page } from '@/lib/api';
+
+interface Identified {
+  id: string;
+}
+
+/** The cached data of an infinite query over a keyset-paginated route. */
+export type PagedList<Item> = InfiniteData<Page<Item>, unknown>;
+
+/** Spread into `useInfiniteQuery`; `pageParam` is then the `cursor` request parameter. */
+export const cursorPagination = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: { next: string | null }): string | undefined => page.next ?? undefined,
+};
+
+export function isPagedList(data: unknown): data is PagedList<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+}
+
+/** The items of all pages. An item that moved between two page requests appears once. */
+export function flattenPages<Item extends Identified>(list: PagedList<Item> | undefined): Item[] {
+  const itemsById = new Map<string, Item>();
+  for (const item of list?.pages.flatMap((page) => page.results) ?? []) {
+    if (!itemsById.has(item.id)) itemsById.set(item.id, item);
+  }
+  return [...itemsById.values()];
+}
+
+export function findListItem<Item extends Identified>(
+  list: PagedList<Item> | undefined,
+  id: string,
+): Item | undefined {
+  return list?.pages.flatMap((page) => page.results).find((item) => item.id === id);
+}
+
+function mapResults<Item>(
+  list: PagedList<Item>,
+  mapper: (results: Item[], pageIndex: number) => Item[],
+): PagedList<Item> {
+  const pages = list.pages.map((page, index) => ({
+    ...page,
+    results: mapper(page.results, index),
+  }));
+  return { ...list, pages };
+}
+
+export function updateListItem<Item extends Identified>(
+  list: PagedList<Item>,
+  id: string,
+  update: (item: Item) => Item,
+): PagedList<Item> {
+  return mapResults(list, (results) =>
+    results.map((item) => (item.id === id ? update(item) : item)),
+  );
+}
+
+export function removeListItem<Item extends Identified>(
+  list: PagedList<Item>,
+  id: string,
+): PagedList<Item> {
+  return mapResults(list, (results) => results.filter((item) => item.id !== id));
+}
+
+/**
+ * Inserts or replaces `item` at its position in the order of `compare`. An item that sorts after
+ * the loaded pages is left out, because a later page will bring it.
+ */
+export function upsertListItem<Item extends Identified>(
+  list: PagedList<Item>,
+  item: Item,
+  compare: (first: Item, second: Item) => number,
+): PagedList<Item> {
+  const pageIndex = list.pages.findIndex(
+    (page) => page.next === null || page.results.some((other) => compare(item, other) <= 0),
+  );
+  return mapResults(removeListItem(list, item.id), (results, index) =>
+    index === pageIndex ? [...results, item].sort(compare) : results,
+  );
+}
+
+/** The milliseconds and the fraction of a millisecond of an ISO 8601 time. */
+function parsePreciseTime(time: string): number {
+  const microseconds = /\.\d{3}(\d+)/.exec(time)?.[1] ?? '0';
+  return Date.parse(time) + Number(`0.${microseconds}`);
+}
+
+/** Negative if `first` is earlier. The server's times have microseconds, which `Date` drops. */
+export function compareTimes(first: string, second: string): number {
+  return parsePreciseTime(first) - parsePreciseTime(second);
+}
+
+/** A comparator for the server's usual order: descending by a time, then by id. */
+export function orderNewestFirst<Item extends Identified>(
+  getTime: (item: Item) => string,
+): (first: Item, second: Item) => number {
+  return (first, second) =>
+    compareTimes(getTime(second), getTime(first)) || second.id.localeCompare(first.id);
+}

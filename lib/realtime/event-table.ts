@@ -1,0 +1,12 @@
+import type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents } from './types';
+
+/** Every feature's cache updates. Several features may handle the same event. */
+const EVENT_TABLE: ServerEventHandlers[] = [];
+
+export function applyServerEvent<Name extends ServerEventName>(
+  name: Name,
+  payload: ServerEvents[Name],
+  context: EventContext,
+): void {
+  for (const handlers of EVENT_TABLE) handlers[name]?.(payload, context);
+}

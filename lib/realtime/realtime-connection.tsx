@@ -1,0 +1,41 @@
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { applyServerEvent } from './event-table';
+import { retainSocket, subscribeToAllServerEvents, subscribeToConnection } from './socket';
+
+interface RealtimeConnectionProps {
+  userId: string;
+  token: string;
+}
+
+/**
+ * After a handshake, a refetch recovers the events that were missed. After a disconnection it
+ * reveals the cause: a 401 signs out, and no response shows "No connection".
+ */
+async function refetchAll(queryClient: QueryClient): Promise<void> {
+  // Invalidation restarts a refetch but waits for a first fetch, whose response may be too old.
+  const firstFetches = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching', predicate: (query) => query.state.data === undefined });
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ predicate: (query) => firstFetches.includes(query) });
+}
+
+/** Keeps the query cache current while it is mounted. */
+export function RealtimeConnection({ userId, token }: RealtimeConnectionProps): null {
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    const cleanups = [
+      subscribeToAllServerEvents((name, payload) =>
+        applyServerEvent(name, payload, { queryClient, userId }),
+      ),
+      subscribeToConnection(() => void refetchAll(queryClient)),
+      retainSocket(token),
+    ];
+    return () => cleanups.forEach((cleanup) => cleanup());
+  }, [queryClient, token, userId]);
+
+  return null;
+}
