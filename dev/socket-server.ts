@@ -1,10 +1,10 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
 
-import { Server } from 'socket.io';
+import { Server } from "socket.io";
 
-import type { ServerEventName, ServerEvents } from '@/lib/realtime';
+import type { ServerEventName, ServerEvents } from "@/lib/realtime";
 
 export interface SocketServer {
   url: string;
@@ -23,19 +23,19 @@ export interface SocketServer {
 /** Starts an in-process stand-in for the server's Socket.IO endpoint on a free loopback port. */
 export async function startSocketServer(tokens: string[]): Promise<SocketServer> {
   const httpServer = createServer();
-  const server = new Server(httpServer, { transports: ['websocket'], serveClient: false });
+  const server = new Server(httpServer, { transports: ["websocket"], serveClient: false });
   const validTokens = new Set(tokens);
-  const receivedEvents: SocketServer['receivedEvents'] = [];
+  const receivedEvents: SocketServer["receivedEvents"] = [];
 
   server.use((socket, next) => {
     const isValid = validTokens.has(socket.handshake.auth.token);
-    next(isValid ? undefined : new Error('auth.token is not valid'));
+    next(isValid ? undefined : new Error("auth.token is not valid"));
   });
-  server.on('connection', (socket) => {
+  server.on("connection", (socket) => {
     socket.onAny((name: string, payload: unknown) => receivedEvents.push({ name, payload }));
   });
 
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+  await once(httpServer.listen(0, "127.0.0.1"), "listening");
   const { port } = httpServer.address() as AddressInfo;
 
   return {

@@ -1,5 +1,5 @@
-import { AxiosError } from 'axios';
-import { z } from 'zod';
+import { AxiosError } from "axios";
+import { z } from "zod";
 
 const errorBodySchema = z.object({
   code: z.string(),
@@ -9,16 +9,16 @@ const errorBodySchema = z.object({
 
 /** Codes for responses that come from a proxy and so lack the API's error body. */
 const CODES_BY_STATUS: Record<number, string> = {
-  401: 'not_authenticated',
-  403: 'permission_denied',
-  404: 'not_found',
-  413: 'payload_too_large',
-  429: 'rate_limited',
+  401: "not_authenticated",
+  403: "permission_denied",
+  404: "not_found",
+  413: "payload_too_large",
+  429: "rate_limited",
 };
 
 /** A failed request. `status` is null when no response arrived. */
 export class ApiError extends Error {
-  override readonly name = 'ApiError';
+  override readonly name = "ApiError";
 
   constructor(
     readonly code: string,
@@ -34,12 +34,12 @@ export class ApiError extends Error {
 export function convertAxiosError(error: AxiosError): ApiError {
   if (!error.response) {
     const isTimeout = error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;
-    return new ApiError(isTimeout ? 'timeout' : 'no_connection', error.message);
+    return new ApiError(isTimeout ? "timeout" : "no_connection", error.message);
   }
   const { status, data } = error.response;
   const body = errorBodySchema.safeParse(data);
   if (!body.success) {
-    return new ApiError(CODES_BY_STATUS[status] ?? 'server_error', error.message, status);
+    return new ApiError(CODES_BY_STATUS[status] ?? "server_error", error.message, status);
   }
   return new ApiError(body.data.code, body.data.message, status, body.data.fields ?? {});
 }

@@ -1,7 +1,7 @@
-import { create, isAxiosError, isCancel } from 'axios';
+import { create, isAxiosError, isCancel } from "axios";
 
-import { convertAxiosError } from './api-error';
-import { setServerReachable } from './reachability';
+import { convertAxiosError } from "./api-error";
+import { setServerReachable } from "./reachability";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -16,7 +16,7 @@ interface ApiConfig {
   onUnauthorized: () => void;
 }
 
-let config: ApiConfig = { serverUrl: '', token: null, onUnauthorized: () => {} };
+let config: ApiConfig = { serverUrl: "", token: null, onUnauthorized: () => {} };
 
 /** Rejects with an `ApiError`. It has no default content type, which would break `FormData`. */
 export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
@@ -40,7 +40,7 @@ export function getAuthHeaders(): Record<string, string> {
 
 apiClient.interceptors.request.use(
   (request) => {
-    request.baseURL = getApiUrl('');
+    request.baseURL = getApiUrl("");
     request.headers.set(getAuthHeaders(), false);
     return request;
   },
@@ -56,7 +56,7 @@ apiClient.interceptors.response.use(
   (error: unknown) => {
     if (isCancel(error) || !isAxiosError(error)) throw error;
     const apiError = convertAxiosError(error);
-    if (apiError.code !== 'timeout') setServerReachable(apiError.status !== null);
+    if (apiError.code !== "timeout") setServerReachable(apiError.status !== null);
     // A late 401 for an earlier token must not end the session that replaced it.
     const usedCurrentToken =
       config.token !== null &&

@@ -1,4 +1,4 @@
-export { ApiError, hasErrorCode, isTransientError } from './api-error';
+export { ApiError, hasErrorCode, isTransientError } from "./api-error";
 export {
   apiClient,
   configureApi,
@@ -7,7 +7,7 @@ export {
   getApiUrl,
   getAuthHeaders,
   getServerUrl,
-} from './client';
-export { getErrorCodeMessage, getErrorMessage, getFieldErrorMessage } from './error-message';
-export { setServerReachable, useReachabilityStore } from './reachability';
-export type { Page, Schemas } from './types';
+} from "./client";
+export { getErrorCodeMessage, getErrorMessage, getFieldErrorMessage } from "./error-message";
+export { setServerReachable, useReachabilityStore } from "./reachability";
+export type { Page, Schemas } from "./types";

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { create } from "zustand";
 
 /** Whether the latest request or socket handshake reached the server. */
 export const useReachabilityStore = create(() => ({ isServerReachable: true }));

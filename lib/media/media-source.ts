@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
+import { Image } from "expo-image";
 
-import { getApiUrl, getAuthHeaders } from '@/lib/api';
+import { getApiUrl, getAuthHeaders } from "@/lib/api";
 
-import { getMediaPath } from './media-path';
-import type { MediaSource } from './types';
+import { getMediaPath } from "./media-path";
+import type { MediaSource } from "./types";
 
 /** Native players and image views stream the file themselves, with the token as a header. */
 export async function loadMediaSource(key: string): Promise<MediaSource> {

@@ -1,7 +1,7 @@
-import { apiClient, FILE_TRANSFER_TIMEOUT_MS } from '@/lib/api';
+import { apiClient, FILE_TRANSFER_TIMEOUT_MS } from "@/lib/api";
 
-import { getMediaPath } from './media-path';
-import type { MediaSource } from './types';
+import { getMediaPath } from "./media-path";
+import type { MediaSource } from "./types";
 
 const objectUrlsByKey = new Map<string, string>();
 
@@ -10,7 +10,7 @@ export async function loadMediaSource(key: string): Promise<MediaSource> {
   let uri = objectUrlsByKey.get(key);
   if (!uri) {
     const { data: blob } = await apiClient.get<Blob>(getMediaPath(key), {
-      responseType: 'blob',
+      responseType: "blob",
       timeout: FILE_TRANSFER_TIMEOUT_MS,
     });
     uri = URL.createObjectURL(blob);

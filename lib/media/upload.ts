@@ -1,7 +1,7 @@
-import { apiClient, FILE_TRANSFER_TIMEOUT_MS } from '@/lib/api';
+import { apiClient, FILE_TRANSFER_TIMEOUT_MS } from "@/lib/api";
 
-import { appendFormFile } from './form-file';
-import type { LocalFile } from './types';
+import { appendFormFile } from "./form-file";
+import type { LocalFile } from "./types";
 
 interface UploadOptions {
   /** The other parts of the multipart body. */
@@ -22,7 +22,7 @@ export async function uploadFile<Body>(
   await appendFormFile(form, file);
   const response = await apiClient.post<Body>(path, form, {
     // Android rejects a multipart body under axios's default type; a browser adds the boundary.
-    headers: { 'Content-Type': 'multipart/form-data' },
+    headers: { "Content-Type": "multipart/form-data" },
     timeout: FILE_TRANSFER_TIMEOUT_MS,
     onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
     signal,
@@ -32,6 +32,6 @@ export async function uploadFile<Body>(
 
 /** Stores `file` on the server and returns its media key. */
 export async function uploadMedia(file: LocalFile, options?: UploadOptions): Promise<string> {
-  const { key } = await uploadFile<{ key: string }>('/media', file, options);
+  const { key } = await uploadFile<{ key: string }>("/media", file, options);
   return key;
 }

@@ -1,15 +1,15 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { loadMediaSource } from './media-source';
-import type { MediaSource } from './types';
+import { loadMediaSource } from "./media-source";
+import type { MediaSource } from "./types";
 
 /** The authenticated source of a stored file. Nothing is loaded while `key` is null. */
 export function useMediaSource(key: string | null): UseQueryResult<MediaSource> {
   return useQuery({
-    queryKey: ['media-source', key],
+    queryKey: ["media-source", key],
     queryFn: key === null ? skipToken : () => loadMediaSource(key),
     // A stored file never changes, so not even an invalidation reloads it.
-    staleTime: 'static',
+    staleTime: "static",
     refetchInterval: false,
     // A source holds the token on phones and a short-lived blob URL on the web.
     meta: { persist: false },

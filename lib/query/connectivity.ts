@@ -1,17 +1,17 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
 
-import { useReachabilityStore } from '@/lib/api';
+import { useReachabilityStore } from "@/lib/api";
 
-import { subscribeToDeviceNetwork } from './device-network';
+import { subscribeToDeviceNetwork } from "./device-network";
 
 /** Connects TanStack Query's online and focus managers to the device. */
 export function watchDeviceState(): void {
   onlineManager.setEventListener(subscribeToDeviceNetwork);
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
+    const subscription = AppState.addEventListener("change", (state) =>
+      setFocused(state === "active"),
     );
     return () => subscription.remove();
   });

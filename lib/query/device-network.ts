@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo from "@react-native-community/netinfo";
 
 /** Reports whether the device has a network, at once and on every change. */
 export function subscribeToDeviceNetwork(listener: (isConnected: boolean) => void): () => void {

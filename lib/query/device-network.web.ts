@@ -2,10 +2,10 @@
 export function subscribeToDeviceNetwork(listener: (isConnected: boolean) => void): () => void {
   const reportState = (): void => listener(navigator.onLine);
   reportState();
-  window.addEventListener('online', reportState);
-  window.addEventListener('offline', reportState);
+  window.addEventListener("online", reportState);
+  window.addEventListener("offline", reportState);
   return () => {
-    window.removeEventListener('online', reportState);
-    window.removeEventListener('offline', reportState);
+    window.removeEventListener("online", reportState);
+    window.removeEventListener("offline", reportState);
   };
 }

@@ -1,4 +1,4 @@
-export { getIsOnline, subscribeToConnectivity, useIsForeground, useIsOnline } from './connectivity';
+export { getIsOnline, subscribeToConnectivity, useIsForeground, useIsOnline } from "./connectivity";
 export {
   compareTimes,
   cursorPagination,
@@ -9,8 +9,8 @@ export {
   removeListItem,
   updateListItem,
   upsertListItem,
-} from './paged-list';
-export { clearPersistedQueries } from './persistence';
-export { createQueryClient, shouldRetryTimeout } from './query-client';
-export { QueryProvider } from './query-provider';
-export { updateQueries } from './update-queries';
+} from "./paged-list";
+export { clearPersistedQueries } from "./persistence";
+export { createQueryClient, shouldRetryTimeout } from "./query-client";
+export { QueryProvider } from "./query-provider";
+export { updateQueries } from "./update-queries";

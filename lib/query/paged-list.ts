@@ -1,6 +1,6 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData } from "@tanstack/react-query";
 
-import type { Page } from '@/lib/api';
+import type { Page } from "@/lib/api";
 
 interface Identified {
   id: string;
@@ -16,7 +16,7 @@ export const cursorPagination = {
 };
 
 export function isPagedList(data: unknown): data is PagedList<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+  return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
 }
 
 /** The items of all pages. An item that moved between two page requests appears once. */
@@ -82,7 +82,7 @@ export function upsertListItem<Item extends Identified>(
 
 /** The milliseconds and the fraction of a millisecond of an ISO 8601 time. */
 function parsePreciseTime(time: string): number {
-  const microseconds = /\.\d{3}(\d+)/.exec(time)?.[1] ?? '0';
+  const microseconds = /\.\d{3}(\d+)/.exec(time)?.[1] ?? "0";
   return Date.parse(time) + Number(`0.${microseconds}`);
 }
 

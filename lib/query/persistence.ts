@@ -1,16 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState } from '@tanstack/react-query';
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import type { DehydratedState } from "@tanstack/react-query";
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
-} from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
+} from "@tanstack/react-query-persist-client";
+import Constants from "expo-constants";
 
-import { isPagedList } from './paged-list';
-import { CACHE_LIFETIME_MS } from './query-client';
+import { isPagedList } from "./paged-list";
+import { CACHE_LIFETIME_MS } from "./query-client";
 
-type StoredQuery = DehydratedState['queries'][number];
+type StoredQuery = DehydratedState["queries"][number];
 
 /** Android's AsyncStorage cannot read a value of over 2 MB. */
 const MAX_STORED_CHARACTERS = 1_000_000;
@@ -37,7 +37,7 @@ function trimQuery(query: StoredQuery): StoredQuery {
     state: {
       ...query.state,
       data: storedData,
-      status: 'success',
+      status: "success",
       error: null,
       fetchFailureReason: null,
       isInvalidated: true,
@@ -63,7 +63,7 @@ export function serializeCache(client: PersistedClient): string {
 /** A query opts out of persistence with `meta: { persist: false }`. */
 export function createPersistOptions(
   userId: string,
-): PersistQueryClientProviderProps['persistOptions'] {
+): PersistQueryClientProviderProps["persistOptions"] {
   writableUserId = userId;
   return {
     persister: createAsyncStoragePersister({

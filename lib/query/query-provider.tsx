@@ -1,10 +1,10 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { type ReactNode, useEffect, useState } from 'react';
+import { QueryClientProvider } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { type ReactNode, useEffect, useState } from "react";
 
-import { watchDeviceState } from './connectivity';
-import { createPersistOptions } from './persistence';
-import { createQueryClient } from './query-client';
+import { watchDeviceState } from "./connectivity";
+import { createPersistOptions } from "./persistence";
+import { createQueryClient } from "./query-client";
 
 interface QueryProviderProps {
   /** The signed-in user, or null. Nothing is persisted without one. */

@@ -1,10 +1,10 @@
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 
 function runAfterFetch(queryClient: QueryClient, query: Query, callback: () => void): void {
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     if (event.query !== query) return;
-    if (event.type === 'removed') unsubscribe();
-    if (event.type === 'updated' && query.state.fetchStatus === 'idle') {
+    if (event.type === "removed") unsubscribe();
+    if (event.type === "updated" && query.state.fetchStatus === "idle") {
       unsubscribe();
       callback();
     }
@@ -33,6 +33,6 @@ export function updateQueries<Data>(
       if (isInvalidated) query.invalidate();
     };
     applyUpdate();
-    if (query.state.fetchStatus !== 'idle') runAfterFetch(queryClient, query, applyUpdate);
+    if (query.state.fetchStatus !== "idle") runAfterFetch(queryClient, query, applyUpdate);
   }
 }

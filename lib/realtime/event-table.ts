@@ -1,4 +1,4 @@
-import type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents } from './types';
+import type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents } from "./types";
 
 /** Every feature's cache updates. Several features may handle the same event. */
 const EVENT_TABLE: ServerEventHandlers[] = [];

@@ -4,5 +4,5 @@ export {
   retainSocket,
   subscribeToConnection,
   subscribeToServerEvent,
-} from './socket';
-export type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents } from './types';
+} from "./socket";
+export type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents } from "./types";

@@ -1,5 +1,5 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { io, type Socket } from 'socket.io-client';
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { io, type Socket } from "socket.io-client";
 
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
@@ -13,7 +13,7 @@ export interface OpenSocket {
 export function openSocket(serverUrl: string, token: string): OpenSocket {
   const socket = io(serverUrl, {
     auth: { token },
-    transports: ['websocket'],
+    transports: ["websocket"],
     forceNew: true,
     reconnectionDelay: MIN_RECONNECT_DELAY_MS,
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
@@ -35,11 +35,11 @@ export function openSocket(serverUrl: string, token: string): OpenSocket {
     if (isAvailable && !socket.connected) socket.disconnect().connect();
   }
 
-  socket.on('connect', () => {
+  socket.on("connect", () => {
     refusalCount = 0;
   });
-  socket.on('disconnect', retryIfRefused);
-  socket.on('connect_error', retryIfRefused);
+  socket.on("disconnect", retryIfRefused);
+  socket.on("connect_error", retryIfRefused);
   const unsubscribeFromNetwork = onlineManager.subscribe(skipBackoff);
   const unsubscribeFromFocus = focusManager.subscribe(skipBackoff);
 

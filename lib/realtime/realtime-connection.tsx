@@ -1,8 +1,8 @@
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { type QueryClient, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 
-import { applyServerEvent } from './event-table';
-import { retainSocket, subscribeToAllServerEvents, subscribeToConnection } from './socket';
+import { applyServerEvent } from "./event-table";
+import { retainSocket, subscribeToAllServerEvents, subscribeToConnection } from "./socket";
 
 interface RealtimeConnectionProps {
   userId: string;
@@ -17,7 +17,7 @@ async function refetchAll(queryClient: QueryClient): Promise<void> {
   // Invalidation restarts a refetch but waits for a first fetch, whose response may be too old.
   const firstFetches = queryClient
     .getQueryCache()
-    .findAll({ fetchStatus: 'fetching', predicate: (query) => query.state.data === undefined });
+    .findAll({ fetchStatus: "fetching", predicate: (query) => query.state.data === undefined });
   await queryClient.invalidateQueries();
   await queryClient.invalidateQueries({ predicate: (query) => firstFetches.includes(query) });
 }

@@ -1,7 +1,7 @@
-import { getServerUrl, setServerReachable } from '@/lib/api';
+import { getServerUrl, setServerReachable } from "@/lib/api";
 
-import { openSocket, type OpenSocket } from './open-socket';
-import type { ClientEvents, ServerEventName, ServerEvents } from './types';
+import { openSocket, type OpenSocket } from "./open-socket";
+import type { ClientEvents, ServerEventName, ServerEvents } from "./types";
 
 type EventListener = <Name extends ServerEventName>(
   name: Name,
@@ -26,9 +26,9 @@ function reportConnection(isConnected: boolean): void {
 function openSharedSocket(token: string): SharedSocket {
   const { socket, close } = openSocket(getServerUrl(), token);
   socket.onAny((name, payload) => eventListeners.forEach((listener) => listener(name, payload)));
-  socket.on('connect', () => reportConnection(true));
-  socket.on('disconnect', () => reportConnection(false));
-  socket.on('connect_error', () => {
+  socket.on("connect", () => reportConnection(true));
+  socket.on("disconnect", () => reportConnection(false));
+  socket.on("connect_error", () => {
     const isRefused = !socket.active;
     if (isRefused) reportConnection(false);
   });

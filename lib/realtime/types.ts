@@ -1,14 +1,14 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from "@tanstack/react-query";
 
-import type { Schemas } from '@/lib/api';
+import type { Schemas } from "@/lib/api";
 
 /** Payloads by event name, generated from the server's event definitions. */
-export type ServerEvents = Schemas['ServerEvents'];
+export type ServerEvents = Schemas["ServerEvents"];
 export type ServerEventName = keyof ServerEvents;
 
 export interface ClientEvents {
-  'presence:set': { status: 'available' | 'away' };
-  'typing:set': { threadId: string };
+  "presence:set": { status: "available" | "away" };
+  "typing:set": { threadId: string };
 }
 
 export interface EventContext {
