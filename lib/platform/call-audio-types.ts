@@ -16,9 +16,11 @@ export interface IceServer {
 
 /** Single-use SIP credentials for one call leg, issued by the server. */
 export interface LegCredentials {
-  webSocketUrl: string;
+  websocketUrl: string;
+  sipUri: string;
   username: string;
   password: string;
+  targetUri: string;
   iceServers: readonly IceServer[];
 }
 
