@@ -1,0 +1,81 @@
+import { useRouter, type Href } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { joinClassNames } from "@/lib/class-names";
+
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+type DetailHeaderProps = {
+  title: string;
+  /** A string, or nested `Text` elements. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** The back button's destination when there is no history, as after a reload or a deep link. */
+  backHref?: Href;
+  /** Replaces the back button's navigation. */
+  onBack?: () => void;
+  hasBackButton?: boolean;
+  /** The header's actions. */
+  children?: ReactNode;
+};
+
+export function DetailHeader({
+  title,
+  subtitle,
+  leading,
+  backHref = "/",
+  onBack,
+  hasBackButton = true,
+  children,
+}: DetailHeaderProps): ReactElement {
+  const { t } = useTranslation("ui");
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+
+  function navigateBack(): void {
+    if (router.canGoBack()) router.back();
+    else router.replace(backHref);
+  }
+
+  return (
+    <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
+      <View
+        className={joinClassNames(
+          "min-h-14 flex-row items-center py-1.5 pr-4",
+          hasBackButton ? "pl-1" : "pl-5",
+        )}
+      >
+        {hasBackButton && (
+          <IconButton
+            icon="back"
+            label={t("back")}
+            iconSize={20}
+            onPress={onBack ?? navigateBack}
+          />
+        )}
+        {leading ? <View className="mr-3">{leading}</View> : null}
+        <View className="mr-2 flex-1">
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View className="flex-row items-center gap-2">{children}</View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
+import { joinClassNames } from "@/lib/class-names";
+
+import { IconButton } from "./icon-button";
+import { Overlay } from "./overlay";
+import { Text } from "./text";
+
+const SHEET_MAX_WIDTH = 520;
+
+type SheetProps = {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  /** Stays below the scrolled content. */
+  footer?: ReactNode;
+  /** Pass false when the children are a virtualized list. */
+  isScrollable?: boolean;
+  /** Applies to the content, which has a gutter of 20. Pass `px-1 gap-0` for rows. */
+  className?: string;
+  children: ReactNode;
+};
+
+/** A bottom sheet on a phone, and a centered panel in the wide layout. */
+export function Sheet({
+  isOpen,
+  title,
+  onClose,
+  footer,
+  isScrollable = true,
+  className,
+  children,
+}: SheetProps): ReactElement | null {
+  const { t } = useTranslation("ui");
+  const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
+  if (!isOpen) return null;
+
+  const contentClassName = joinClassNames("gap-4 px-5 pb-4", className);
+  return (
+    <Overlay
+      label={title}
+      position={isWideLayout ? "center" : "bottom"}
+      maxWidth={SHEET_MAX_WIDTH}
+      onClose={onClose}
+    >
+      <View
+        className={joinClassNames(
+          "shrink overflow-hidden bg-surface",
+          isWideLayout ? "rounded-sheet" : "rounded-t-sheet",
+        )}
+        style={{ paddingBottom: isWideLayout ? 0 : insets.bottom }}
+      >
+        <View className="flex-row items-center gap-2 pb-1.5 pl-5 pr-2 pt-2.5">
+          <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon="close" label={t("close")} tone="neutral" onPress={onClose} />
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            className="grow-0"
+            contentContainerClassName={contentClassName}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className={joinClassNames("shrink", contentClassName)}>{children}</View>
+        )}
+        {footer ? <View className="gap-2 px-5 pb-4 pt-2">{footer}</View> : null}
+      </View>
+    </Overlay>
+  );
+}

@@ -1,0 +1,1 @@
+export { useReducedMotion as useIsReducedMotion } from "react-native-reanimated";

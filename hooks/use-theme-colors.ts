@@ -1,0 +1,17 @@
+import { createContext, useContext } from "react";
+import { useColorScheme } from "react-native";
+
+import { COLORS, type ColorScheme, type ThemeColors } from "@/constants/colors";
+
+/** The scheme set by the nearest `ColorSchemeScope`; null follows the system. */
+export const ColorSchemeContext = createContext<ColorScheme | null>(null);
+
+export function useSystemColorScheme(): ColorScheme {
+  return useColorScheme() === "dark" ? "dark" : "light";
+}
+
+/** Returns color values for props that take no class name, such as SVG fills and chart colors. */
+export function useThemeColors(): ThemeColors {
+  const systemScheme = useSystemColorScheme();
+  return COLORS[useContext(ColorSchemeContext) ?? systemScheme];
+}
