@@ -1,0 +1,10 @@
+import socketio
+from django.core.asgi import get_asgi_application
+
+django_application = get_asgi_application()
+
+# These modules import models, so they load after Django's setup.
+from ringfolk.core.body_limit import BodyLimitMiddleware  # noqa: E402
+from ringfolk.sockets.server import socket_server  # noqa: E402
+
+application = socketio.ASGIApp(socket_server, BodyLimitMiddleware(django_application))

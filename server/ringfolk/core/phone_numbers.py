@@ -1,0 +1,71 @@
+import unicodedata
+
+import phonenumbers
+from phonenumbers import PhoneNumber, PhoneNumberFormat, PhoneNumberType
+
+from ringfolk.core.errors import InvalidInputError
+
+# libphonenumber does not classify these crisis lines as emergency numbers.
+CRISIS_NUMBERS_BY_COUNTRY = {"US": {"988"}, "CA": {"988"}}
+
+
+def remove_invisible_characters(text: str) -> str:
+    """Remove control and format characters, such as the direction marks that pasted numbers carry."""
+    return "".join(char for char in text if unicodedata.category(char) not in {"Cc", "Cf"}).strip()
+
+
+def find_valid_number(text: str, country: str | None) -> PhoneNumber | None:
+    cleaned_text = remove_invisible_characters(text)
+    try:
+        number = phonenumbers.parse(cleaned_text, country)
+    except phonenumbers.NumberParseException:
+        return None
+    return number if phonenumbers.is_valid_number(number) else None
+
+
+def find_e164(text: str, country: str | None) -> str | None:
+    """Return `text` in E.164, or None if it is not a valid number. `country` is the default region."""
+    number = find_valid_number(text, country)
+    return None if number is None else phonenumbers.format_number(number, PhoneNumberFormat.E164)
+
+
+def parse_phone_number(text: str, country: str) -> str:
+    e164 = find_e164(text, country)
+    if e164 is None:
+        raise InvalidInputError("invalid_phone_number", f"{text!r} is not a valid number in {country}.")
+    return e164
+
+
+def is_emergency_number(text: str, country: str) -> bool:
+    digits = phonenumbers.normalize_digits_only(text)
+    is_crisis_number = digits in CRISIS_NUMBERS_BY_COUNTRY.get(country, ())
+    return is_crisis_number or phonenumbers.is_emergency_number(digits, country)
+
+
+def parse_dial_target(text: str, country: str) -> str:
+    """Parse a number that the server will call; emergency and premium-rate numbers are refused."""
+    if is_emergency_number(text, country):
+        raise InvalidInputError("emergency_number", f"{text!r} is an emergency number in {country}.")
+    e164 = parse_phone_number(text, country)
+    if phonenumbers.number_type(phonenumbers.parse(e164)) == PhoneNumberType.PREMIUM_RATE:
+        raise InvalidInputError("premium_rate_number", f"{e164} is a premium-rate number.")
+    return e164
+
+
+def normalize_inbound_address(text: str, country: str) -> str:
+    """Return a sender's address in E.164; a short code or an alphanumeric sender stays as it is."""
+    address = remove_invisible_characters(text)
+    if any(char.isalpha() for char in address):
+        return address
+    # Carriers often send international numbers without the plus sign.
+    return find_e164(address, country) or find_e164(f"+{address}", country) or address
+
+
+def format_phone_number(address: str, country: str) -> str:
+    """Format for a reader in `country`; a short code or an alphanumeric sender stays as it is."""
+    number = find_valid_number(address, None)
+    if number is None:
+        return address
+    is_domestic = number.country_code == phonenumbers.country_code_for_region(country)
+    style = PhoneNumberFormat.NATIONAL if is_domestic else PhoneNumberFormat.INTERNATIONAL
+    return phonenumbers.format_number(number, style)
