@@ -1,0 +1,11 @@
+import { createTokenStorage } from "@/lib/platform/token-storage";
+import { registerApp } from "@/lib/register-app";
+
+import { getDevServerUrl } from "./server-url";
+import { createSilentCallAudio } from "./silent-call-audio";
+
+registerApp({
+  serverUrl: getDevServerUrl(),
+  callAudio: createSilentCallAudio(),
+  tokenStorage: createTokenStorage(),
+});

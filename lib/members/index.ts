@@ -1,0 +1,1 @@
+export { type Member, memberKeys, useMemberName, useMembers } from "./queries";

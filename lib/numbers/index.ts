@@ -1,0 +1,7 @@
+export {
+  type BusinessNumber,
+  numberKeys,
+  useActiveNumbers,
+  useNumber,
+  useNumbers,
+} from "./queries";

@@ -1,0 +1,16 @@
+import * as SecureStore from "expo-secure-store";
+
+import type { TokenStorage } from "./token-storage-types";
+
+const TOKEN_KEY = "session-token";
+
+// Answering a call needs the token while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export function createTokenStorage(): TokenStorage {
+  return {
+    readToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+    writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+    deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  };
+}

@@ -1,0 +1,10 @@
+import type { CallAudio } from "@/lib/platform/call-audio-types";
+import type { TokenStorage } from "@/lib/platform/token-storage-types";
+
+/** What an entry point supplies to the app. */
+export interface Services {
+  /** The server's origin, without `/api`. */
+  serverUrl: string;
+  callAudio: CallAudio;
+  tokenStorage: TokenStorage;
+}

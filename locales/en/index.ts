@@ -1,0 +1,4 @@
+// Each export is one i18next namespace.
+export { default as common } from "./common.json";
+export { default as errors } from "./errors.json";
+export { default as ui } from "./ui.json";

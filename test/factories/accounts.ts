@@ -1,0 +1,54 @@
+import type { CurrentUser, Workspace } from "@/lib/auth";
+import type { Member } from "@/lib/members";
+import type { BusinessNumber } from "@/lib/numbers";
+
+export const WORKSPACE: Workspace = {
+  id: "workspace-1",
+  name: "Harbor Plumbing",
+  country: "US",
+  timezone: "America/New_York",
+};
+
+export function buildMember(overrides: Partial<Member> = {}): Member {
+  return {
+    id: "user-dana",
+    email: "dana@harborplumbing.example",
+    name: "Dana Whitfield",
+    role: "member",
+    status: "available",
+    isRemoved: false,
+    ...overrides,
+  };
+}
+
+export const DANA = buildMember();
+export const ALEX = buildMember({
+  id: "user-alex",
+  email: "alex@harborplumbing.example",
+  name: "Alex Rivera",
+  role: "admin",
+});
+
+/** Alex, the admin of Harbor Plumbing. */
+export function buildCurrentUser(overrides: Partial<CurrentUser> = {}): CurrentUser {
+  return { ...ALEX, workspace: WORKSPACE, ...overrides };
+}
+
+export function buildNumber(overrides: Partial<BusinessNumber> = {}): BusinessNumber {
+  return {
+    id: "number-main",
+    e164: "+12125550100",
+    label: "Main",
+    campaignTag: null,
+    routingFlowId: null,
+    recordingEnabled: false,
+    recordEveryCall: false,
+    autoReplyEnabled: false,
+    autoReplyText: "",
+    sharedWith: [ALEX.id, DANA.id],
+    status: "active",
+    ...overrides,
+  };
+}
+
+export const MAIN_NUMBER = buildNumber();
