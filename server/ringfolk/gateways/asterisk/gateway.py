@@ -172,14 +172,16 @@ class AsteriskVoiceGateway:
         channel_id = self._directory.find_channel_id(leg_id)
         if channel_id is None:
             return None
-        for bridge in self._client.request("GET", "bridges"):
-            if channel_id in bridge["channels"]:
-                path = f"bridges/{bridge['id']}/removeChannel"
-                self._client.request(
-                    "POST", path, {"channel": channel_id}, ignored_statuses=BRIDGE_MEMBER_GONE
-                )
+        if bridge_id := self._find_bridge_id(channel_id):
+            path = f"bridges/{bridge_id}/removeChannel"
+            self._client.request("POST", path, {"channel": channel_id}, ignored_statuses=BRIDGE_MEMBER_GONE)
+            _wait_until(lambda: self._find_bridge_id(channel_id) is None, f"leg {leg_id} is still bridged")
         self._stop_tones(channel_id)
         return channel_id
+
+    def _find_bridge_id(self, channel_id: str) -> str | None:
+        bridges = self._client.request("GET", "bridges")
+        return next((bridge["id"] for bridge in bridges if channel_id in bridge["channels"]), None)
 
     def _get_or_create_bridge(self, bridge_id: str) -> JsonObject:
         path = f"bridges/{bridge_id}"
