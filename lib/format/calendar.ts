@@ -1,0 +1,56 @@
+import { addDays, format, parse, parseISO } from "date-fns";
+
+/** Converts between `Date` and the API's zone-less calendar dates (`2027-04-13`) and times (`08:30`). */
+
+export type DateRange = { from: string; to: string };
+
+export function toCalendarDate(date: Date): string {
+  return format(date, "yyyy-MM-dd");
+}
+
+export function parseCalendarDate(calendarDate: string): Date {
+  return parseISO(calendarDate);
+}
+
+export function toClockTime(date: Date): string {
+  return format(date, "HH:mm");
+}
+
+export function parseClockTime(clockTime: string): Date {
+  // A fixed day without a daylight saving change, so that every time of day exists.
+  return parse(clockTime, "HH:mm", new Date(2000, 0, 3));
+}
+
+/** The current calendar date and time of day in the IANA zone `timeZone`. */
+export function getZonedDateTime(
+  timeZone: string,
+  now = new Date(),
+): { date: string; time: string } {
+  const parts = new Intl.DateTimeFormat("en-US", {
+    timeZone,
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+    hour: "2-digit",
+    minute: "2-digit",
+    hourCycle: "h23",
+  }).formatToParts(now);
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map((part) => [part.type, part.value]),
+  );
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return toCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
+}
+
+/** The `dayCount` days that end with today in `timeZone`. */
+export function getRecentDateRange(
+  dayCount: number,
+  timeZone: string,
+  now = new Date(),
+): DateRange {
+  const today = getZonedDateTime(timeZone, now).date;
+  return { from: addCalendarDays(today, 1 - dayCount), to: today };
+}
