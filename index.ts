@@ -1,10 +1,12 @@
 import { getReleaseServerUrl } from "@/lib/config/server-url";
 import { createCallAudio } from "@/lib/platform/call-audio";
+import { createSystemCallScreen } from "@/lib/platform/system-call-screen";
 import { createTokenStorage } from "@/lib/platform/token-storage";
 import { registerApp } from "@/lib/register-app";
 
 registerApp({
   serverUrl: getReleaseServerUrl(),
   callAudio: createCallAudio(),
+  systemCallScreen: createSystemCallScreen(),
   tokenStorage: createTokenStorage(),
 });

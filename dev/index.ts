@@ -1,3 +1,4 @@
+import { createSystemCallScreen } from "@/lib/platform/system-call-screen";
 import { createTokenStorage } from "@/lib/platform/token-storage";
 import { registerApp } from "@/lib/register-app";
 
@@ -7,5 +8,6 @@ import { createSilentCallAudio } from "./silent-call-audio";
 registerApp({
   serverUrl: getDevServerUrl(),
   callAudio: createSilentCallAudio(),
+  systemCallScreen: createSystemCallScreen(),
   tokenStorage: createTokenStorage(),
 });

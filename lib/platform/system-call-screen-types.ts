@@ -1,13 +1,3 @@
-/** The payload of the push that wakes a device for an inbound call. */
-export interface RingPush {
-  callId: string;
-  callerName: string;
-  callerNumber: string;
-  numberLabel: string;
-  routingPath: string;
-  expiresAt: string;
-}
-
 /** What the operating system displays for a call. */
 export interface SystemCall {
   callId: string;
@@ -19,15 +9,11 @@ export interface SystemCall {
   e164: string | null;
 }
 
-export type SystemCallEndReason =
-  | "localEnded"
-  | "remoteEnded"
-  | "answeredElsewhere"
-  | "unanswered"
-  | "failed";
+export type SystemCallEndReason = "ended" | "answeredElsewhere" | "unanswered" | "failed";
 
 export type SystemCallEvent =
-  | { type: "ringPushReceived"; push: RingPush }
+  /** The listener must answer with `showIncomingCall` or `reportEnded`. */
+  | { type: "ringPushReceived"; callId: string; expiresAt: string }
   | { type: "answerRequested"; callId: string }
   | { type: "endRequested"; callId: string }
   | { type: "muteRequested"; callId: string; isMuted: boolean }

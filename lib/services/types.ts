@@ -1,4 +1,5 @@
 import type { CallAudio } from "@/lib/platform/call-audio-types";
+import type { SystemCallScreen } from "@/lib/platform/system-call-screen-types";
 import type { TokenStorage } from "@/lib/platform/token-storage-types";
 
 /** What an entry point supplies to the app. */
@@ -6,5 +7,6 @@ export interface Services {
   /** The server's origin, without `/api`. */
   serverUrl: string;
   callAudio: CallAudio;
+  systemCallScreen: SystemCallScreen;
   tokenStorage: TokenStorage;
 }

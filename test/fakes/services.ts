@@ -2,6 +2,8 @@ import { createSilentCallAudio } from "@/dev/silent-call-audio";
 import type { TokenStorage } from "@/lib/platform/token-storage-types";
 import type { Services } from "@/lib/services";
 
+import { createFakeSystemCallScreen } from "./system-call-screen";
+
 export function createFakeTokenStorage(initialToken: string | null = null): TokenStorage {
   let storedToken = initialToken;
   return {
@@ -19,6 +21,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
   return {
     serverUrl: "http://127.0.0.1:8000",
     callAudio: createSilentCallAudio(),
+    systemCallScreen: createFakeSystemCallScreen(),
     tokenStorage: createFakeTokenStorage(),
     ...overrides,
   };

@@ -1,0 +1,15 @@
+import type { SystemCallScreen } from "@/lib/platform/system-call-screen-types";
+
+/** Displays nothing and emits nothing. */
+export function createFakeSystemCallScreen(): SystemCallScreen {
+  return {
+    showIncomingCall() {},
+    showOutgoingCall() {},
+    reportAnswered() {},
+    reportConnected() {},
+    reportMuted() {},
+    reportHeld() {},
+    reportEnded() {},
+    subscribe: () => () => {},
+  };
+}
