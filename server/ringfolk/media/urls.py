@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringfolk.media import views
+
+urlpatterns = [
+    path("media", views.MediaUploadView.as_view()),
+    path("media/<slug:key>", views.MediaContentView.as_view()),
+]
