@@ -40,6 +40,7 @@ RATE_LIMITS["code_attempt_per_client"] = (100_000, 900)
 
 EMAIL_BACKEND = "dev.mail.backend.FakeEmailBackend"
 DEFAULT_FROM_EMAIL = "Ringfolk <hello@ringfolk.example>"
+NUMBER_INVENTORY = "dev.inventory.FakeInventory"
 PUSH_SENDER = "dev.push.sender.FakePushSender"
 VOICE_GATEWAY = env.str("VOICE_GATEWAY", "dev.voice.gateway.FakeVoiceGateway")
 MESSAGING_GATEWAY = env.str("MESSAGING_GATEWAY", "dev.carrier.gateway.FakeMessagingGateway")

@@ -1,3 +1,4 @@
+from django.conf import settings
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone as django_timezone
@@ -20,6 +21,8 @@ class Workspace(UuidModel):
     country = models.CharField(max_length=2)
     timezone = models.CharField(max_length=64)
     created_at = models.DateTimeField(default=django_timezone.now)
+    # Set when an admin deletes the workspace; a background task then deletes its rows and media.
+    deleted_at = models.DateTimeField(null=True)
 
 
 class User(UuidModel):
@@ -47,6 +50,12 @@ class User(UuidModel):
     @property
     def is_removed(self) -> bool:
         return self.removed_at is not None
+
+    @property
+    def can_create_workspace(self) -> bool:
+        """Numbers cost the operator money, so `WORKSPACE_CREATORS` lists addresses, domains or `*`."""
+        allowed_entries = {entry.strip().lower().removeprefix("@") for entry in settings.WORKSPACE_CREATORS}
+        return not allowed_entries.isdisjoint({"*", self.email, self.email.rpartition("@")[2]})
 
 
 class Session(UuidModel):

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringfolk.accounts import views
+
+urlpatterns = [
+    path("auth/request", views.CodeRequestView.as_view()),
+    path("auth/verify", views.CodeVerificationView.as_view()),
+]

@@ -90,6 +90,7 @@ RATE_LIMITS = {
     "invite_per_workspace": (100, 86400),
 }
 
+NUMBER_INVENTORY = "ringfolk.numbers.inventory.DatabaseInventory"
 BADGE_COUNTER = "ringfolk.threads.selectors.count_unread_threads"
 
 CORS_EXPOSE_HEADERS = ["Content-Disposition", "Content-Range", "Retry-After"]
@@ -113,7 +114,11 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1",
     "SERVE_URLCONF": "ringfolk.config.urls",
     "SCHEMA_PATH_PREFIX": "/api",
-    "POSTPROCESSING_HOOKS": ["ringfolk.events.schema.add_server_events"],
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "POSTPROCESSING_HOOKS": [
+        "ringfolk.events.schema.add_server_events",
+        "drf_spectacular.hooks.postprocess_schema_enum_id_removal",
+    ],
 }
 
 LOGGING = {

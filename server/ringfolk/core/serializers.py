@@ -40,14 +40,21 @@ class TimezoneField(serializers.CharField):
         return name
 
 
-def parse_data(serializer_class: type[ApiSerializer], data: object) -> dict[str, Any]:
-    serializer = serializer_class(data=data)
+def parse_data(
+    serializer_class: type[ApiSerializer], data: object, *, partial: bool = False
+) -> dict[str, Any]:
+    serializer = serializer_class(data=data, partial=partial)
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)
 
 
 def parse_body(serializer_class: type[ApiSerializer], request: Request) -> dict[str, Any]:
     return parse_data(serializer_class, request.data)
+
+
+def parse_changes(serializer_class: type[ApiSerializer], request: Request) -> dict[str, Any]:
+    """Parse a PATCH body, in which every field is optional."""
+    return parse_data(serializer_class, request.data, partial=True)
 
 
 def parse_query(serializer_class: type[ApiSerializer], request: Request) -> dict[str, Any]:

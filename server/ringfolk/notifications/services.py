@@ -8,7 +8,9 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from ringfolk.accounts.models import Session, User
+from ringfolk.events.publisher import publish_event
 from ringfolk.gateways.push import PushTokenKind
+from ringfolk.notifications.events import NOTIFICATION_NEW
 from ringfolk.notifications.models import MutedNotification, NotificationKind, PendingPush, PushToken
 from ringfolk.notifications.tasks import enqueue_pushes
 
@@ -56,22 +58,27 @@ def send_notification(
     thread_id: UUID,
     call_id: UUID | None = None,
 ) -> None:
-    """Push to each device of the recipients who have not muted `kind`."""
-    tokens = PushToken.objects.filter(
-        session__user_id__in=list(recipient_ids), kind__in=[PushTokenKind.APNS_ALERT, PushTokenKind.FCM]
-    ).exclude(session__user__muted_notifications__kind=kind)
+    """Notify the recipients who have not muted `kind`: by event for open apps, by push for closed ones."""
+    rows = (
+        User.objects.filter(id__in=list(recipient_ids))
+        .exclude(muted_notifications__kind=kind)
+        .values_list("id", "sessions__push_tokens__id", "sessions__push_tokens__kind")
+    )
+    notification = {"kind": kind, "title": title, "body": body, "thread_id": thread_id, "call_id": call_id}
+    publish_event(NOTIFICATION_NEW, notification, {user_id for user_id, _, _ in rows})
     data = {"type": kind.value, "threadId": str(thread_id)} | ({"callId": str(call_id)} if call_id else {})
     create_pending_pushes(
         [
             PendingPush(
-                token=token,
+                token_id=token_id,
                 is_ring=False,
                 title=truncate_text(title, MAX_TITLE_LENGTH),
                 body=truncate_text(body, MAX_BODY_LENGTH),
                 data=data,
                 expires_at=timezone.now() + NOTIFICATION_LIFETIME,
             )
-            for token in tokens
+            for _, token_id, token_kind in rows
+            if token_kind in {PushTokenKind.APNS_ALERT, PushTokenKind.FCM}
         ]
     )
 

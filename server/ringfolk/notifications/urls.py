@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringfolk.notifications import views
+
+urlpatterns = [
+    path("device-tokens", views.DeviceTokenView.as_view()),
+    path("notification-settings", views.NotificationSettingsView.as_view()),
+]

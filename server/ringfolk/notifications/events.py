@@ -1,0 +1,4 @@
+from ringfolk.events.publisher import define_event
+from ringfolk.notifications.serializers import NotificationSerializer
+
+NOTIFICATION_NEW = define_event("notification:new", NotificationSerializer)
