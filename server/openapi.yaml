@@ -240,6 +240,15 @@ components:
       required:
       - code
       - email
+    ContactsChanged:
+      type: object
+      description: One event covers a whole write, which can be an import of 100,000
+        contacts.
+      properties:
+        lastRevision:
+          type: integer
+      required:
+      - lastRevision
     DeviceToken:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -370,9 +379,12 @@ components:
     ServerEvents:
       type: object
       properties:
+        contacts:changed:
+          $ref: '#/components/schemas/ContactsChanged'
         notification:new:
           $ref: '#/components/schemas/Notification'
       required:
+      - contacts:changed
       - notification:new
     SignIn:
       type: object

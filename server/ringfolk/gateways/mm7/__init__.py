@@ -1,0 +1,1 @@
+"""Pictures and group texts over MM7 (3GPP TS 23.140)."""

@@ -1,0 +1,1 @@
+"""Texts and delivery receipts over SMPP 3.4."""
