@@ -19,6 +19,7 @@ const LIGHT_COLORS = {
   danger: "#ED0D00",
   "danger-text": "#D10B00",
   "violet-text": "#7740F4",
+  cyan: "#06B6D4",
   "cyan-text": "#04768A",
   "on-primary": "#FFFFFF",
   "on-warning": "#0D0F14",
@@ -62,7 +63,7 @@ export const TINT_SOURCES = {
   warning: "warning",
   danger: "danger",
   violet: "violet-text",
-  cyan: "cyan-text",
+  cyan: "cyan",
 } as const satisfies Record<string, ColorName>;
 
 export function parseRgbChannels(hexColor: string): number[] {

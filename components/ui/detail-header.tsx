@@ -6,7 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { joinClassNames } from "@/lib/class-names";
 
+import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
+import { Pressable } from "./pressable";
 import { Text } from "./text";
 
 type DetailHeaderProps = {
@@ -19,6 +21,9 @@ type DetailHeaderProps = {
   /** Replaces the back button's navigation. */
   onBack?: () => void;
   hasBackButton?: boolean;
+  /** Makes the title and subtitle one button, whose purpose `titleHint` describes. */
+  onTitlePress?: () => void;
+  titleHint?: string;
   /** The header's actions. */
   children?: ReactNode;
 };
@@ -30,6 +35,8 @@ export function DetailHeader({
   backHref = "/",
   onBack,
   hasBackButton = true,
+  onTitlePress,
+  titleHint,
   children,
 }: DetailHeaderProps): ReactElement {
   const { t } = useTranslation("ui");
@@ -40,6 +47,29 @@ export function DetailHeader({
     if (router.canGoBack()) router.back();
     else router.replace(backHref);
   }
+
+  const titleContent = (
+    <>
+      <View className="flex-row items-center">
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          className="shrink"
+        >
+          {title}
+        </Text>
+        {onTitlePress && <Icon name="chevron-down" size={16} color="muted" />}
+      </View>
+      {subtitle ? (
+        <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
 
   return (
     <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
@@ -58,22 +88,17 @@ export function DetailHeader({
           />
         )}
         {leading ? <View className="mr-3">{leading}</View> : null}
-        <View className="mr-2 flex-1">
-          <Text
-            role="heading"
-            aria-level={1}
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+        {onTitlePress ? (
+          <Pressable
+            accessibilityHint={titleHint}
+            onPress={onTitlePress}
+            className="mr-2 min-h-11 flex-1 justify-center"
           >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
+            {titleContent}
+          </Pressable>
+        ) : (
+          <View className="mr-2 flex-1">{titleContent}</View>
+        )}
         <View className="flex-row items-center gap-2">{children}</View>
       </View>
     </View>
