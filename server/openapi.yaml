@@ -50,6 +50,81 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/blocks:
+    get:
+      operationId: listBlocks
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 2000
+          minLength: 1
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: blockAddress
+      tags:
+      - blocks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BlockAddress'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unblockAddress
+      parameters:
+      - in: query
+        name: address
+        schema:
+          type: string
+          maxLength: 256
+          minLength: 1
+        required: true
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/device-tokens:
     post:
       operationId: registerDeviceToken
@@ -153,6 +228,125 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/messages:
+    post:
+      operationId: sendAddressedMessage
+      description: Queue a message by number and counterparts, and create its thread
+        if there is none.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendAddressedMessage'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/messages/{message_id}/retry:
+    post:
+      operationId: retryMessage
+      description: Queue a failed message again. A message in any other status is
+        returned unchanged.
+      parameters:
+      - in: path
+        name: message_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/notes/{note_id}:
+    patch:
+      operationId: updateNote
+      description: Only the author can edit a note.
+      parameters:
+      - in: path
+        name: note_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateNote'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteNote
+      description: Only the author can delete a note.
+      parameters:
+      - in: path
+        name: note_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/notification-settings:
     get:
       operationId: getNotificationSettings
@@ -212,8 +406,322 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/threads:
+    get:
+      operationId: listThreads
+      parameters:
+      - in: query
+        name: counterpartE164
+        schema:
+          type: array
+          items:
+            type: string
+            maxLength: 256
+          maxItems: 50
+          minItems: 1
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 2000
+          minLength: 1
+      - in: query
+        name: filter
+        schema:
+          enum:
+          - open
+          - mine
+          - unread
+          - done
+          type: string
+          minLength: 1
+        description: '`open` omits threads that have no item yet.'
+      - in: query
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: openThread
+      description: Get or create the thread of a number with a set of counterparts.
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenThread'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/threads/{thread_id}:
+    get:
+      operationId: getThread
+      parameters:
+      - in: path
+        name: thread_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateThread
+      parameters:
+      - in: path
+        name: thread_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateThread'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/threads/{thread_id}/items:
+    get:
+      operationId: listThreadItems
+      parameters:
+      - in: query
+        name: around
+        schema:
+          type: string
+          format: uuid
+        description: Returns the page with this item in its middle. A `cursor` takes
+          precedence.
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 2000
+          minLength: 1
+      - in: path
+        name: thread_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimelinePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/threads/{thread_id}/messages:
+    post:
+      operationId: sendMessage
+      description: Queue a message. A repeated `clientId` gives 200. A `sendRestriction`
+        gives 409 with that code.
+      parameters:
+      - in: path
+        name: thread_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendMessage'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/threads/{thread_id}/notes:
+    post:
+      operationId: createNote
+      parameters:
+      - in: path
+        name: thread_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateNote'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/threads/unread-counts:
+    get:
+      operationId: getUnreadCounts
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCounts'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Block:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        address:
+          type: string
+        blockedAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - blockedAt
+    BlockAddress:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        address:
+          type: string
+          maxLength: 256
+      required:
+      - address
+    BlockPage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     CodeRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -240,15 +748,68 @@ components:
       required:
       - code
       - email
-    ContactsChanged:
+    Counterpart:
       type: object
-      description: One event covers a whole write, which can be an import of 100,000
-        contacts.
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
       properties:
-        lastRevision:
-          type: integer
+        address:
+          type: string
+          description: An E.164 number, a short code or a sender name.
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          nullable: true
+        company:
+          type: string
+          nullable: true
+        isBlocked:
+          type: boolean
+        isOptedOut:
+          type: boolean
       required:
-      - lastRevision
+      - address
+      - company
+      - contactId
+      - isBlocked
+      - isOptedOut
+      - name
+    CreateNote:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        body:
+          type: string
+          maxLength: 5000
+        clientId:
+          type: string
+          description: A repeated value returns the note that it first created.
+          maxLength: 128
+      required:
+      - body
+    DeletedNote:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        callId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - callId
+      - id
+      - threadId
     DeviceToken:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -312,6 +873,141 @@ components:
       - key
       - mime
       - width
+    Message:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        type:
+          type: string
+          enum:
+          - message
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          nullable: true
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+        body:
+          type: string
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+        senderUserId:
+          type: string
+          format: uuid
+          nullable: true
+        fromAddress:
+          type: string
+          nullable: true
+          description: The author of an inbound message.
+        status:
+          enum:
+          - queued
+          - sent
+          - delivered
+          - failed
+          - received
+          type: string
+        failureReason:
+          enum:
+          - invalid_destination
+          - unreachable
+          - expired
+          - too_large
+          - unsupported
+          - rejected
+          - unconfirmed
+          - carrier_unavailable
+          - number_released
+          - blocked
+          - opted_out
+          - null
+          type: string
+          nullable: true
+        isAutoReply:
+          type: boolean
+        providerId:
+          type: string
+          nullable: true
+        version:
+          type: integer
+          description: The higher version is newer.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - clientId
+      - createdAt
+      - direction
+      - failureReason
+      - fromAddress
+      - id
+      - isAutoReply
+      - media
+      - providerId
+      - senderUserId
+      - status
+      - threadId
+      - type
+      - version
+    Note:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        type:
+          type: string
+          enum:
+          - note
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        callId:
+          type: string
+          format: uuid
+          nullable: true
+        clientId:
+          type: string
+          nullable: true
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        body:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - authorId
+      - body
+      - callId
+      - clientId
+      - createdAt
+      - editedAt
+      - id
+      - threadId
+      - type
     Notification:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -362,6 +1058,37 @@ components:
       - missedCall
       - transfer
       - voicemail
+    NumberUnreadCount:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        numberId:
+          type: string
+          format: uuid
+        count:
+          type: integer
+      required:
+      - count
+      - numberId
+    OpenThread:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        numberId:
+          type: string
+          format: uuid
+        counterpartE164s:
+          type: array
+          items:
+            type: string
+            maxLength: 256
+          maxItems: 50
+          minItems: 1
+      required:
+      - counterpartE164s
+      - numberId
     PatchedNotificationSettings:
       type: object
       description: Whether each kind of notification is enabled.
@@ -376,16 +1103,120 @@ components:
           type: boolean
         transfer:
           type: boolean
+    PatchedUpdateNote:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        body:
+          type: string
+          maxLength: 5000
+    PatchedUpdateThread:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        state:
+          enum:
+          - open
+          - done
+          type: string
+          description: '`done` also clears unread for everyone.'
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        isUnread:
+          type: boolean
+          description: Applies to the requesting user.
+    SendAddressedMessage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        clientId:
+          type: string
+          description: A repeated value returns the message that the first request
+            created.
+          maxLength: 128
+        body:
+          type: string
+          description: At most 1,600 characters.
+        mediaKeys:
+          type: array
+          items:
+            type: string
+            maxLength: 64
+          description: At most 10, and 5 MB in total.
+        numberId:
+          type: string
+          format: uuid
+        counterpartE164s:
+          type: array
+          items:
+            type: string
+            maxLength: 256
+          maxItems: 50
+          minItems: 1
+      required:
+      - clientId
+      - counterpartE164s
+      - numberId
+    SendMessage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        clientId:
+          type: string
+          description: A repeated value returns the message that the first request
+            created.
+          maxLength: 128
+        body:
+          type: string
+          description: At most 1,600 characters.
+        mediaKeys:
+          type: array
+          items:
+            type: string
+            maxLength: 64
+          description: At most 10, and 5 MB in total.
+      required:
+      - clientId
     ServerEvents:
       type: object
       properties:
-        contacts:changed:
-          $ref: '#/components/schemas/ContactsChanged'
+        message:new:
+          $ref: '#/components/schemas/Message'
+        message:status:
+          $ref: '#/components/schemas/Message'
+        note:deleted:
+          $ref: '#/components/schemas/DeletedNote'
+        note:new:
+          $ref: '#/components/schemas/Note'
+        note:updated:
+          $ref: '#/components/schemas/Note'
         notification:new:
           $ref: '#/components/schemas/Notification'
+        thread:assigned:
+          $ref: '#/components/schemas/Thread'
+        thread:updated:
+          $ref: '#/components/schemas/Thread'
+        transfer:new:
+          $ref: '#/components/schemas/Transfer'
+        typing:changed:
+          $ref: '#/components/schemas/Typing'
       required:
-      - contacts:changed
+      - message:new
+      - message:status
+      - note:deleted
+      - note:new
+      - note:updated
       - notification:new
+      - thread:assigned
+      - thread:updated
+      - transfer:new
+      - typing:changed
     SignIn:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -398,6 +1229,258 @@ components:
       required:
       - token
       - user
+    Snippet:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        type:
+          enum:
+          - message
+          - call
+          - note
+          - transfer
+          type: string
+        itemId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        direction:
+          enum:
+          - in
+          - out
+          - null
+          type: string
+          nullable: true
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The sender, the author, the member on the call, or the target
+            of the transfer.
+        fromAddress:
+          type: string
+          nullable: true
+          description: The author of an inbound message.
+        messageStatus:
+          type: string
+          nullable: true
+          description: The `status` of a message.
+        mediaCount:
+          type: integer
+        imageCount:
+          type: integer
+        callState:
+          type: string
+          nullable: true
+          description: The `state` of a call.
+        durationSec:
+          type: integer
+      required:
+      - callState
+      - direction
+      - durationSec
+      - fromAddress
+      - imageCount
+      - itemId
+      - mediaCount
+      - messageStatus
+      - text
+      - type
+      - userId
+    Thread:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        numberId:
+          type: string
+          format: uuid
+        counterpartE164s:
+          type: array
+          items:
+            type: string
+          description: Empty if the caller withheld the number.
+        counterparts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Counterpart'
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        state:
+          enum:
+          - open
+          - done
+          type: string
+        lastActivityAt:
+          type: string
+          format: date-time
+        unreadBy:
+          type: array
+          items:
+            type: string
+            format: uuid
+        snippet:
+          allOf:
+          - $ref: '#/components/schemas/Snippet'
+          nullable: true
+        sendRestriction:
+          enum:
+          - number_released
+          - withheld
+          - no_reply_address
+          - too_many_recipients
+          - blocked
+          - opted_out
+          - null
+          type: string
+          nullable: true
+        version:
+          type: integer
+          description: The higher version is newer.
+      required:
+      - assigneeId
+      - counterpartE164s
+      - counterparts
+      - id
+      - lastActivityAt
+      - numberId
+      - sendRestriction
+      - snippet
+      - state
+      - unreadBy
+      - version
+      - workspaceId
+    ThreadPage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Thread'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    TimelineItem:
+      oneOf:
+      - $ref: '#/components/schemas/Message'
+      - $ref: '#/components/schemas/Note'
+      - $ref: '#/components/schemas/Transfer'
+    TimelinePage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineItem'
+          readOnly: true
+          description: Newest first.
+        next:
+          type: string
+          nullable: true
+          description: The cursor of the older items.
+        previous:
+          type: string
+          nullable: true
+          description: The cursor of the newer items.
+      required:
+      - next
+      - previous
+      - results
+    Transfer:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        type:
+          type: string
+          enum:
+          - transfer
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        callId:
+          type: string
+          format: uuid
+          nullable: true
+        fromUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toE164:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - warm
+          - cold
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - callId
+      - createdAt
+      - fromUserId
+      - id
+      - kind
+      - threadId
+      - toE164
+      - toUserId
+      - type
+    Typing:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        threadId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+      required:
+      - threadId
+      - userId
+    UnreadCounts:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        total:
+          type: integer
+        numbers:
+          type: array
+          items:
+            $ref: '#/components/schemas/NumberUnreadCount'
+          description: Only numbers with an unread thread.
+      required:
+      - numbers
+      - total
     UploadMedia:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.carrier import views
+
+urlpatterns = [
+    path("messages", views.MessagesView.as_view()),
+    path("receipts", views.ReceiptsView.as_view()),
+    path("attachments/<int:attachment_id>", views.AttachmentView.as_view()),
+]

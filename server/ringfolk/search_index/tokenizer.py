@@ -21,11 +21,11 @@ LOCAL_NUMBER_LENGTH = 7
 LINE_NUMBER_LENGTH = 4
 
 _UNSPACED = r"[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}]"
-_LETTER = r"[[\p{L}\p{N}\p{M}]--ʼ]"
+_LETTER = r"[[\p{L}\p{N}\p{M}]--\u02bc]"
 _WORD = rf"[{_LETTER}--{_UNSPACED}]+"
 WORD_PATTERN = regex.compile(_WORD, regex.V1)
 CHUNK_PATTERN = regex.compile(
-    rf"(?P<word>{_WORD})(?:[-'’ʼ.,@_/&](?P<word>{_WORD}))*"
+    rf"(?P<word>{_WORD})(?:[-'’\u02bc.,@_/&](?P<word>{_WORD}))*"
     rf"|(?P<unspaced>[{_LETTER}&&{_UNSPACED}]+)"
     r"|(?P<word>\p{Extended_Pictographic})",
     regex.V1,

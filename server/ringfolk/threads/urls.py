@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringfolk.threads import views
+
+urlpatterns = [
+    path("threads", views.ThreadListView.as_view()),
+    path("threads/unread-counts", views.UnreadCountsView.as_view()),
+    path("threads/<uuid:thread_id>", views.ThreadView.as_view()),
+    path("blocks", views.BlockListView.as_view()),
+]

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringfolk.timeline import views
+
+urlpatterns = [
+    path("threads/<uuid:thread_id>/items", views.TimelineView.as_view()),
+    path("threads/<uuid:thread_id>/notes", views.ThreadNotesView.as_view()),
+    path("notes/<uuid:note_id>", views.NoteView.as_view()),
+]

@@ -3,8 +3,9 @@
 import django.contrib.postgres.fields
 import django.db.models.deletion
 import django.utils.timezone
-import ringfolk.media.models
 from django.db import migrations, models
+
+import ringfolk.media.models
 
 
 class Migration(migrations.Migration):

@@ -1,0 +1,156 @@
+"""Stores inbound messages. No limit applies and no sender is refused."""
+
+import logging
+import re
+from collections.abc import Sequence
+
+from django.core.files.base import ContentFile
+from django.db import transaction
+from django.db.models import Q
+
+from ringfolk.core.phone_numbers import normalize_inbound_address
+from ringfolk.gateways.messaging import Attachment, InboundMessage
+from ringfolk.media.models import MediaKind
+from ringfolk.media.serializers import MediaDescriptor, describe_media
+from ringfolk.media.services import store_media
+from ringfolk.messaging.locks import acquire_transaction_lock
+from ringfolk.messaging.models import Message, MessageStatus
+from ringfolk.messaging.store import build_message_snippet, insert_message
+from ringfolk.notifications.services import NotificationKind, send_notification
+from ringfolk.numbers.models import NumberStatus, PhoneNumber
+from ringfolk.threads.models import Direction, Thread, ThreadState
+from ringfolk.threads.restrictions import apply_consent_keyword
+from ringfolk.threads.selectors import is_blocked, lock_thread
+from ringfolk.threads.services import ThreadChange, UnreadChange, create_withheld_thread, get_or_create_thread
+from ringfolk.threads.snippets import shorten_text
+
+logger = logging.getLogger(__name__)
+
+# Identifiers are B-tree keys. No protocol permits an address or id of this length.
+MAX_IDENTIFIER_LENGTH = 256
+# Every written format of a phone number ends with the same digits.
+COMPARED_SUFFIX_LENGTH = 6
+
+
+def clean_text(text: str) -> str:
+    """Remove what PostgreSQL cannot store: U+0000, and surrogates that form no pair."""
+    return text.replace("\0", "").encode("utf-16-le", "surrogatepass").decode("utf-16-le", "replace")
+
+
+def clean_identifier(text: str) -> str:
+    return clean_text(text).strip()[:MAX_IDENTIFIER_LENGTH]
+
+
+@transaction.atomic
+def receive_message(inbound: InboundMessage) -> list[Message]:
+    """Store a copy for each business number among the recipients. Return the copies, new or not."""
+    recipients = [clean_identifier(address) for address in inbound.to_addresses]
+    numbers = _find_recipient_numbers(recipients)
+    if not numbers:
+        logger.warning("No active number is among the recipients %s of an inbound message.", recipients)
+    return [_receive_on_number(number, inbound, recipients) for number in numbers]
+
+
+def _find_recipient_numbers(recipients: Sequence[str]) -> list[PhoneNumber]:
+    """A national format has a meaning only in a country, so each candidate's own country decides."""
+    is_candidate = Q(pk__in=[])
+    for address in recipients:
+        digits = re.sub(r"[^0-9]", "", address)
+        is_candidate |= Q(e164=f"+{digits}")
+        if not address.startswith("+") and len(digits) >= COMPARED_SUFFIX_LENGTH:
+            is_candidate |= Q(e164__endswith=digits[-COMPARED_SUFFIX_LENGTH:])
+    candidates = PhoneNumber.objects.filter(is_candidate, status=NumberStatus.ACTIVE).select_related(
+        "workspace"
+    )
+    return [
+        number
+        for number in candidates.order_by("id")
+        if any(_is_address_of(number, address) for address in recipients)
+    ]
+
+
+def _is_address_of(number: PhoneNumber, address: str) -> bool:
+    return (
+        address == number.e164 or normalize_inbound_address(address, number.workspace.country) == number.e164
+    )
+
+
+def _receive_on_number(number: PhoneNumber, inbound: InboundMessage, recipients: Sequence[str]) -> Message:
+    country = number.workspace.country
+    sender = normalize_inbound_address(clean_identifier(inbound.from_address), country)
+    provider_id = clean_identifier(inbound.provider_id or "") or None
+    if duplicate := _find_duplicate(number, provider_id):
+        return duplicate
+    body = clean_text(inbound.body)
+    is_sender_blocked = is_blocked(number.workspace_id, sender)
+    other_recipients = (address for address in recipients if not _is_address_of(number, address))
+    participants = {sender, *(normalize_inbound_address(address, country) for address in other_recipients)}
+    apply_consent_keyword(number.workspace_id, sender, body, inbound.received_at)
+    thread = _get_inbound_thread(number, participants, is_sender_blocked=is_sender_blocked)
+    change = ThreadChange(lock_thread(thread.id))
+    message = Message(
+        direction=Direction.INBOUND,
+        status=MessageStatus.RECEIVED,
+        from_address=sender or None,
+        provider_id=provider_id,
+        body=body,
+        media=[_store_attachment(number, attachment) for attachment in inbound.attachments],
+        is_blocked=is_sender_blocked,
+        created_at=inbound.received_at,
+    )
+    if is_sender_blocked:
+        insert_message(change, message, reopen=False, unread=UnreadChange.KEEP)
+    else:
+        insert_message(change, message, reopen=True, unread=UnreadChange.MARK)
+        _notify_members(change, message, country)
+    return message
+
+
+def _find_duplicate(number: PhoneNumber, provider_id: str | None) -> Message | None:
+    if provider_id is None:
+        return None
+    # A concurrent delivery of the same message waits here, and then finds the committed row.
+    acquire_transaction_lock(f"inbound:{number.id}:{provider_id}")
+    try:
+        return Message.objects.get(direction=Direction.INBOUND, number_id=number.id, provider_id=provider_id)
+    except Message.DoesNotExist:
+        return None
+
+
+def _get_inbound_thread(number: PhoneNumber, participants: set[str], *, is_sender_blocked: bool) -> Thread:
+    addresses = participants - {number.e164, ""}
+    if not addresses:
+        return create_withheld_thread(number)
+    initial_state = ThreadState.DONE if is_sender_blocked else ThreadState.OPEN
+    return get_or_create_thread(number, addresses, initial_state=initial_state)
+
+
+def _store_attachment(number: PhoneNumber, attachment: Attachment) -> MediaDescriptor:
+    media = store_media(
+        ContentFile(attachment.content),
+        workspace_id=number.workspace_id,
+        number_id=number.id,
+        kind=MediaKind.ATTACHMENT,
+        mime=attachment.mime,
+        filename=attachment.filename,
+    )
+    return describe_media(media)
+
+
+def _notify_members(change: ThreadChange, message: Message, country: str) -> None:
+    authors = [party for party in change.details.counterparts if party.address == message.from_address]
+    send_notification(
+        change.audience_ids,
+        kind=NotificationKind.MESSAGE,
+        title=authors[0].format_name(country) if authors else change.details.format_title(country),
+        body=shorten_text(message.body) or _describe_attachments(message),
+        thread_id=change.thread.id,
+    )
+
+
+def _describe_attachments(message: Message) -> str:
+    snippet = build_message_snippet(message)
+    if snippet.media_count == 0:
+        return "Empty message"
+    noun = "picture" if snippet.image_count == snippet.media_count else "attachment"
+    return f"{snippet.media_count} {noun}{'' if snippet.media_count == 1 else 's'}"

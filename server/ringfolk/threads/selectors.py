@@ -1,0 +1,92 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db import models
+from django.db.models import Count, QuerySet
+
+from ringfolk.accounts.models import User
+from ringfolk.core.errors import NotFoundError
+from ringfolk.numbers.selectors import get_visible_number, get_visible_number_ids, require_number_access
+from ringfolk.threads.models import CounterpartStatus, Thread, ThreadState
+
+
+class ThreadFilter(models.TextChoices):
+    OPEN = "open"
+    MINE = "mine"
+    UNREAD = "unread"
+    DONE = "done"
+
+
+def filter_visible_threads(user: User) -> QuerySet[Thread]:
+    threads = Thread.objects.filter(workspace_id=user.workspace_id)
+    return threads if user.is_admin else threads.filter(number_id__in=get_visible_number_ids(user))
+
+
+def filter_inbox_threads(
+    user: User,
+    *,
+    number_id: UUID | None = None,
+    thread_filter: str | None = None,
+    counterpart_addresses: Sequence[str] = (),
+) -> QuerySet[Thread]:
+    if number_id is None:
+        threads = filter_visible_threads(user)
+    else:
+        threads = Thread.objects.filter(number=get_visible_number(user, number_id))
+    if counterpart_addresses:
+        threads = threads.filter(counterpart_e164s__overlap=list(counterpart_addresses))
+    match thread_filter:
+        case ThreadFilter.OPEN:
+            # Opening a composer creates a thread, which the team need not see until it has an item.
+            threads = threads.filter(state=ThreadState.OPEN, snippet__isnull=False)
+        case ThreadFilter.MINE:
+            threads = threads.filter(state=ThreadState.OPEN, assignee=user)
+        case ThreadFilter.UNREAD:
+            threads = threads.filter(unread_by__contains=[user.id])
+        case ThreadFilter.DONE:
+            threads = threads.filter(state=ThreadState.DONE)
+    return threads.prefetch_related("number")
+
+
+def get_visible_thread(user: User, thread_id: UUID) -> Thread:
+    return _get_accessible_thread(user, Thread.objects.select_related("number"), thread_id)
+
+
+def lock_visible_thread(user: User, thread_id: UUID) -> Thread:
+    return _get_accessible_thread(user, _select_for_update(), thread_id)
+
+
+def lock_thread(thread_id: UUID) -> Thread:
+    """Lock the row that serializes every change to the thread and to its messages."""
+    return _select_for_update().get(id=thread_id)
+
+
+def count_unread_threads(user: User) -> int:
+    return filter_visible_threads(user).filter(unread_by__contains=[user.id]).count()
+
+
+def count_unread_threads_by_number(user: User) -> dict[UUID, int]:
+    unread_threads = filter_visible_threads(user).filter(unread_by__contains=[user.id])
+    return dict(unread_threads.values_list("number_id").annotate(Count("id")))
+
+
+def filter_blocks(workspace_id: UUID) -> QuerySet[CounterpartStatus]:
+    return CounterpartStatus.objects.filter(workspace_id=workspace_id, blocked_at__isnull=False)
+
+
+def is_blocked(workspace_id: UUID, address: str) -> bool:
+    return filter_blocks(workspace_id).filter(address=address).exists()
+
+
+def _select_for_update() -> QuerySet[Thread]:
+    # no_key lets other transactions insert rows that refer to the thread.
+    return Thread.objects.select_related("number").select_for_update(of=["self"], no_key=True)
+
+
+def _get_accessible_thread(user: User, threads: QuerySet[Thread], thread_id: UUID) -> Thread:
+    try:
+        thread = threads.get(id=thread_id, workspace_id=user.workspace_id)
+    except Thread.DoesNotExist:
+        raise NotFoundError("not_found", f"No thread has id {thread_id}.") from None
+    require_number_access(user, thread.number)
+    return thread

@@ -1,0 +1,167 @@
+from collections.abc import Iterable, Sequence
+from datetime import datetime
+from enum import Enum, auto
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import F
+
+from ringfolk.accounts.models import User
+from ringfolk.accounts.selectors import get_workspace
+from ringfolk.core.errors import InvalidInputError
+from ringfolk.core.phone_numbers import normalize_inbound_address, parse_dial_target
+from ringfolk.events.publisher import publish_event
+from ringfolk.numbers.models import PhoneNumber
+from ringfolk.numbers.selectors import get_number_audience_ids, get_visible_number, require_active_number
+from ringfolk.search_index.models import EntryKind
+from ringfolk.search_index.services import index_item
+from ringfolk.threads.counterparts import (
+    MAX_RECIPIENTS,
+    ThreadDetails,
+    build_counterpart_key,
+    get_thread_details,
+)
+from ringfolk.threads.events import THREAD_UPDATED
+from ringfolk.threads.models import Thread, ThreadState
+from ringfolk.threads.selectors import lock_thread
+from ringfolk.threads.snippets import Snippet
+
+
+class UnreadChange(Enum):
+    KEEP = auto()
+    # For everyone with access to the number.
+    MARK = auto()
+    CLEAR = auto()
+
+
+class ThreadChange:
+    """Collects changes to a locked thread, then saves and publishes them once."""
+
+    def __init__(self, locked_thread: Thread) -> None:
+        self.thread = locked_thread
+        self.details: ThreadDetails = get_thread_details(locked_thread)
+        self.audience_ids: list[UUID] = get_number_audience_ids(locked_thread.number)
+
+    def add_activity(
+        self,
+        snippet: Snippet,
+        occurred_at: datetime,
+        *,
+        reopen: bool = False,
+        unread: UnreadChange = UnreadChange.KEEP,
+    ) -> None:
+        """Record a new item or a change to one. An older item never replaces a newer snippet."""
+        thread = self.thread
+        if thread.snippet is None or occurred_at >= thread.last_activity_at:
+            thread.snippet, thread.last_activity_at = snippet.to_json(), occurred_at
+        else:
+            self.refresh_snippet(snippet)
+        if reopen:
+            thread.state = ThreadState.OPEN
+        if unread is not UnreadChange.KEEP:
+            thread.unread_by = self.audience_ids if unread is UnreadChange.MARK else []
+
+    def refresh_snippet(self, snippet: Snippet) -> None:
+        if is_latest_item(self.thread, snippet.item_id):
+            self.thread.snippet = snippet.to_json()
+
+    def save(self) -> None:
+        self.thread.version += 1
+        self.thread.save(
+            update_fields=["assignee", "state", "last_activity_at", "unread_by", "snippet", "version"]
+        )
+        publish_event(THREAD_UPDATED, self.details, self.audience_ids)
+
+
+def is_latest_item(thread: Thread, item_id: UUID) -> bool:
+    return thread.snippet is not None and thread.snippet["item_id"] == str(item_id)
+
+
+@transaction.atomic(savepoint=False)
+def get_or_create_thread(
+    number: PhoneNumber, addresses: Iterable[str], *, initial_state: ThreadState = ThreadState.OPEN
+) -> Thread:
+    """Return the thread of `number` with the normalized `addresses`, which can be in any order."""
+    counterpart_addresses = sorted(set(addresses))
+    thread, is_new = Thread.objects.get_or_create(
+        number=number,
+        counterpart_key=build_counterpart_key(counterpart_addresses),
+        defaults={
+            "workspace_id": number.workspace_id,
+            "counterpart_e164s": counterpart_addresses,
+            "state": initial_state,
+        },
+    )
+    thread.number = number
+    if is_new:
+        index_item(
+            kind=EntryKind.THREAD,
+            object_id=thread.id,
+            thread=thread,
+            text="\n".join(counterpart_addresses),
+            occurred_at=thread.last_activity_at,
+        )
+    return thread
+
+
+def create_withheld_thread(number: PhoneNumber) -> Thread:
+    return Thread.objects.create(workspace_id=number.workspace_id, number=number, counterpart_e164s=[])
+
+
+def open_thread(user: User, number_id: UUID, written_addresses: Sequence[str]) -> Thread:
+    """Get or create a thread from addresses in any written format.
+
+    Only a new thread needs valid phone numbers: an existing one can be with a short code.
+    """
+    number = get_visible_number(user, number_id)
+    country = get_workspace(user).country
+    addresses = {normalize_inbound_address(text, country) for text in written_addresses} - {number.e164}
+    existing_thread = Thread.objects.filter(
+        number=number, counterpart_key=build_counterpart_key(addresses)
+    ).first()
+    if existing_thread is not None:
+        existing_thread.number = number
+        return existing_thread
+    require_active_number(number)
+    e164s = {parse_dial_target(text, country) for text in written_addresses} - {number.e164}
+    if not e164s:
+        raise _build_counterpart_error("own_number", f"must contain a number other than {number.e164}")
+    if len(e164s) > MAX_RECIPIENTS:
+        raise _build_counterpart_error(
+            "too_many_recipients", f"has {len(e164s)} numbers; the limit is {MAX_RECIPIENTS}"
+        )
+    return get_or_create_thread(number, e164s)
+
+
+@transaction.atomic(savepoint=False)
+def record_activity(
+    thread: Thread,
+    snippet: Snippet,
+    occurred_at: datetime,
+    *,
+    reopen: bool = False,
+    unread: UnreadChange = UnreadChange.KEEP,
+) -> None:
+    """Lock the thread and record an item. Repeat the call, with the same time, when the item changes."""
+    change = ThreadChange(lock_thread(thread.id))
+    change.add_activity(snippet, occurred_at, reopen=reopen, unread=unread)
+    change.save()
+
+
+def refresh_snippet(locked_thread: Thread, snippet: Snippet) -> None:
+    """Update the snippet if it describes the item that changed."""
+    if is_latest_item(locked_thread, snippet.item_id):
+        change = ThreadChange(locked_thread)
+        change.refresh_snippet(snippet)
+        change.save()
+
+
+def unassign_threads(user_id: UUID, number_ids: Iterable[UUID]) -> None:
+    """Unassign the user's threads. There can be thousands, so the caller publishes one access event."""
+    Thread.objects.filter(assignee_id=user_id, number_id__in=list(number_ids)).update(
+        assignee=None, version=F("version") + 1
+    )
+
+
+def _build_counterpart_error(code: str, problem: str) -> InvalidInputError:
+    return InvalidInputError(code, f"counterpartE164s {problem}.", {"counterpartE164s": [code]})
