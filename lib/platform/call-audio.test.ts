@@ -65,7 +65,6 @@ async function connectCall(callId = CALL_ID): Promise<FakeSipWebSocket> {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
-  jest.spyOn(console, "log").mockImplementation();
   Object.assign(globalThis, { WebSocket: FakeSipWebSocket });
   states = [];
   callAudio = createCallAudio();

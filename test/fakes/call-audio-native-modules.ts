@@ -97,3 +97,5 @@ Object.assign(NativeModules, {
 // React Native defines `navigator` at startup; Jest does not.
 Object.assign(globalThis, { navigator: globalThis.navigator ?? {} });
 jest.spyOn(PermissionsAndroid, "request").mockResolvedValue("granted");
+// react-native-webrtc logs every call to its native module.
+jest.spyOn(console, "log").mockImplementation();
