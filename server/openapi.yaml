@@ -125,6 +125,244 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/contacts:
+    get:
+      operationId: listContacts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 2000
+          minLength: 1
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - contacts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createContact
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactInput'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/contacts/{contact_id}:
+    get:
+      operationId: getContact
+      parameters:
+      - in: path
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateContact
+      parameters:
+      - in: path
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedContactInput'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteContact
+      parameters:
+      - in: path
+        name: contact_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/contacts/export:
+    get:
+      operationId: exportContacts
+      tags:
+      - contacts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/contacts/import:
+    post:
+      operationId: importContactFile
+      tags:
+      - contacts
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CsvImport'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/contacts/import/address-book:
+    post:
+      operationId: importAddressBook
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddressBookImport'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/contacts/lookup:
+    get:
+      operationId: lookUpContact
+      description: Return the contact whose name is shown for a number, or null.
+      parameters:
+      - in: query
+        name: number
+        schema:
+          type: string
+          maxLength: 200
+          minLength: 1
+        required: true
+      tags:
+      - contacts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactLookup'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/device-tokens:
     post:
       operationId: registerDeviceToken
@@ -397,6 +635,166 @@ paths:
       description: Succeeds while PostgreSQL and Redis answer; otherwise 503.
       tags:
       - ready
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/sync-keys:
+    get:
+      operationId: listSyncKeys
+      tags:
+      - sync-keys
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncKeyPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSyncKey
+      tags:
+      - sync-keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncKeyInput'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedSyncKey'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/sync-keys/{key_id}:
+    delete:
+      operationId: revokeSyncKey
+      parameters:
+      - in: path
+        name: key_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sync-keys
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/sync/changes:
+    get:
+      operationId: listContactChanges
+      description: List the contacts that changed after `cursor`; without one, every
+        contact.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 2000
+          minLength: 1
+      tags:
+      - sync
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactChangePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/sync/contacts/{external_id}:
+    put:
+      operationId: upsertExternalContact
+      description: Create or update a contact. An omitted `company` is kept, and null
+        removes it.
+      parameters:
+      - in: path
+        name: external_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactDetails'
+        required: true
+      security:
+      - syncKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteExternalContact
+      description: Only subclasses accept a sync key; every other route treats it
+        as an unknown token.
+      parameters:
+      - in: path
+        name: external_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - sync
+      security:
+      - syncKey: []
       responses:
         '204':
           description: No response body
@@ -684,6 +1082,38 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AddressBookEntry:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        name:
+          type: string
+          default: ''
+        company:
+          type: string
+          default: ''
+        phoneNumbers:
+          type: array
+          items:
+            type: string
+      required:
+      - phoneNumbers
+    AddressBookImport:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/AddressBookEntry'
+          maxItems: 100000
+        dryRun:
+          type: boolean
+          default: false
+      required:
+      - entries
     Block:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -748,6 +1178,173 @@ components:
       required:
       - code
       - email
+    Contact:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        e164s:
+          type: array
+          items:
+            type: string
+        company:
+          type: string
+          nullable: true
+        externalId:
+          type: string
+          nullable: true
+        source:
+          enum:
+          - manual
+          - device
+          - csv
+          - external
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - company
+      - e164s
+      - externalId
+      - id
+      - name
+      - source
+      - updatedAt
+      - workspaceId
+    ContactChange:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        externalId:
+          type: string
+          nullable: true
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/Contact'
+          nullable: true
+          description: Null if the contact was deleted.
+      required:
+      - contact
+      - externalId
+      - id
+    ContactChangePage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactChange'
+        next:
+          type: string
+          nullable: true
+          description: Null when no further change exists yet.
+        cursor:
+          type: string
+          description: Store this, and pass it to receive later changes.
+      required:
+      - cursor
+      - next
+      - results
+    ContactDetails:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        e164s:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          description: Phone numbers in any format.
+          maxItems: 50
+          minItems: 1
+        company:
+          type: string
+          nullable: true
+          maxLength: 200
+      required:
+      - e164s
+      - name
+    ContactInput:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        e164s:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          description: Phone numbers in any format.
+          maxItems: 50
+          minItems: 1
+        company:
+          type: string
+          nullable: true
+          maxLength: 200
+        externalId:
+          type: string
+          nullable: true
+          maxLength: 200
+      required:
+      - e164s
+      - name
+    ContactLookup:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/Contact'
+          nullable: true
+      required:
+      - contact
+    ContactPage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ContactsChanged:
+      type: object
+      description: One event covers a whole write, which can be an import of 100,000
+        contacts.
+      properties:
+        lastRevision:
+          type: integer
+      required:
+      - lastRevision
     Counterpart:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -791,6 +1388,35 @@ components:
           maxLength: 128
       required:
       - body
+    CreatedSyncKey:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        key:
+          $ref: '#/components/schemas/SyncKey'
+        secret:
+          type: string
+          description: Returned only once.
+      required:
+      - key
+      - secret
+    CsvImport:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+        mapping:
+          description: 'A JSON object from column name to field, such as {"Reach at":
+            "phone"}. Other columns keep the field that their header suggests.'
+      required:
+      - file
     DeletedNote:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -846,6 +1472,116 @@ components:
       required:
       - code
       - message
+    ImportColumn:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        name:
+          type: string
+        field:
+          enum:
+          - name
+          - firstName
+          - middleName
+          - lastName
+          - company
+          - phone
+          - externalId
+          - ignore
+          type: string
+        sample:
+          type: string
+      required:
+      - field
+      - name
+      - sample
+    ImportReport:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        dryRun:
+          type: boolean
+        rowCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        mergedCount:
+          type: integer
+          description: Rows that repeat the contact of another row.
+        skippedCount:
+          type: integer
+        skippedNumberCount:
+          type: integer
+          description: Invalid numbers in imported rows.
+        skippedRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedValue'
+          description: The first 1,000.
+        skippedNumbers:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedValue'
+          description: The first 1,000.
+        sampleContacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSample'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        missingFields:
+          type: array
+          items:
+            enum:
+            - name
+            - firstName
+            - middleName
+            - lastName
+            - company
+            - phone
+            - externalId
+            - ignore
+            type: string
+      required:
+      - columns
+      - createdCount
+      - dryRun
+      - mergedCount
+      - missingFields
+      - rowCount
+      - sampleContacts
+      - skippedCount
+      - skippedNumberCount
+      - skippedNumbers
+      - skippedRows
+      - unchangedCount
+      - updatedCount
+    ImportSample:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        name:
+          type: string
+        company:
+          type: string
+          nullable: true
+        e164s:
+          type: array
+          items:
+            type: string
+      required:
+      - company
+      - e164s
+      - name
     Media:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -1089,6 +1825,30 @@ components:
       required:
       - counterpartE164s
       - numberId
+    PatchedContactInput:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        e164s:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          description: Phone numbers in any format.
+          maxItems: 50
+          minItems: 1
+        company:
+          type: string
+          nullable: true
+          maxLength: 200
+        externalId:
+          type: string
+          nullable: true
+          maxLength: 200
     PatchedNotificationSettings:
       type: object
       description: Whether each kind of notification is enabled.
@@ -1186,6 +1946,8 @@ components:
     ServerEvents:
       type: object
       properties:
+        contacts:changed:
+          $ref: '#/components/schemas/ContactsChanged'
         message:new:
           $ref: '#/components/schemas/Message'
         message:status:
@@ -1207,6 +1969,7 @@ components:
         typing:changed:
           $ref: '#/components/schemas/Typing'
       required:
+      - contacts:changed
       - message:new
       - message:status
       - note:deleted
@@ -1229,6 +1992,33 @@ components:
       required:
       - token
       - user
+    SkippedValue:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        row:
+          type: integer
+          description: From 1, counting the header and blank rows.
+        reason:
+          enum:
+          - missing_name
+          - missing_phone_number
+          - invalid_phone_number
+          - scientific_notation
+          - text_too_long
+          - too_many_numbers
+          - extra_cells
+          type: string
+        name:
+          type: string
+        value:
+          type: string
+      required:
+      - name
+      - reason
+      - row
+      - value
     Snippet:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -1289,6 +2079,56 @@ components:
       - text
       - type
       - userId
+    SyncKey:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        secretSuffix:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - id
+      - lastUsedAt
+      - name
+      - secretSuffix
+    SyncKeyInput:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        name:
+          type: string
+          maxLength: 60
+      required:
+      - name
+    SyncKeyPage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncKey'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Thread:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -1560,5 +2400,8 @@ components:
       - timezone
   securitySchemes:
     sessionToken:
+      type: http
+      scheme: bearer
+    syncKey:
       type: http
       scheme: bearer

@@ -73,6 +73,7 @@ DEFAULT_BODY_LIMIT_BYTES = MEGABYTE
 BODY_LIMIT_BYTES_BY_PATH = {
     "/api/media": 10 * MEGABYTE,
     "/api/contacts/import": 21 * MEGABYTE,
+    "/api/contacts/import/address-book": 21 * MEGABYTE,
     "/api/carrier/mm7": 25 * MEGABYTE,
 }
 # `BodyLimitMiddleware` enforces the limits above before Django reads a body.

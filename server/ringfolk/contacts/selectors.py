@@ -1,7 +1,27 @@
 from collections.abc import Iterable
+from dataclasses import dataclass
 from uuid import UUID
 
-from ringfolk.contacts.models import Contact
+from django.db.models import QuerySet
+
+from ringfolk.accounts.models import User, Workspace
+from ringfolk.accounts.selectors import get_workspace
+from ringfolk.contacts.models import Contact, DeletedContact, RevisionCounter
+from ringfolk.core.errors import NotFoundError
+from ringfolk.search_index.matching import build_match_condition
+from ringfolk.search_index.models import EntryKind, SearchEntry
+from ringfolk.search_index.tokenizer import tokenize_query
+
+CONTACT_ORDERING = ("sort_name", "id")
+
+
+@dataclass(frozen=True)
+class ContactChange:
+    revision: int
+    id: UUID
+    external_id: str | None
+    # None if the contact was deleted.
+    contact: Contact | None
 
 
 def get_contacts_by_e164(workspace_id: UUID, e164s: Iterable[str]) -> dict[str, Contact]:
@@ -12,3 +32,42 @@ def get_contacts_by_e164(workspace_id: UUID, e164s: Iterable[str]) -> dict[str, 
     contacts = Contact.objects.filter(workspace_id=workspace_id, e164s__overlap=list(requested_e164s))
     newest_first = sorted(contacts, key=lambda contact: (contact.created_at, contact.id), reverse=True)
     return {e164: contact for contact in newest_first for e164 in contact.e164s if e164 in requested_e164s}
+
+
+def get_contact(user: User, contact_id: UUID) -> Contact:
+    contact = get_workspace(user).contacts.filter(id=contact_id).first()
+    if contact is None:
+        raise NotFoundError("not_found", f"Contact {contact_id} does not exist.")
+    return contact
+
+
+def filter_contacts(workspace: Workspace, query: str) -> QuerySet[Contact]:
+    """Return the contacts whose name, company or numbers match `query`; all of them if it is empty."""
+    if not query:
+        return workspace.contacts.all()
+    terms = tokenize_query(query, workspace.country)
+    if not terms:
+        return workspace.contacts.none()
+    entries = SearchEntry.objects.filter(
+        build_match_condition(terms), workspace=workspace, kind=EntryKind.CONTACT
+    )
+    return workspace.contacts.filter(id__in=entries.values("object_id"))
+
+
+def list_changes(workspace_id: UUID, after_revision: int, limit: int) -> list[ContactChange]:
+    """Return the latest change of each contact that changed after `after_revision`, oldest first."""
+    # One upper bound for both queries, so that a commit between them leaves no gap.
+    counter = RevisionCounter.objects.filter(workspace_id=workspace_id).first()
+    bounds = {"revision__gt": after_revision, "revision__lte": counter.last_revision if counter else 0}
+    contacts = Contact.objects.filter(workspace_id=workspace_id, **bounds).order_by("revision")[:limit]
+    deletions = DeletedContact.objects.filter(workspace_id=workspace_id, **bounds).order_by("revision")[
+        :limit
+    ]
+    changes = [
+        *(ContactChange(contact.revision, contact.id, contact.external_id, contact) for contact in contacts),
+        *(
+            ContactChange(deletion.revision, deletion.id, deletion.external_id, None)
+            for deletion in deletions
+        ),
+    ]
+    return sorted(changes, key=lambda change: change.revision)[:limit]

@@ -61,7 +61,8 @@ class SmppSession:
         if self._writer.is_closing():
             raise SessionClosedError(f"The connection closed before {command_name}")
         sequence_number = next(self._request_counter) % MAX_SEQUENCE_NUMBER + 1
-        response = self._pending_responses[sequence_number] = asyncio.get_running_loop().create_future()
+        response: asyncio.Future[Pdu] = asyncio.get_running_loop().create_future()
+        self._pending_responses[sequence_number] = response
         timeout_seconds = self._config.response_timeout_seconds
         try:
             self._writer.write(build_pdu(command_name, sequence_number, status=0, **fields))

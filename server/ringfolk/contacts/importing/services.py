@@ -1,0 +1,147 @@
+"""Previews and applies an import. An import is one transaction, so it is all or nothing."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from typing import TypedDict
+
+from django.db import transaction
+
+from ringfolk.accounts.models import Workspace
+from ringfolk.contacts.importing.columns import ContactField
+from ringfolk.contacts.importing.csv_records import (
+    collect_records,
+    find_missing_fields,
+    get_cell,
+    map_columns,
+)
+from ringfolk.contacts.importing.merge import MergeResult, merge_records
+from ringfolk.contacts.importing.records import ContactRecord, RecordCollector, SkippedValue
+from ringfolk.contacts.importing.table import read_table
+from ringfolk.contacts.limits import MAX_TEXT_LENGTH
+from ringfolk.contacts.models import Contact, ContactSource
+from ringfolk.contacts.services import lock_contacts, save_contacts
+from ringfolk.contacts.text import clean_text
+from ringfolk.core.errors import InvalidInputError
+
+MAX_REPORTED_VALUE_COUNT = 1000
+SAMPLE_CONTACT_COUNT = 5
+SAMPLE_SEARCH_ROW_COUNT = 100
+# Above this count, reading the whole workspace is faster than comparing arrays of numbers.
+MAX_FILTERED_RECORD_COUNT = 200
+
+
+class AddressBookEntry(TypedDict):
+    name: str
+    company: str
+    phone_numbers: list[str]
+
+
+@dataclass(frozen=True)
+class ColumnReport:
+    name: str
+    field: ContactField
+    sample: str
+
+
+@dataclass(frozen=True)
+class ImportReport:
+    """`row_count` is the sum of the created, updated, unchanged, merged and skipped counts."""
+
+    dry_run: bool
+    row_count: int
+    created_count: int
+    updated_count: int
+    unchanged_count: int
+    # Rows that describe the same contact as an earlier row.
+    merged_count: int
+    skipped_count: int
+    skipped_number_count: int
+    skipped_rows: list[SkippedValue]
+    skipped_numbers: list[SkippedValue]
+    sample_contacts: list[Contact]
+    columns: Sequence[ColumnReport]
+    missing_fields: Sequence[ContactField]
+
+
+def import_csv(
+    workspace: Workspace, content: bytes, *, mapping: Mapping[str, str], dry_run: bool
+) -> ImportReport:
+    """A dry run reports a missing column instead of raising, so that the user can assign one."""
+    table = read_table(content)
+    columns = map_columns(table, mapping)
+    missing_fields = find_missing_fields(columns)
+    if missing_fields and not dry_run:
+        field = missing_fields[0].value
+        raise InvalidInputError(
+            f"missing_{field}_column",
+            f"file has no {field} column among {[column.name for column in columns]}. Assign one in mapping.",
+        )
+
+    sample_rows = table.rows[:SAMPLE_SEARCH_ROW_COUNT]
+    column_reports = []
+    for column in columns:
+        sample = next(filter(None, (get_cell(row, column) for row in sample_rows)), "")
+        column_reports.append(ColumnReport(column.name, column.field, clean_text(sample)[:MAX_TEXT_LENGTH]))
+    collector = collect_records(table, columns, workspace.country)
+    result = apply_records(workspace, collector.records, ContactSource.CSV, dry_run=dry_run)
+    return build_report(collector, result, dry_run, column_reports, missing_fields)
+
+
+def import_address_book(
+    workspace: Workspace, entries: Sequence[AddressBookEntry], *, dry_run: bool
+) -> ImportReport:
+    collector = RecordCollector(workspace.country)
+    for row, entry in enumerate(entries, start=1):
+        collector.add_row(
+            row, name=entry["name"], company=entry["company"], phone_texts=entry["phone_numbers"]
+        )
+    result = apply_records(workspace, collector.records, ContactSource.DEVICE, dry_run=dry_run)
+    return build_report(collector, result, dry_run)
+
+
+@transaction.atomic
+def apply_records(
+    workspace: Workspace, records: list[ContactRecord], source: ContactSource, *, dry_run: bool
+) -> MergeResult:
+    counter = None if dry_run else lock_contacts(workspace.id)
+    result = merge_records(workspace.id, source, load_merge_candidates(workspace, records), records)
+    if counter is not None:
+        save_contacts(counter, result.created + result.updated)
+    return result
+
+
+def load_merge_candidates(workspace: Workspace, records: list[ContactRecord]) -> set[Contact]:
+    contacts = workspace.contacts.all()
+    if len(records) > MAX_FILTERED_RECORD_COUNT:
+        return set(contacts)
+    return {
+        *contacts.filter(external_id__in=[record.external_id for record in records if record.external_id]),
+        *contacts.filter(e164s__overlap=[e164 for record in records for e164 in record.e164s]),
+    }
+
+
+def build_report(
+    collector: RecordCollector,
+    result: MergeResult,
+    dry_run: bool,
+    columns: Sequence[ColumnReport] = (),
+    missing_fields: Sequence[ContactField] = (),
+) -> ImportReport:
+    contacts = result.created + result.updated + result.unchanged
+    skipped_rows = sorted(collector.skipped_rows + result.skipped_rows, key=lambda skipped: skipped.row)
+    row_count = len(collector.records) + len(collector.skipped_rows)
+    return ImportReport(
+        dry_run=dry_run,
+        row_count=row_count,
+        created_count=len(result.created),
+        updated_count=len(result.updated),
+        unchanged_count=len(result.unchanged),
+        merged_count=row_count - len(contacts) - len(skipped_rows),
+        skipped_count=len(skipped_rows),
+        skipped_number_count=len(collector.skipped_numbers),
+        skipped_rows=skipped_rows[:MAX_REPORTED_VALUE_COUNT],
+        skipped_numbers=collector.skipped_numbers[:MAX_REPORTED_VALUE_COUNT],
+        sample_contacts=contacts[:SAMPLE_CONTACT_COUNT],
+        columns=columns,
+        missing_fields=missing_fields,
+    )

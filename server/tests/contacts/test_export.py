@@ -1,0 +1,44 @@
+import csv
+import io
+
+import pytest
+
+from tests.contacts.helpers import import_file, post_contact, summarize_contacts
+from tests.helpers import create_client
+
+
+def export_rows(client):
+    return list(csv.reader(io.StringIO(client.get("/api/contacts/export").content.decode("utf-8-sig"))))
+
+
+def test_export_has_a_column_per_number(member_client):
+    post_contact(member_client, name="José Muñoz", e164s=["2125550142", "2125550143"], externalId="7")
+
+    assert export_rows(member_client) == [
+        ["Name", "Company", "Phone 1", "Phone 2", "External ID"],
+        ["José Muñoz", "", "'+12125550142", "'+12125550143", "7"],
+    ]
+
+
+@pytest.mark.parametrize("name", ["=1+1", "+1+1", "-1+1", "@SUM(1)"])
+def test_formula_is_exported_as_text(member_client, name):
+    post_contact(member_client, name=name)
+
+    assert export_rows(member_client)[1][0] == f"'{name}"
+
+
+def test_export_excludes_other_workspaces(member_client, foreign_admin):
+    post_contact(create_client(foreign_admin))
+
+    assert export_rows(member_client)[1:] == []
+
+
+def test_export_imports_into_another_workspace_unchanged(member_client, foreign_admin):
+    post_contact(member_client, name="=1+1", company='"Quoted", Inc; NY')
+    post_contact(member_client, name="'=2", e164s=["718-555-0177", "+44 20 7946 0958"])
+    post_contact(member_client, name="'t Hooft", e164s=["646-555-0111"])
+    foreign_client = create_client(foreign_admin)
+
+    import_file(foreign_client, member_client.get("/api/contacts/export").content)
+
+    assert summarize_contacts(foreign_client) == summarize_contacts(member_client)

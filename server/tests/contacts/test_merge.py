@@ -1,0 +1,49 @@
+from uuid import uuid4
+
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from ringfolk.contacts.importing.merge import merge_records
+from ringfolk.contacts.importing.records import ContactRecord
+from tests.contacts.helpers import generate_e164s
+
+WORKSPACE_ID = uuid4()
+
+# Few distinct values, so that records overlap in every way.
+record_lists = st.lists(
+    st.builds(
+        ContactRecord,
+        row=st.just(1),
+        name=st.sampled_from(["Ana", "Ben", "Cy"]),
+        e164s=st.lists(st.sampled_from(generate_e164s(6)), min_size=1, max_size=3, unique=True).map(tuple),
+        company=st.sampled_from([None, "Acme", "Hudson"]),
+        external_id=st.sampled_from([None, None, "1", "2"]),
+    ),
+    max_size=6,
+)
+
+
+def apply_records(contacts, records):
+    result = merge_records(WORKSPACE_ID, "csv", contacts, records)
+    return contacts + result.created, result
+
+
+@settings(max_examples=500)
+@given(record_lists, record_lists)
+def test_merging_the_same_records_again_changes_nothing(earlier_records, records):
+    contacts, _ = apply_records([], earlier_records)
+    contacts, _ = apply_records(contacts, records)
+
+    _, result = apply_records(contacts, records)
+
+    assert (result.created, result.updated) == ([], [])
+
+
+@given(record_lists, record_lists)
+def test_every_merged_number_belongs_to_a_contact(earlier_records, records):
+    contacts, _ = apply_records([], earlier_records)
+
+    contacts, _ = apply_records(contacts, records)
+
+    stored_e164s = {e164 for contact in contacts for e164 in contact.e164s}
+    assert {e164 for record in records for e164 in record.e164s} <= stored_e164s
