@@ -3,6 +3,84 @@ info:
   title: Ringfolk API
   version: '1'
 paths:
+  /api/analytics:
+    get:
+      operationId: getAnalytics
+      description: Days and hours are in the workspace's time zone. Blocked counterparts
+        are not counted.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first day. The default gives a range of 7 days.
+      - in: query
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last day, inclusive. The default is today.
+      tags:
+      - analytics
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Analytics'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/analytics/export:
+    get:
+      operationId: exportAnalytics
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first day. The default gives a range of 7 days.
+      - in: query
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last day, inclusive. The default is today.
+      tags:
+      - analytics
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/auth/request:
     post:
       operationId: requestSignInCode
@@ -644,6 +722,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/search:
+    get:
+      operationId: search
+      description: Match word prefixes, ignoring case and accents. Every word must
+        match.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first day, in the workspace's time zone.
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 1
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last day, inclusive. Dates do not restrict contacts.
+      tags:
+      - search
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/sync-keys:
     get:
       operationId: listSyncKeys
@@ -1114,6 +1240,135 @@ components:
           default: false
       required:
       - entries
+    Analytics:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        calls:
+          $ref: '#/components/schemas/CallCounts'
+        messages:
+          $ref: '#/components/schemas/MessageCounts'
+        averageWaitSec:
+          type: number
+          format: double
+          nullable: true
+          description: Null without an answered inbound call.
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        timezone:
+          type: string
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsDay'
+          description: Every day of the range, oldest first.
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsHour'
+          description: All 24 hours, summed over the range.
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsMember'
+          description: Current members, and removed ones with activity; most answered
+            calls first.
+        campaigns:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnalyticsCampaign'
+          description: Tags with inbound calls; most calls first, and the null tag
+            last.
+      required:
+      - averageWaitSec
+      - calls
+      - campaigns
+      - days
+      - from
+      - hours
+      - members
+      - messages
+      - timezone
+      - to
+    AnalyticsCampaign:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        tag:
+          type: string
+          nullable: true
+          description: The number's tag at the time of the call.
+        calls:
+          $ref: '#/components/schemas/CallCounts'
+      required:
+      - calls
+      - tag
+    AnalyticsDay:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        calls:
+          $ref: '#/components/schemas/CallCounts'
+        messages:
+          $ref: '#/components/schemas/MessageCounts'
+        averageWaitSec:
+          type: number
+          format: double
+          nullable: true
+          description: Null without an answered inbound call.
+        date:
+          type: string
+          format: date
+      required:
+      - averageWaitSec
+      - calls
+      - date
+      - messages
+    AnalyticsHour:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        hour:
+          type: integer
+          description: From 0 to 23, in the workspace's time zone.
+        calls:
+          $ref: '#/components/schemas/CallCounts'
+      required:
+      - calls
+      - hour
+    AnalyticsMember:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        isRemoved:
+          type: boolean
+        answeredCalls:
+          type: integer
+        outboundCalls:
+          type: integer
+        sentMessages:
+          type: integer
+      required:
+      - answeredCalls
+      - isRemoved
+      - name
+      - outboundCalls
+      - sentMessages
+      - userId
     Block:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -1152,6 +1407,28 @@ components:
       required:
       - next
       - results
+    CallCounts:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        inbound:
+          type: integer
+          description: Equals answered + voicemail + missed.
+        answered:
+          type: integer
+        voicemail:
+          type: integer
+        missed:
+          type: integer
+        outbound:
+          type: integer
+      required:
+      - answered
+      - inbound
+      - missed
+      - outbound
+      - voicemail
     CodeRequest:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -1698,6 +1975,19 @@ components:
       - threadId
       - type
       - version
+    MessageCounts:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        sent:
+          type: integer
+          description: Excludes queued and failed messages.
+        received:
+          type: integer
+      required:
+      - received
+      - sent
     Note:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -1889,6 +2179,101 @@ components:
         isUnread:
           type: boolean
           description: Applies to the requesting user.
+    SearchPage:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+          description: Up to 5 contacts, then the items newest first, then the other
+            contacts.
+        next:
+          type: integer
+          nullable: true
+          description: The next `page`.
+      required:
+      - next
+      - results
+    SearchResult:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        type:
+          enum:
+          - message
+          - note
+          - transcript
+          - voicemail
+          - summary
+          - thread
+          - contact
+          type: string
+          description: '`voicemail` is a voicemail''s transcript. `thread` matches
+            the number of a counterpart.'
+        id:
+          type: string
+          format: uuid
+          description: The id of the message, note, call, thread or contact. Unique
+            together with `type`.
+        threadId:
+          type: string
+          format: uuid
+          nullable: true
+          description: For a contact, its latest visible one-to-one thread, if any.
+        numberId:
+          type: string
+          format: uuid
+          nullable: true
+        counterparts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Counterpart'
+          description: Empty for a contact or a withheld caller.
+        contactName:
+          type: array
+          items:
+            $ref: '#/components/schemas/TextSegment'
+          nullable: true
+          description: Null unless `type` is `contact`.
+        excerpt:
+          type: array
+          items:
+            $ref: '#/components/schemas/TextSegment'
+          description: For a contact, its company and numbers.
+        direction:
+          enum:
+          - in
+          - out
+          - null
+          type: string
+          nullable: true
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The sender, the author, or the member on the call.
+        durationSec:
+          type: integer
+          nullable: true
+        occurredAt:
+          type: string
+          format: date-time
+      required:
+      - contactName
+      - counterparts
+      - direction
+      - durationSec
+      - excerpt
+      - id
+      - numberId
+      - occurredAt
+      - threadId
+      - type
+      - userId
     SendAddressedMessage:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -2129,6 +2514,18 @@ components:
       required:
       - next
       - results
+    TextSegment:
+      type: object
+      description: Declares snake_case fields and exposes them in camelCase. `from_`
+        is exposed as `from`.
+      properties:
+        text:
+          type: string
+        isMatch:
+          type: boolean
+      required:
+      - isMatch
+      - text
     Thread:
       type: object
       description: Declares snake_case fields and exposes them in camelCase. `from_`
@@ -2328,7 +2725,7 @@ components:
       properties:
         file:
           type: string
-          format: uri
+          format: binary
       required:
       - file
     User:

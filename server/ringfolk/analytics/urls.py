@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from ringfolk.analytics import views
+
+urlpatterns = [
+    path("analytics", views.AnalyticsView.as_view()),
+    path("analytics/export", views.AnalyticsExportView.as_view()),
+]

@@ -1,5 +1,7 @@
 from typing import TypedDict
 
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from ringfolk.core.serializers import ApiSerializer
@@ -39,5 +41,10 @@ class MediaSerializer(ApiSerializer):
     height = serializers.IntegerField(allow_null=True)
 
 
+@extend_schema_field(OpenApiTypes.BINARY)
+class BinaryFileField(serializers.FileField):
+    """OpenAPI would otherwise describe the part as a URL."""
+
+
 class UploadMediaSerializer(ApiSerializer):
-    file = serializers.FileField()
+    file = BinaryFileField()

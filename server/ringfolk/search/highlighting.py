@@ -1,0 +1,62 @@
+"""Cuts a result's text to an excerpt and marks the words that match the query."""
+
+from typing import NamedTuple
+
+from ringfolk.search_index.tokenizer import QueryTerm, iterate_tokens
+
+MAX_EXCERPT_LENGTH = 160
+LEADING_CONTEXT_LENGTH = 30
+ELLIPSIS = "…"
+
+Span = tuple[int, int]
+
+
+class Segment(NamedTuple):
+    text: str
+    is_match: bool
+
+
+def build_excerpt(text: str, terms: list[QueryTerm]) -> list[Segment]:
+    """Return the text around the first match, on one line, as alternating segments."""
+    text = " ".join(text.split())
+    spans = _find_match_spans(text, terms)
+    start = _find_excerpt_start(text, spans[0][0] if spans else 0)
+    end = min(start + MAX_EXCERPT_LENGTH, len(text))
+    segments = []
+    offset, prefix = start, ELLIPSIS if start > 0 else ""
+    for span_start, span_end in spans:
+        if span_start >= end:
+            break
+        segments += [
+            Segment(prefix + text[offset:span_start], False),
+            Segment(text[span_start:span_end], True),
+        ]
+        offset, prefix = span_end, ""
+    segments.append(Segment(text[offset:end] + (ELLIPSIS if max(offset, end) < len(text) else ""), False))
+    return [segment for segment in segments if segment.text]
+
+
+def _find_match_spans(text: str, terms: list[QueryTerm]) -> list[Span]:
+    """Return sorted spans that neither overlap nor touch."""
+    prefixes = tuple(prefix for term in terms for alternative in term for prefix in alternative)
+    end_by_start: dict[int, int] = {}
+    for token in iterate_tokens(text):
+        if token.value.startswith(prefixes):
+            # A word comes before its compound, so "jane" marks less than "jane@acme.com".
+            end_by_start.setdefault(token.start, token.end)
+    spans: list[Span] = []
+    for start, end in sorted(end_by_start.items()):
+        if spans and start <= spans[-1][1]:
+            spans[-1] = (spans[-1][0], max(end, spans[-1][1]))
+        else:
+            spans.append((start, end))
+    return spans
+
+
+def _find_excerpt_start(text: str, match_start: int) -> int:
+    """Start at a word shortly before the match, so that the match is visible on a narrow screen."""
+    if match_start <= LEADING_CONTEXT_LENGTH:
+        return 0
+    earliest_start = match_start - LEADING_CONTEXT_LENGTH
+    space_index = text.find(" ", earliest_start, match_start)
+    return earliest_start if space_index == -1 else space_index + 1
