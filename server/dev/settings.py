@@ -44,3 +44,5 @@ NUMBER_INVENTORY = "dev.inventory.FakeInventory"
 PUSH_SENDER = "dev.push.sender.FakePushSender"
 VOICE_GATEWAY = env.str("VOICE_GATEWAY", "dev.voice.gateway.FakeVoiceGateway")
 MESSAGING_GATEWAY = env.str("MESSAGING_GATEWAY", "dev.carrier.gateway.FakeMessagingGateway")
+TRANSCRIBER = "dev.speech.fakes.FakeTranscriber"
+SUMMARIZER = "dev.speech.fakes.FakeSummarizer"

@@ -1,17 +1,84 @@
 """Production settings. A missing secret or address stops the process with the variable's name."""
 
+import json
+from pathlib import Path
+
+from django.core.exceptions import ImproperlyConfigured
+
 from ringfolk.config.base import *  # noqa: F403
 from ringfolk.config.base import env
 
-SECRET_KEY = env.str("SECRET_KEY")
-PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
+DISABLED = "disabled"
+MIN_SECRET_KEY_LENGTH = 32
+
+
+def get_required(name: str) -> str:
+    value: str = env.str(name, "").strip()
+    if not value:
+        raise ImproperlyConfigured(f"Set the {name} environment variable.")
+    return value
+
+
+def is_enabled(name: str) -> bool:
+    """An optional service still needs a decision: its address, or the value `disabled`."""
+    return get_required(name) != DISABLED
+
+
+SECRET_KEY = get_required("SECRET_KEY")
+if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
+    raise ImproperlyConfigured(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
+
+PUBLIC_URL = get_required("PUBLIC_URL").rstrip("/")
 ALLOWED_HOSTS = [env.url("PUBLIC_URL").hostname, "127.0.0.1", "localhost"]
 SOCKET_ALLOWED_ORIGINS = [PUBLIC_URL]
-MEDIA_ROOT = env.str("MEDIA_ROOT")
-WORKSPACE_CREATORS = env.list("WORKSPACE_CREATORS")
+MEDIA_ROOT = get_required("MEDIA_ROOT")
+WORKSPACE_CREATORS = get_required("WORKSPACE_CREATORS").split(",")
 
-vars().update(env.email_url("EMAIL_URL"))
-DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
+vars().update(env.email_url_config(get_required("EMAIL_URL")))
+DEFAULT_FROM_EMAIL = get_required("EMAIL_FROM")
 
 VOICE_GATEWAY = "ringfolk.gateways.asterisk.gateway.create_asterisk_gateway"
+ASTERISK_ARI_URL = get_required("ASTERISK_ARI_URL")
+ASTERISK_ARI_PASSWORD = get_required("ASTERISK_ARI_PASSWORD")
+ASTERISK_SIP_WEBSOCKET_URL = get_required("ASTERISK_SIP_WEBSOCKET_URL")
+STUN_URLS = env.list("STUN_URLS", default=[])
+TURN_URLS = env.list("TURN_URLS", default=[])
+TURN_SECRET = get_required("TURN_SECRET") if TURN_URLS else ""
+
 MESSAGING_GATEWAY = "ringfolk.gateways.carrier.build_carrier_gateway"
+# The gateway reads its own variables when it is built. This check stops every process at its start.
+for variable_name in ["SMPP_HOST", "SMPP_PORT", "SMPP_SYSTEM_ID", "SMPP_PASSWORD"]:
+    get_required(variable_name)
+if is_enabled("MM7_URL"):
+    get_required("MM7_INBOUND_USERNAME")
+    get_required("MM7_INBOUND_PASSWORD")
+
+TRANSCRIBER = None
+if is_enabled("TRANSCRIPTION_URL"):
+    TRANSCRIBER = "ringfolk.gateways.speech_http.build_transcriber"
+    TRANSCRIPTION_URL = get_required("TRANSCRIPTION_URL")
+    TRANSCRIPTION_MODEL = get_required("TRANSCRIPTION_MODEL")
+    TRANSCRIPTION_API_KEY = env.str("TRANSCRIPTION_API_KEY", "")
+
+SUMMARIZER = None
+if is_enabled("SUMMARY_URL"):
+    SUMMARIZER = "ringfolk.gateways.speech_http.build_summarizer"
+    SUMMARY_URL = get_required("SUMMARY_URL")
+    SUMMARY_MODEL = get_required("SUMMARY_MODEL")
+    SUMMARY_API_KEY = env.str("SUMMARY_API_KEY", "")
+
+PUSH_SENDER = "ringfolk.gateways.push_services.sender.build_push_sender"
+APNS_URL = env.str("APNS_URL", "https://api.push.apple.com")
+APNS_CREDENTIALS = None
+if is_enabled("APNS_KEY_FILE"):
+    APNS_CREDENTIALS = {
+        "private_key": Path(get_required("APNS_KEY_FILE")).read_text(),
+        "key_id": get_required("APNS_KEY_ID"),
+        "team_id": get_required("APNS_TEAM_ID"),
+        "bundle_id": get_required("APNS_BUNDLE_ID"),
+    }
+
+FCM_URL = "https://fcm.googleapis.com"
+FCM_SERVICE_ACCOUNT = None
+if is_enabled("FCM_SERVICE_ACCOUNT_FILE"):
+    FCM_SERVICE_ACCOUNT = json.loads(Path(get_required("FCM_SERVICE_ACCOUNT_FILE")).read_bytes())

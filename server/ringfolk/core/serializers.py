@@ -13,9 +13,8 @@ def convert_to_camel_case(name: str) -> str:
 
 
 class ApiSerializer(serializers.Serializer[Any]):
-    """Declares snake_case fields and exposes them in camelCase. `from_` is exposed as `from`."""
-
     def get_fields(self) -> dict[str, "serializers.Field[Any, Any, Any, Any]"]:
+        """Expose the declared snake_case fields in camelCase. `from_` is exposed as `from`."""
         fields = {}
         for name, field in super().get_fields().items():
             json_name = convert_to_camel_case(name)
