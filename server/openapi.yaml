@@ -1210,8 +1210,6 @@ components:
   schemas:
     AddressBookEntry:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         name:
           type: string
@@ -1227,8 +1225,6 @@ components:
       - phoneNumbers
     AddressBookImport:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         entries:
           type: array
@@ -1242,8 +1238,6 @@ components:
       - entries
     Analytics:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         calls:
           $ref: '#/components/schemas/CallCounts'
@@ -1297,8 +1291,6 @@ components:
       - to
     AnalyticsCampaign:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         tag:
           type: string
@@ -1311,8 +1303,6 @@ components:
       - tag
     AnalyticsDay:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         calls:
           $ref: '#/components/schemas/CallCounts'
@@ -1333,8 +1323,6 @@ components:
       - messages
     AnalyticsHour:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         hour:
           type: integer
@@ -1346,8 +1334,6 @@ components:
       - hour
     AnalyticsMember:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         userId:
           type: string
@@ -1371,8 +1357,6 @@ components:
       - userId
     Block:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         address:
           type: string
@@ -1384,8 +1368,6 @@ components:
       - blockedAt
     BlockAddress:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         address:
           type: string
@@ -1394,8 +1376,6 @@ components:
       - address
     BlockPage:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         results:
           type: array
@@ -1409,8 +1389,6 @@ components:
       - results
     CallCounts:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         inbound:
           type: integer
@@ -1431,8 +1409,6 @@ components:
       - voicemail
     CodeRequest:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         email:
           type: string
@@ -1442,8 +1418,6 @@ components:
       - email
     CodeVerification:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         email:
           type: string
@@ -1457,8 +1431,6 @@ components:
       - email
     Contact:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         id:
           type: string
@@ -1499,8 +1471,6 @@ components:
       - workspaceId
     ContactChange:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         id:
           type: string
@@ -1519,8 +1489,6 @@ components:
       - id
     ContactChangePage:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         results:
           type: array
@@ -1539,8 +1507,6 @@ components:
       - results
     ContactDetails:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         name:
           type: string
@@ -1562,8 +1528,6 @@ components:
       - name
     ContactInput:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         name:
           type: string
@@ -1589,8 +1553,6 @@ components:
       - name
     ContactLookup:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         contact:
           allOf:
@@ -1600,8 +1562,6 @@ components:
       - contact
     ContactPage:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         results:
           type: array
@@ -1624,8 +1584,6 @@ components:
       - lastRevision
     Counterpart:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         address:
           type: string
@@ -1653,8 +1611,6 @@ components:
       - name
     CreateNote:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         body:
           type: string
@@ -1667,8 +1623,6 @@ components:
       - body
     CreatedSyncKey:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         key:
           $ref: '#/components/schemas/SyncKey'
@@ -1680,8 +1634,6 @@ components:
       - secret
     CsvImport:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         file:
           type: string
@@ -1696,8 +1648,6 @@ components:
       - file
     DeletedNote:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         id:
           type: string
@@ -1715,8 +1665,6 @@ components:
       - threadId
     DeviceToken:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         kind:
           enum:
@@ -1733,8 +1681,6 @@ components:
       - token
     Error:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         code:
           type: string
@@ -1751,8 +1697,6 @@ components:
       - message
     ImportColumn:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         name:
           type: string
@@ -1775,8 +1719,6 @@ components:
       - sample
     ImportReport:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         dryRun:
           type: boolean
@@ -1843,8 +1785,6 @@ components:
       - updatedCount
     ImportSample:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         name:
           type: string
@@ -1861,8 +1801,6 @@ components:
       - name
     Media:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         key:
           type: string
@@ -1888,8 +1826,6 @@ components:
       - width
     Message:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         type:
           type: string
@@ -1977,8 +1913,6 @@ components:
       - version
     MessageCounts:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         sent:
           type: integer
@@ -1990,8 +1924,6 @@ components:
       - sent
     Note:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         type:
           type: string
@@ -2036,8 +1968,6 @@ components:
       - type
     Notification:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         kind:
           enum:
@@ -2086,8 +2016,6 @@ components:
       - voicemail
     NumberUnreadCount:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         numberId:
           type: string
@@ -2099,8 +2027,6 @@ components:
       - numberId
     OpenThread:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         numberId:
           type: string
@@ -2117,8 +2043,6 @@ components:
       - numberId
     PatchedContactInput:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         name:
           type: string
@@ -2155,16 +2079,12 @@ components:
           type: boolean
     PatchedUpdateNote:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         body:
           type: string
           maxLength: 5000
     PatchedUpdateThread:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         state:
           enum:
@@ -2181,8 +2101,6 @@ components:
           description: Applies to the requesting user.
     SearchPage:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         results:
           type: array
@@ -2199,8 +2117,6 @@ components:
       - results
     SearchResult:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         type:
           enum:
@@ -2276,8 +2192,6 @@ components:
       - userId
     SendAddressedMessage:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         clientId:
           type: string
@@ -2309,8 +2223,6 @@ components:
       - numberId
     SendMessage:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         clientId:
           type: string
@@ -2367,8 +2279,6 @@ components:
       - typing:changed
     SignIn:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         token:
           type: string
@@ -2379,8 +2289,6 @@ components:
       - user
     SkippedValue:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         row:
           type: integer
@@ -2406,8 +2314,6 @@ components:
       - value
     Snippet:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         type:
           enum:
@@ -2466,8 +2372,6 @@ components:
       - userId
     SyncKey:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         id:
           type: string
@@ -2491,8 +2395,6 @@ components:
       - secretSuffix
     SyncKeyInput:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         name:
           type: string
@@ -2501,8 +2403,6 @@ components:
       - name
     SyncKeyPage:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         results:
           type: array
@@ -2516,8 +2416,6 @@ components:
       - results
     TextSegment:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         text:
           type: string
@@ -2528,8 +2426,6 @@ components:
       - text
     Thread:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         id:
           type: string
@@ -2599,8 +2495,6 @@ components:
       - workspaceId
     ThreadPage:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         results:
           type: array
@@ -2619,8 +2513,6 @@ components:
       - $ref: '#/components/schemas/Transfer'
     TimelinePage:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         results:
           type: array
@@ -2642,8 +2534,6 @@ components:
       - results
     Transfer:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         type:
           type: string
@@ -2691,8 +2581,6 @@ components:
       - type
     Typing:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         threadId:
           type: string
@@ -2705,8 +2593,6 @@ components:
       - userId
     UnreadCounts:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         total:
           type: integer
@@ -2720,8 +2606,6 @@ components:
       - total
     UploadMedia:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         file:
           type: string
@@ -2730,8 +2614,6 @@ components:
       - file
     User:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         id:
           type: string
@@ -2774,8 +2656,6 @@ components:
       - workspaceId
     Workspace:
       type: object
-      description: Declares snake_case fields and exposes them in camelCase. `from_`
-        is exposed as `from`.
       properties:
         id:
           type: string
