@@ -7,6 +7,7 @@ from ringfolk.accounts.models import Role
 from tests.accounts.factories import UserFactory, WorkspaceFactory
 from tests.helpers import EventRecorder, JsonClient, create_client
 from tests.numbers.factories import PhoneNumberFactory
+from tests.threads.factories import ThreadFactory
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, database=None, suppress_health_check=list(HealthCheck)
@@ -96,6 +97,12 @@ def foreign_admin(db):
 def number(workspace, member, teammate):
     """(212) 555-0100, shared with `member` and `teammate`."""
     return PhoneNumberFactory(workspace=workspace, e164="+12125550100", shared_with=[member.id, teammate.id])
+
+
+@pytest.fixture
+def thread(number):
+    """The empty thread of `number` with (212) 555-0142."""
+    return ThreadFactory(number=number, counterpart_e164s=["+12125550142"])
 
 
 @pytest.fixture
