@@ -19,7 +19,11 @@ interface ApiConfig {
 let config: ApiConfig = { serverUrl: "", token: null, onUnauthorized: () => {} };
 
 /** Rejects with an `ApiError`. It has no default content type, which would break `FormData`. */
-export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
+export const apiClient = create({
+  timeout: REQUEST_TIMEOUT_MS,
+  // The server reads a list as a repeated parameter, without brackets.
+  paramsSerializer: { indexes: null },
+});
 
 export function configureApi(changes: Partial<ApiConfig>): void {
   config = { ...config, ...changes };

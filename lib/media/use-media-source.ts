@@ -8,8 +8,8 @@ export function useMediaSource(key: string | null): UseQueryResult<MediaSource> 
   return useQuery({
     queryKey: ["media-source", key],
     queryFn: key === null ? skipToken : () => loadMediaSource(key),
-    // A stored file never changes, so not even an invalidation reloads it.
-    staleTime: "static",
+    // A stored file never changes, so only a failed load is tried again.
+    staleTime: (query) => (query.state.data ? "static" : 0),
     refetchInterval: false,
     // A source holds the token on phones and a short-lived blob URL on the web.
     meta: { persist: false },

@@ -3,6 +3,7 @@ import { QueryClient } from "@tanstack/react-query";
 import { hasErrorCode, isTransientError } from "@/lib/api";
 
 import { isPagedList } from "./paged-list";
+import { shareStructure } from "./share-structure";
 
 const MAX_RETRY_COUNT = 2;
 const SERVER_FAULT_RETRY_DELAY_MS = 1_000;
@@ -40,6 +41,7 @@ export function createQueryClient(): QueryClient {
         networkMode: "always",
         staleTime: 15_000,
         gcTime: CACHE_LIFETIME_MS,
+        structuralSharing: shareStructure,
         retry: shouldRetryQuery,
         retryDelay: getRetryDelay,
         refetchOnReconnect: "always",

@@ -1,7 +1,9 @@
+import { threadEventHandlers } from "@/lib/threads/event-handlers";
+
 import type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents } from "./types";
 
 /** Every feature's cache updates. Several features may handle the same event. */
-const EVENT_TABLE: ServerEventHandlers[] = [];
+const EVENT_TABLE: ServerEventHandlers[] = [threadEventHandlers];
 
 export function applyServerEvent<Name extends ServerEventName>(
   name: Name,

@@ -2,7 +2,9 @@
 export { default as calls } from "./calls.json";
 export { default as common } from "./common.json";
 export { default as errors } from "./errors.json";
+export { default as inbox } from "./inbox.json";
 export { default as keypad } from "./keypad.json";
 export { default as player } from "./player.json";
+export { default as thread } from "./thread.json";
 export { default as ui } from "./ui.json";
 export { default as voicemail } from "./voicemail.json";

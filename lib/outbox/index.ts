@@ -1,0 +1,13 @@
+export { useAttachmentUri, useOutboxEntries, useUnsentCount, useUploadFraction } from "./hooks";
+export { startOutboxSender } from "./outbox-sender";
+export {
+  clearOutbox,
+  enqueueEntry,
+  findEntry,
+  loadOutbox,
+  removeEntry,
+  retryEntry,
+  unloadOutbox,
+} from "./outbox-store";
+export type { AcceptedItem } from "./send-entry";
+export type { OutboxAttachment, OutboxEntry } from "./types";
