@@ -1,0 +1,126 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from ringfolk.accounts.models import User, UserStatus, Workspace
+from ringfolk.accounts.selectors import filter_members
+from ringfolk.core.errors import NotFoundError
+from ringfolk.numbers.models import PhoneNumber
+from ringfolk.numbers.selectors import can_access_number, filter_number_audience
+from ringfolk.routing.engine import Conditions, PathEntry, trace_routing
+from ringfolk.routing.greeting_urls import build_greeting_url
+from ringfolk.routing.hours import DEFAULT_WEEKLY, WEEKLY_ADAPTER, Schedule, is_open_at
+from ringfolk.routing.models import BusinessHours, FlowAssignment, Greeting, RoutingFlow
+from ringfolk.routing.parsing import StepData, parse_steps
+from ringfolk.routing.steps import Flow, GreetingAudio, RingGroupStep, get_step_greeting_id
+from ringfolk.routing.validation import FlowScope
+
+DEFAULT_STEP_ID = "everyone"
+
+
+@dataclass(frozen=True)
+class FlowTest:
+    is_open: bool
+    path: list[PathEntry]
+
+
+def filter_flows(workspace_id: UUID) -> QuerySet[RoutingFlow]:
+    flows = RoutingFlow.objects.filter(workspace_id=workspace_id)
+    return flows.prefetch_related("assignments").order_by("name", "id")
+
+
+def get_flow(workspace_id: UUID, flow_id: UUID) -> RoutingFlow:
+    flow = RoutingFlow.objects.filter(workspace_id=workspace_id, id=flow_id).first()
+    if flow is None:
+        raise NotFoundError("not_found", f"Flow {flow_id} does not exist.")
+    return flow
+
+
+def get_flow_ids_by_number(workspace_id: UUID) -> dict[UUID, UUID]:
+    assignments = FlowAssignment.objects.filter(flow__workspace_id=workspace_id)
+    return dict(assignments.values_list("number_id", "flow_id"))
+
+
+def filter_flows_with_user(user: User) -> QuerySet[RoutingFlow]:
+    in_ring_group = Q(steps_json__contains=[{"user_ids": [str(user.id)]}])
+    in_traversal = Q(steps_json__contains=[{"targets": [{"user_id": str(user.id)}]}])
+    return RoutingFlow.objects.filter(in_ring_group | in_traversal, workspace_id=user.workspace_id).order_by(
+        "name"
+    )
+
+
+def get_number_flow(number: PhoneNumber) -> Flow:
+    """Return the number's flow. Without one, it rings everyone it is shared with, then voicemail."""
+    if flow := RoutingFlow.objects.filter(assignments__number=number).first():
+        return Flow(name=flow.name, steps=flow.steps)
+    return Flow(name=None, steps=(RingGroupStep(id=DEFAULT_STEP_ID, user_ids=tuple(number.shared_with)),))
+
+
+def get_flow_scope(workspace_id: UUID, numbers: Sequence[PhoneNumber]) -> FlowScope:
+    members = list(filter_members(workspace_id))
+    return FlowScope(
+        member_ids={member.id for member in members},
+        member_ids_with_access={
+            member.id for member in members if all(can_access_number(member, number) for number in numbers)
+        },
+        greeting_ids=set(Greeting.objects.filter(workspace_id=workspace_id).values_list("id", flat=True)),
+        number_e164s={number.e164 for number in numbers},
+    )
+
+
+def simulate_flow(
+    workspace: Workspace,
+    steps: Sequence[StepData],
+    *,
+    number: PhoneNumber | None = None,
+    at: datetime | None = None,
+    digits: str = "",
+) -> FlowTest:
+    """Route an imaginary call through unsaved `steps`, with the members' current availability."""
+    flow = Flow(name=None, steps=parse_steps(steps, workspace.country, get_flow_scope(workspace.id, [])))
+    members = filter_number_audience(number) if number else filter_members(workspace.id)
+    conditions = Conditions(
+        is_open=is_open_at(get_schedule(workspace), at or timezone.now()),
+        available_user_ids=frozenset(
+            members.filter(status=UserStatus.AVAILABLE).values_list("id", flat=True)
+        ),
+    )
+    return FlowTest(conditions.is_open, trace_routing(flow, conditions, digits))
+
+
+def get_schedule(workspace: Workspace) -> Schedule:
+    hours = BusinessHours.objects.filter(workspace=workspace).first()
+    if hours is None:
+        return Schedule(workspace.timezone, DEFAULT_WEEKLY, ())
+    return Schedule(
+        workspace.timezone, WEEKLY_ADAPTER.validate_python(hours.weekly_json), tuple(hours.holidays)
+    )
+
+
+def filter_greetings(workspace_id: UUID) -> QuerySet[Greeting]:
+    return Greeting.objects.filter(workspace_id=workspace_id).select_related("media").order_by("-created_at")
+
+
+def get_greeting(workspace_id: UUID, greeting_id: UUID) -> Greeting:
+    greeting = filter_greetings(workspace_id).filter(id=greeting_id).first()
+    if greeting is None:
+        raise NotFoundError("not_found", f"Greeting {greeting_id} does not exist.")
+    return greeting
+
+
+def get_flow_greetings(workspace_id: UUID, flow: Flow) -> dict[str, GreetingAudio]:
+    """Return the audio that `flow` can play: by greeting id, and the defaults by greeting kind."""
+    greeting_ids = [greeting_id for step in flow.steps if (greeting_id := get_step_greeting_id(step))]
+    audio_by_key = {}
+    for greeting in filter_greetings(workspace_id).filter(Q(id__in=greeting_ids) | Q(is_default=True)):
+        audio = GreetingAudio(
+            url=build_greeting_url(greeting.media_id), duration_seconds=greeting.duration_sec
+        )
+        audio_by_key[str(greeting.id)] = audio
+        if greeting.is_default:
+            audio_by_key[greeting.kind] = audio
+    return audio_by_key
