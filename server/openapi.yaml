@@ -203,6 +203,447 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/calls:
+    get:
+      operationId: listCalls
+      description: Newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 2000
+          minLength: 1
+      - in: query
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: state
+        schema:
+          type: string
+          minLength: 1
+        description: States separated by commas; `live` is those not ended.
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: placeCall
+      description: The customer is dialed once the device has joined. A repeated `clientId`
+        rejoins.
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallJoin'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}:
+    get:
+      operationId: getCall
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/answer:
+    post:
+      operationId: answerCall
+      description: |-
+        The first answer wins; the others get 409. It holds the member's other call.
+
+        The device that has the call answers again to rejoin it with new credentials.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallJoin'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/decline:
+    post:
+      operationId: declineCall
+      description: Stop ringing this member, or refuse a transfer during its consultation.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/hangup:
+    post:
+      operationId: hangUpCall
+      description: End the call. During a transfer, leave the call to the other member.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/heard:
+    post:
+      operationId: setVoicemailHeard
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HeardRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/hold:
+    post:
+      operationId: holdCall
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/recording:
+    post:
+      operationId: setRecording
+      description: Start, pause or resume the call's one recording.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordingRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteRecording
+      description: Admins only. Also deletes the transcript and the summary.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/resume:
+    post:
+      operationId: resumeCall
+      description: Resume this call, and hold the member's other call.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/summary:
+    post:
+      operationId: retrySummary
+      description: Retry a failed summary, and its transcript if that failed.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/transcript:
+    post:
+      operationId: retryTranscript
+      description: Retry the failed transcript of the recording or the voicemail.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/transfer/cancel:
+    post:
+      operationId: cancelTransfer
+      description: Return the call to the member who started a warm transfer.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/transfer/complete:
+    post:
+      operationId: completeTransfer
+      description: The target accepts a warm transfer, or its initiator hands the
+        call over.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/contacts:
     get:
       operationId: listContacts
@@ -465,6 +906,346 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/flows:
+    get:
+      operationId: listFlows
+      tags:
+      - flows
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlowPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createFlow
+      tags:
+      - flows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlowRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Flow'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/flows/{flow_id}:
+    get:
+      operationId: getFlow
+      parameters:
+      - in: path
+        name: flow_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - flows
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Flow'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: replaceFlow
+      parameters:
+      - in: path
+        name: flow_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - flows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlowRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Flow'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateFlow
+      parameters:
+      - in: path
+        name: flow_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - flows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFlowUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Flow'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteFlow
+      parameters:
+      - in: path
+        name: flow_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - flows
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/flows/test:
+    post:
+      operationId: testFlow
+      tags:
+      - flows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlowTestRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlowTest'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/greetings:
+    get:
+      operationId: listGreetings
+      tags:
+      - greetings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GreetingPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createGreeting
+      tags:
+      - greetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GreetingRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Greeting'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/greetings/{greeting_id}:
+    get:
+      operationId: getGreeting
+      parameters:
+      - in: path
+        name: greeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - greetings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Greeting'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateGreeting
+      parameters:
+      - in: path
+        name: greeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - greetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGreetingUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Greeting'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteGreeting
+      parameters:
+      - in: path
+        name: greeting_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - greetings
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/greetings/built-in/{kind}:
+    get:
+      operationId: getBuiltInGreeting
+      parameters:
+      - in: path
+        name: kind
+        schema:
+          type: string
+          enum:
+          - closed
+          - ivr
+          - main
+          - voicemail
+        required: true
+      tags:
+      - greetings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            audio/wav:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/health:
     get:
       operationId: getHealth
@@ -474,6 +1255,51 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/hours:
+    get:
+      operationId: getHours
+      tags:
+      - hours
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hours'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: replaceHours
+      tags:
+      - hours
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HoursRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hours'
+          description: ''
         default:
           description: An error
           content:
@@ -1206,6 +2032,57 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/transfers:
+    post:
+      operationId: createTransfer
+      tags:
+      - transfers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransferResult'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/voicemails/unheard-count:
+    get:
+      operationId: countUnheardVoicemails
+      parameters:
+      - in: query
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - voicemails
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoicemailCount'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AddressBookEntry:
@@ -1387,6 +2264,217 @@ components:
       required:
       - next
       - results
+    Call:
+      type: object
+      description: The whole state of a call. Of two copies, the one with the higher
+        `version` is the newer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        clientId:
+          type: string
+          nullable: true
+        threadId:
+          type: string
+          format: uuid
+        numberId:
+          type: string
+          format: uuid
+        numberLabel:
+          type: string
+        numberE164:
+          type: string
+        campaignTag:
+          type: string
+          nullable: true
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+        fromE164:
+          type: string
+          nullable: true
+        toE164:
+          type: string
+        counterpart:
+          $ref: '#/components/schemas/CallCounterpart'
+        isBlocked:
+          type: boolean
+        state:
+          enum:
+          - ringing
+          - active
+          - onHold
+          - transferring
+          - completed
+          - missed
+          - voicemail
+          - failed
+          type: string
+        placedByUserId:
+          type: string
+          format: uuid
+          nullable: true
+        answeredByUserId:
+          type: string
+          format: uuid
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+        answeredAt:
+          type: string
+          format: date-time
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        durationSec:
+          type: integer
+          description: From the answer to the end; 0 until the call ends.
+        endReason:
+          enum:
+          - customerHangup
+          - memberHangup
+          - busy
+          - noAnswer
+          - failure
+          - connectionLost
+          - blocked
+          - null
+          type: string
+          nullable: true
+        routingPath:
+          type: string
+          nullable: true
+          description: The flow's and the ring step's names.
+        routingLog:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutingLogEntry'
+        ringingUserIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        ringExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        participants:
+          type: array
+          items:
+            $ref: '#/components/schemas/CallParticipant'
+        transfer:
+          allOf:
+          - $ref: '#/components/schemas/LiveTransfer'
+          nullable: true
+        recordingEnabled:
+          type: boolean
+        isRecording:
+          type: boolean
+          description: The toggle. Holds and consultations are never recorded.
+        recordingKey:
+          type: string
+          nullable: true
+        recording:
+          allOf:
+          - $ref: '#/components/schemas/Recording'
+          nullable: true
+        transcript:
+          type: string
+          nullable: true
+          description: 'Empty: no speech.'
+        transcriptSegments:
+          type: array
+          items:
+            $ref: '#/components/schemas/TranscriptSegment'
+        transcriptState:
+          enum:
+          - none
+          - pending
+          - ready
+          - failed
+          type: string
+        summary:
+          type: string
+          nullable: true
+        summaryState:
+          enum:
+          - none
+          - pending
+          - ready
+          - failed
+          type: string
+        voicemail:
+          allOf:
+          - $ref: '#/components/schemas/Voicemail'
+          nullable: true
+      required:
+      - answeredAt
+      - answeredByUserId
+      - campaignTag
+      - clientId
+      - counterpart
+      - direction
+      - durationSec
+      - endReason
+      - endedAt
+      - fromE164
+      - id
+      - isBlocked
+      - isRecording
+      - numberE164
+      - numberId
+      - numberLabel
+      - participants
+      - placedByUserId
+      - recording
+      - recordingEnabled
+      - recordingKey
+      - ringExpiresAt
+      - ringingUserIds
+      - routingLog
+      - routingPath
+      - startedAt
+      - state
+      - summary
+      - summaryState
+      - threadId
+      - toE164
+      - transcript
+      - transcriptSegments
+      - transcriptState
+      - transfer
+      - version
+      - voicemail
+    CallCounterpart:
+      type: object
+      properties:
+        e164:
+          type: string
+          nullable: true
+          description: Null if withheld.
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          nullable: true
+        company:
+          type: string
+          nullable: true
+      required:
+      - company
+      - contactId
+      - e164
+      - name
     CallCounts:
       type: object
       properties:
@@ -1407,6 +2495,77 @@ components:
       - missed
       - outbound
       - voicemail
+    CallJoin:
+      type: object
+      description: The call, and what this device needs to join it. `id` is the call's.
+      properties:
+        id:
+          type: string
+          format: uuid
+        call:
+          $ref: '#/components/schemas/Call'
+        legId:
+          type: string
+        credentials:
+          $ref: '#/components/schemas/LegCredentials'
+      required:
+      - call
+      - credentials
+      - id
+      - legId
+    CallPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Call'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    CallParticipant:
+      type: object
+      description: A member's device. `legId` is the one that the device's latest
+        answer returned.
+      properties:
+        legId:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - joining
+          - joined
+          - reconnecting
+          type: string
+      required:
+      - legId
+      - sessionId
+      - state
+      - userId
+    CallRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          maxLength: 100
+        numberId:
+          type: string
+          format: uuid
+        toE164:
+          type: string
+          maxLength: 64
+      required:
+      - clientId
+      - numberId
+      - toE164
     CodeRequest:
       type: object
       properties:
@@ -1695,6 +2854,335 @@ components:
       required:
       - code
       - message
+    Flow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutingStep'
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - name
+      - numberIds
+      - steps
+      - updatedAt
+    FlowPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Flow'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    FlowRequest:
+      type: object
+      description: A step's error is in `fields` under `steps.<index in this request>.config.<field>`.
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutingStep'
+          maxItems: 50
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Replaces the numbers that use the flow.
+      required:
+      - name
+      - steps
+    FlowTest:
+      type: object
+      description: The path of a call that nobody answers.
+      properties:
+        isOpen:
+          type: boolean
+        path:
+          type: array
+          items:
+            $ref: '#/components/schemas/PathEntry'
+      required:
+      - isOpen
+      - path
+    FlowTestRequest:
+      type: object
+      properties:
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutingStep'
+          maxItems: 50
+        at:
+          type: string
+          format: date-time
+          description: The call's start; now if omitted.
+        digits:
+          oneOf:
+          - type: string
+            maxLength: 50
+            pattern: ^[0-9*#]*$
+          - type: string
+            maxLength: 0
+        numberId:
+          type: string
+          format: uuid
+          description: Skips members without access to it.
+      required:
+      - steps
+    ForwardConfig:
+      type: object
+      properties:
+        name:
+          type: string
+          default: ''
+          maxLength: 40
+        playsGreeting:
+          type: boolean
+          default: false
+          description: Play a main greeting before ringing.
+        greetingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null plays the default greeting of the step's kind.
+        nextStep:
+          type: string
+          nullable: true
+          description: Where an unanswered call goes; null is voicemail. If omitted,
+            the next step by order that starts no branch. Always present in responses.
+          maxLength: 64
+        e164:
+          type: string
+          maxLength: 64
+        timeoutSec:
+          type: integer
+          maximum: 60
+          minimum: 10
+          default: 20
+      required:
+      - e164
+    ForwardStep:
+      type: object
+      properties:
+        id:
+          type: string
+          maxLength: 64
+        order:
+          type: integer
+          description: The step with the lowest order is the first.
+        type:
+          enum:
+          - forward
+          type: string
+        config:
+          $ref: '#/components/schemas/ForwardConfig'
+      required:
+      - config
+      - id
+      - order
+      - type
+    Greeting:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - main
+          - closed
+          - voicemail
+          - ivr
+          type: string
+        name:
+          type: string
+        mediaKey:
+          type: string
+        durationSec:
+          type: integer
+        peaks:
+          type: array
+          items:
+            type: integer
+        isDefault:
+          type: boolean
+          description: Steps without a greetingId play it instead of the built-in.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - durationSec
+      - id
+      - isDefault
+      - kind
+      - mediaKey
+      - name
+      - peaks
+    GreetingPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Greeting'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    GreetingRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - main
+          - closed
+          - voicemail
+          - ivr
+          type: string
+        mediaKey:
+          type: string
+          description: An upload in any common audio format.
+          maxLength: 64
+        name:
+          type: string
+          maxLength: 80
+        isDefault:
+          type: boolean
+          description: If omitted, true when the workspace has no default of this
+            kind.
+      required:
+      - kind
+      - mediaKey
+    HeardRequest:
+      type: object
+      properties:
+        isHeard:
+          type: boolean
+          description: True if omitted.
+    Hours:
+      type: object
+      properties:
+        timezone:
+          type: string
+        weekly:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeeklyInterval'
+          maxItems: 70
+        holidays:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 500
+        isOpen:
+          type: boolean
+        nextChangeAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - holidays
+      - isOpen
+      - nextChangeAt
+      - timezone
+      - weekly
+    HoursConfig:
+      type: object
+      properties:
+        openStep:
+          type: string
+          nullable: true
+          description: Null is voicemail.
+          maxLength: 64
+        closedStep:
+          type: string
+          nullable: true
+          description: Null is voicemail.
+          maxLength: 64
+    HoursRequest:
+      type: object
+      properties:
+        timezone:
+          type: string
+        weekly:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeeklyInterval'
+          maxItems: 70
+        holidays:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 500
+      required:
+      - holidays
+      - timezone
+      - weekly
+    HoursStep:
+      type: object
+      properties:
+        id:
+          type: string
+          maxLength: 64
+        order:
+          type: integer
+          description: The step with the lowest order is the first.
+        type:
+          enum:
+          - hours
+          type: string
+        config:
+          $ref: '#/components/schemas/HoursConfig'
+      required:
+      - config
+      - id
+      - order
+      - type
+    IceServer:
+      type: object
+      properties:
+        urls:
+          type: array
+          items:
+            type: string
+        username:
+          type: string
+          nullable: true
+        credential:
+          type: string
+          nullable: true
+      required:
+      - credential
+      - urls
+      - username
     ImportColumn:
       type: object
       properties:
@@ -1799,6 +3287,100 @@ components:
       - company
       - e164s
       - name
+    IvrConfig:
+      type: object
+      properties:
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuOption'
+          maxItems: 12
+        defaultDigit:
+          type: string
+          nullable: true
+          description: Null takes the first option.
+        greetingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null plays the default greeting of the step's kind.
+      required:
+      - options
+    IvrStep:
+      type: object
+      properties:
+        id:
+          type: string
+          maxLength: 64
+        order:
+          type: integer
+          description: The step with the lowest order is the first.
+        type:
+          enum:
+          - ivr
+          type: string
+        config:
+          $ref: '#/components/schemas/IvrConfig'
+      required:
+      - config
+      - id
+      - order
+      - type
+    LegCredentials:
+      type: object
+      description: 'Valid for one SIP call: connect to `websocketUrl` as `sipUri`,
+        and call `targetUri`.'
+      properties:
+        websocketUrl:
+          type: string
+        sipUri:
+          type: string
+        username:
+          type: string
+        password:
+          type: string
+        targetUri:
+          type: string
+        iceServers:
+          type: array
+          items:
+            $ref: '#/components/schemas/IceServer'
+      required:
+      - iceServers
+      - password
+      - sipUri
+      - targetUri
+      - username
+      - websocketUrl
+    LiveTransfer:
+      type: object
+      properties:
+        kind:
+          enum:
+          - warm
+          - cold
+          type: string
+        state:
+          enum:
+          - ringing
+          - consulting
+          type: string
+        fromUserId:
+          type: string
+          format: uuid
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toE164:
+          type: string
+          nullable: true
+      required:
+      - fromUserId
+      - kind
+      - state
+      - toE164
+      - toUserId
     Media:
       type: object
       properties:
@@ -1824,6 +3406,17 @@ components:
       - key
       - mime
       - width
+    MenuOption:
+      type: object
+      properties:
+        digit:
+          type: string
+        targetStep:
+          type: string
+          maxLength: 64
+      required:
+      - digit
+      - targetStep
     Message:
       type: object
       properties:
@@ -2063,6 +3656,35 @@ components:
           type: string
           nullable: true
           maxLength: 200
+    PatchedFlowUpdateRequest:
+      type: object
+      description: A step's error is in `fields` under `steps.<index in this request>.config.<field>`.
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutingStep'
+          maxItems: 50
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Replaces the numbers that use the flow.
+    PatchedGreetingUpdateRequest:
+      type: object
+      properties:
+        mediaKey:
+          type: string
+          maxLength: 64
+        name:
+          type: string
+          maxLength: 80
+        isDefault:
+          type: boolean
     PatchedNotificationSettings:
       type: object
       description: Whether each kind of notification is enabled.
@@ -2099,6 +3721,239 @@ components:
         isUnread:
           type: boolean
           description: Applies to the requesting user.
+    PathEntry:
+      type: object
+      properties:
+        type:
+          enum:
+          - open
+          - closed
+          - greeting
+          - menu
+          - menuChoice
+          - menuInvalid
+          - menuDefault
+          - rang
+          - skipped
+          - noAnswer
+          - voicemail
+          - declined
+          - answered
+          - connectionLost
+          - transferStarted
+          - transferred
+          - transferReturned
+          type: string
+        stepId:
+          type: string
+          nullable: true
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        e164:
+          type: string
+          nullable: true
+        digit:
+          type: string
+          nullable: true
+        name:
+          type: string
+          nullable: true
+          description: The name of the step that rang.
+        greetingKind:
+          enum:
+          - main
+          - closed
+          - voicemail
+          - ivr
+          - null
+          type: string
+          nullable: true
+        timeoutSec:
+          type: integer
+          nullable: true
+      required:
+      - digit
+      - e164
+      - greetingKind
+      - name
+      - stepId
+      - timeoutSec
+      - type
+      - userIds
+    Recording:
+      type: object
+      properties:
+        mediaKey:
+          type: string
+        durationSec:
+          type: integer
+        peaks:
+          type: array
+          items:
+            type: integer
+      required:
+      - durationSec
+      - mediaKey
+      - peaks
+    RecordingRequest:
+      type: object
+      properties:
+        isRecording:
+          type: boolean
+      required:
+      - isRecording
+    RingGroupConfig:
+      type: object
+      properties:
+        name:
+          type: string
+          default: ''
+          maxLength: 40
+        playsGreeting:
+          type: boolean
+          default: false
+          description: Play a main greeting before ringing.
+        greetingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null plays the default greeting of the step's kind.
+        nextStep:
+          type: string
+          nullable: true
+          description: Where an unanswered call goes; null is voicemail. If omitted,
+            the next step by order that starts no branch. Always present in responses.
+          maxLength: 64
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        timeoutSec:
+          type: integer
+          maximum: 60
+          minimum: 10
+          default: 20
+      required:
+      - userIds
+    RingGroupStep:
+      type: object
+      properties:
+        id:
+          type: string
+          maxLength: 64
+        order:
+          type: integer
+          description: The step with the lowest order is the first.
+        type:
+          enum:
+          - ringGroup
+          type: string
+        config:
+          $ref: '#/components/schemas/RingGroupConfig'
+      required:
+      - config
+      - id
+      - order
+      - type
+    RoutingChange:
+      type: object
+      properties:
+        resource:
+          enum:
+          - flows
+          - greetings
+          - hours
+          type: string
+      required:
+      - resource
+    RoutingLogEntry:
+      type: object
+      properties:
+        type:
+          enum:
+          - open
+          - closed
+          - greeting
+          - menu
+          - menuChoice
+          - menuInvalid
+          - menuDefault
+          - rang
+          - skipped
+          - noAnswer
+          - voicemail
+          - declined
+          - answered
+          - connectionLost
+          - transferStarted
+          - transferred
+          - transferReturned
+          type: string
+        stepId:
+          type: string
+          nullable: true
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        e164:
+          type: string
+          nullable: true
+        digit:
+          type: string
+          nullable: true
+        name:
+          type: string
+          nullable: true
+          description: The name of the step that rang.
+        greetingKind:
+          enum:
+          - main
+          - closed
+          - voicemail
+          - ivr
+          - null
+          type: string
+          nullable: true
+        timeoutSec:
+          type: integer
+          nullable: true
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - digit
+      - e164
+      - greetingKind
+      - name
+      - stepId
+      - timeoutSec
+      - type
+      - userIds
+    RoutingStep:
+      oneOf:
+      - $ref: '#/components/schemas/HoursStep'
+      - $ref: '#/components/schemas/IvrStep'
+      - $ref: '#/components/schemas/RingGroupStep'
+      - $ref: '#/components/schemas/TraversalStep'
+      - $ref: '#/components/schemas/ForwardStep'
+      - $ref: '#/components/schemas/VoicemailStep'
+      discriminator:
+        propertyName: type
+        mapping:
+          hours: '#/components/schemas/HoursStep'
+          ivr: '#/components/schemas/IvrStep'
+          ringGroup: '#/components/schemas/RingGroupStep'
+          traversal: '#/components/schemas/TraversalStep'
+          forward: '#/components/schemas/ForwardStep'
+          voicemail: '#/components/schemas/VoicemailStep'
     SearchPage:
       type: object
       properties:
@@ -2243,6 +4098,14 @@ components:
     ServerEvents:
       type: object
       properties:
+        call:answered:
+          $ref: '#/components/schemas/Call'
+        call:ended:
+          $ref: '#/components/schemas/Call'
+        call:ringing:
+          $ref: '#/components/schemas/Call'
+        call:updated:
+          $ref: '#/components/schemas/Call'
         contacts:changed:
           $ref: '#/components/schemas/ContactsChanged'
         message:new:
@@ -2257,15 +4120,25 @@ components:
           $ref: '#/components/schemas/Note'
         notification:new:
           $ref: '#/components/schemas/Notification'
+        routing:changed:
+          $ref: '#/components/schemas/RoutingChange'
+        summary:ready:
+          $ref: '#/components/schemas/Call'
         thread:assigned:
           $ref: '#/components/schemas/Thread'
         thread:updated:
           $ref: '#/components/schemas/Thread'
+        transcript:ready:
+          $ref: '#/components/schemas/Call'
         transfer:new:
           $ref: '#/components/schemas/Transfer'
         typing:changed:
           $ref: '#/components/schemas/Typing'
       required:
+      - call:answered
+      - call:ended
+      - call:ringing
+      - call:updated
       - contacts:changed
       - message:new
       - message:status
@@ -2273,8 +4146,11 @@ components:
       - note:new
       - note:updated
       - notification:new
+      - routing:changed
+      - summary:ready
       - thread:assigned
       - thread:updated
+      - transcript:ready
       - transfer:new
       - typing:changed
     SignIn:
@@ -2532,6 +4408,17 @@ components:
       - next
       - previous
       - results
+    TranscriptSegment:
+      type: object
+      properties:
+        startSec:
+          type: number
+          format: double
+        text:
+          type: string
+      required:
+      - startSec
+      - text
     Transfer:
       type: object
       properties:
@@ -2579,6 +4466,115 @@ components:
       - toE164
       - toUserId
       - type
+    TransferRequest:
+      type: object
+      description: Exactly one of `callId` and `threadId`, and one of `toUserId` and,
+        for a call, `toE164`.
+      properties:
+        callId:
+          type: string
+          format: uuid
+          nullable: true
+        threadId:
+          type: string
+          format: uuid
+          nullable: true
+        toUserId:
+          type: string
+          format: uuid
+          nullable: true
+        toE164:
+          type: string
+          nullable: true
+          maxLength: 64
+        kind:
+          enum:
+          - warm
+          - cold
+          type: string
+          description: Cold if omitted.
+    TransferResult:
+      type: object
+      description: '`call` is set for a call. `transfer` is the record, which a warm
+        transfer gets on completion.'
+      properties:
+        transfer:
+          allOf:
+          - $ref: '#/components/schemas/Transfer'
+          nullable: true
+        call:
+          allOf:
+          - $ref: '#/components/schemas/Call'
+          nullable: true
+      required:
+      - call
+      - transfer
+    TraversalConfig:
+      type: object
+      properties:
+        name:
+          type: string
+          default: ''
+          maxLength: 40
+        playsGreeting:
+          type: boolean
+          default: false
+          description: Play a main greeting before ringing.
+        greetingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null plays the default greeting of the step's kind.
+        nextStep:
+          type: string
+          nullable: true
+          description: Where an unanswered call goes; null is voicemail. If omitted,
+            the next step by order that starts no branch. Always present in responses.
+          maxLength: 64
+        targets:
+          type: array
+          items:
+            $ref: '#/components/schemas/TraversalTarget'
+          maxItems: 20
+      required:
+      - targets
+    TraversalStep:
+      type: object
+      properties:
+        id:
+          type: string
+          maxLength: 64
+        order:
+          type: integer
+          description: The step with the lowest order is the first.
+        type:
+          enum:
+          - traversal
+          type: string
+        config:
+          $ref: '#/components/schemas/TraversalConfig'
+      required:
+      - config
+      - id
+      - order
+      - type
+    TraversalTarget:
+      type: object
+      description: Exactly one of `userId` and `e164` is set.
+      properties:
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        e164:
+          type: string
+          nullable: true
+          maxLength: 64
+        timeoutSec:
+          type: integer
+          maximum: 60
+          minimum: 10
+          default: 20
     Typing:
       type: object
       properties:
@@ -2654,6 +4650,107 @@ components:
       - status
       - workspace
       - workspaceId
+    Voicemail:
+      type: object
+      properties:
+        mediaKey:
+          type: string
+        durationSec:
+          type: integer
+        peaks:
+          type: array
+          items:
+            type: integer
+        id:
+          type: string
+          format: uuid
+        callId:
+          type: string
+          format: uuid
+        transcript:
+          type: string
+          nullable: true
+          description: 'Empty: no speech.'
+        transcriptSegments:
+          type: array
+          items:
+            $ref: '#/components/schemas/TranscriptSegment'
+        transcriptState:
+          enum:
+          - none
+          - pending
+          - ready
+          - failed
+          type: string
+        heardBy:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - callId
+      - durationSec
+      - heardBy
+      - id
+      - mediaKey
+      - peaks
+      - transcript
+      - transcriptSegments
+      - transcriptState
+    VoicemailConfig:
+      type: object
+      properties:
+        greetingId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null plays the default greeting of the step's kind.
+    VoicemailCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
+    VoicemailStep:
+      type: object
+      properties:
+        id:
+          type: string
+          maxLength: 64
+        order:
+          type: integer
+          description: The step with the lowest order is the first.
+        type:
+          enum:
+          - voicemail
+          type: string
+        config:
+          $ref: '#/components/schemas/VoicemailConfig'
+      required:
+      - config
+      - id
+      - order
+      - type
+    WeeklyInterval:
+      type: object
+      description: Day 0 is Sunday. Times are HH:mm. A `close` at or before `open`
+        is on the next day.
+      properties:
+        day:
+          type: integer
+          maximum: 6
+          minimum: 0
+        open:
+          type: string
+          format: time
+        close:
+          type: string
+          format: time
+      required:
+      - close
+      - day
+      - open
     Workspace:
       type: object
       properties:

@@ -46,3 +46,4 @@ VOICE_GATEWAY = env.str("VOICE_GATEWAY", "dev.voice.gateway.FakeVoiceGateway")
 MESSAGING_GATEWAY = env.str("MESSAGING_GATEWAY", "dev.carrier.gateway.FakeMessagingGateway")
 TRANSCRIBER = "dev.speech.fakes.FakeTranscriber"
 SUMMARIZER = "dev.speech.fakes.FakeSummarizer"
+FAKE_SPEECH_DELAY_SECONDS = 1.0

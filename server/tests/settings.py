@@ -2,3 +2,4 @@ from dev.settings import *  # noqa: F403
 
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
+FAKE_SPEECH_DELAY_SECONDS = 0

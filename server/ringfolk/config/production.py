@@ -59,6 +59,7 @@ if is_enabled("TRANSCRIPTION_URL"):
     TRANSCRIPTION_URL = get_required("TRANSCRIPTION_URL")
     TRANSCRIPTION_MODEL = get_required("TRANSCRIPTION_MODEL")
     TRANSCRIPTION_API_KEY = env.str("TRANSCRIPTION_API_KEY", "")
+    TRANSCRIPTION_TIMEOUT_SECONDS = env.int("TRANSCRIPTION_TIMEOUT_SECONDS", 900)
 
 SUMMARIZER = None
 if is_enabled("SUMMARY_URL"):
@@ -66,6 +67,8 @@ if is_enabled("SUMMARY_URL"):
     SUMMARY_URL = get_required("SUMMARY_URL")
     SUMMARY_MODEL = get_required("SUMMARY_MODEL")
     SUMMARY_API_KEY = env.str("SUMMARY_API_KEY", "")
+    SUMMARY_TIMEOUT_SECONDS = env.int("SUMMARY_TIMEOUT_SECONDS", 120)
+    SUMMARY_MAX_INPUT_LENGTH = env.int("SUMMARY_MAX_INPUT_LENGTH", 6000)
 
 PUSH_SENDER = "ringfolk.gateways.push_services.sender.build_push_sender"
 APNS_URL = env.str("APNS_URL", "https://api.push.apple.com")

@@ -1,0 +1,69 @@
+"""The loops that `run_telephony` runs for calls."""
+
+import logging
+import threading
+from functools import partial
+
+from ringfolk.calls.command_queue import COMMAND_CHANNEL, execute_pending_commands
+from ringfolk.calls.downloads import download_pending_recordings
+from ringfolk.calls.effects import RECORDING_CHANNEL
+from ringfolk.calls.gateway_events import process_due_deadlines, receive_inbound_call, receive_leg_event
+from ringfolk.calls.reconciliation import OrphanLegCollector, end_vanished_legs
+from ringfolk.calls.tasks import enqueue_due_speech_jobs
+from ringfolk.core.loops import Loop, run_once, run_polling_loop
+from ringfolk.gateways.voice import (
+    GatewayConnected,
+    InboundLegArrived,
+    VoiceEvent,
+    VoiceGateway,
+    VoiceGatewayError,
+)
+
+logger = logging.getLogger(__name__)
+
+DEADLINE_POLL_SECONDS = 0.1
+RETRY_POLL_SECONDS = 0.5
+SPEECH_POLL_SECONDS = 5
+RECONCILIATION_SECONDS = 30
+
+
+def handle_voice_event(gateway: VoiceGateway, event: VoiceEvent) -> None:
+    if isinstance(event, GatewayConnected):
+        end_vanished_legs(gateway)
+    elif isinstance(event, InboundLegArrived):
+        receive_inbound_call(event)
+    else:
+        receive_leg_event(event)
+
+
+def build_loops(gateway: VoiceGateway) -> list[Loop]:
+    orphan_collector = OrphanLegCollector(gateway)
+
+    def listen(stop_event: threading.Event) -> None:
+        # An exception restarts the connection, which replays the live legs and reconciles.
+        gateway.listen(lambda event: run_once(partial(handle_voice_event, gateway, event)), stop_event)
+
+    def reconcile() -> None:
+        try:
+            end_vanished_legs(gateway)
+            orphan_collector.collect()
+        except VoiceGatewayError as error:
+            logger.warning("Cannot reconcile calls: %s", error)
+
+    execute_commands = partial(execute_pending_commands, gateway)
+    download_recordings = partial(download_pending_recordings, gateway)
+    return [
+        listen,
+        partial(
+            run_polling_loop, execute_commands, interval_seconds=RETRY_POLL_SECONDS, channel=COMMAND_CHANNEL
+        ),
+        partial(run_polling_loop, process_due_deadlines, interval_seconds=DEADLINE_POLL_SECONDS),
+        partial(
+            run_polling_loop,
+            download_recordings,
+            interval_seconds=RETRY_POLL_SECONDS,
+            channel=RECORDING_CHANNEL,
+        ),
+        partial(run_polling_loop, enqueue_due_speech_jobs, interval_seconds=SPEECH_POLL_SECONDS),
+        partial(run_polling_loop, reconcile, interval_seconds=RECONCILIATION_SECONDS),
+    ]

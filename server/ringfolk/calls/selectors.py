@@ -1,0 +1,86 @@
+from collections import Counter
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from django.db.models import Prefetch, QuerySet, prefetch_related_objects
+
+from ringfolk.accounts.models import User
+from ringfolk.calls.choices import LIVE_STATES, CallState, RecordingKind
+from ringfolk.calls.models import IS_LIVE, Call, Recording
+from ringfolk.contacts.selectors import get_contacts_by_e164
+from ringfolk.core.errors import NotFoundError
+from ringfolk.core.pagination import Page, paginate_by_keyset
+from ringfolk.numbers.selectors import get_visible_number, get_visible_number_ids, require_number_access
+
+MAX_CALLS_PER_MEMBER = 2
+CALL_PAGE_SIZE = 30
+# A device reads every live call from one page.
+LIVE_CALL_PAGE_SIZE = 500
+
+
+def filter_live_calls() -> QuerySet[Call]:
+    return Call.objects.filter(IS_LIVE)
+
+
+def get_visible_call(user: User, call_id: UUID) -> Call:
+    return require_call_access(user, Call.objects.select_related("number").filter(id=call_id).first())
+
+
+def require_call_access(user: User, call: Call | None) -> Call:
+    if call is None:
+        raise NotFoundError("not_found", "The resource does not exist.")
+    require_number_access(user, call.number)
+    return call
+
+
+def filter_visible_calls(user: User, number_id: UUID | None = None) -> QuerySet[Call]:
+    number_ids = [get_visible_number(user, number_id).id] if number_id else get_visible_number_ids(user)
+    return Call.objects.filter(workspace_id=user.workspace_id, number_id__in=number_ids, is_blocked=False)
+
+
+def list_calls(
+    user: User, *, number_id: UUID | None = None, state: Sequence[str] = (), cursor: str | None = None
+) -> Page[Call]:
+    calls = filter_visible_calls(user, number_id)
+    page_size = CALL_PAGE_SIZE
+    if state:
+        calls = calls.filter(state__in=state)
+        if set(state) <= set(LIVE_STATES):
+            calls, page_size = calls.filter(IS_LIVE), LIVE_CALL_PAGE_SIZE
+    page = paginate_by_keyset(calls, ("-started_at", "-id"), cursor, page_size)
+    return Page(load_call_details(page.results), page.next)
+
+
+def load_call_details(calls: Iterable[Call]) -> list[Call]:
+    """Load what `CallSerializer` reads for the calls of one workspace, in at most three queries."""
+    calls = list(calls)
+    if not calls:
+        return calls
+    prefetch_related_objects(
+        calls, "number", Prefetch("recordings", Recording.objects.select_related("media"))
+    )
+    e164s = [call.counterpart_e164 for call in calls if call.counterpart_e164]
+    contacts = get_contacts_by_e164(calls[0].workspace_id, e164s)
+    for call in calls:
+        call.contact = contacts.get(call.counterpart_e164 or "")
+    return calls
+
+
+def count_unheard_voicemails(user: User, number_id: UUID | None = None) -> int:
+    calls = filter_visible_calls(user, number_id).filter(state=CallState.VOICEMAIL)
+    voicemails = Recording.objects.filter(kind=RecordingKind.VOICEMAIL, call__in=calls)
+    return voicemails.exclude(heard_by__contains=[user.id]).count()
+
+
+def get_busy_user_ids(call: Call) -> set[UUID]:
+    """Return the members who cannot take `call`: those at the call limit or in a transfer."""
+    other_calls = filter_live_calls().filter(workspace_id=call.workspace_id).exclude(id=call.id)
+    call_counts: Counter[UUID] = Counter()
+    transferring_ids: set[UUID] = set()
+    for state, participant_ids in other_calls.values_list("state", "participant_ids"):
+        call_counts.update(participant_ids)
+        if state == CallState.TRANSFERRING:
+            transferring_ids.update(participant_ids)
+    return transferring_ids | {
+        user_id for user_id, count in call_counts.items() if count >= MAX_CALLS_PER_MEMBER
+    }

@@ -1,0 +1,191 @@
+"""What members do to live calls."""
+
+import logging
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+
+from ringfolk.accounts.models import Session, User
+from ringfolk.accounts.selectors import get_member
+from ringfolk.calls.choices import CallDirection, CallState
+from ringfolk.calls.gateway import get_voice_gateway
+from ringfolk.calls.machine import events
+from ringfolk.calls.machine.state import MACHINE_ADAPTER, CallMachine, TransferKind
+from ringfolk.calls.models import IS_LIVE, Call
+from ringfolk.calls.selectors import (
+    MAX_CALLS_PER_MEMBER,
+    filter_live_calls,
+    get_visible_call,
+    require_call_access,
+)
+from ringfolk.calls.transitions import advance_call, lock_calls, lock_visible_call
+from ringfolk.core.errors import ConflictError, InvalidInputError, UnavailableError
+from ringfolk.core.phone_numbers import parse_dial_target
+from ringfolk.gateways.voice import DeviceCredentials, VoiceGatewayError
+from ringfolk.numbers.models import PhoneNumber
+from ringfolk.numbers.selectors import can_access_number, get_visible_number, require_active_number
+from ringfolk.threads.models import Transfer
+from ringfolk.threads.services import get_or_create_thread
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class CallJoin:
+    call: Call
+    leg_id: str
+    credentials: DeviceCredentials
+
+
+def place_call(session: Session, *, client_id: str, number_id: UUID, to_e164: str) -> CallJoin:
+    """Start an outbound call. A repeated `client_id` rejoins the call that it started."""
+    user = session.user
+    number = get_visible_number(user, number_id)
+    require_active_number(number)
+    to_e164 = _parse_target(to_e164, number)
+    with transaction.atomic():
+        _lock_member(user)
+        event: events.MemberEvent
+        if call := Call.objects.filter(placed_by=user, client_id=client_id).first():
+            event = events.MemberAnswered(user.id, session.id)
+        else:
+            call = _create_outbound_call(user, number, client_id, to_e164)
+            event = events.OutboundCallPlaced(user.id, session.id)
+        call, _ = _advance_as_current_call(user, call.id, event)
+    return _create_join(user, call)
+
+
+def answer_call(session: Session, call_id: UUID) -> CallJoin:
+    """Take a ringing call, or rejoin it from the device that already has it."""
+    user = session.user
+    call, _ = _advance_as_current_call(user, call_id, events.MemberAnswered(user.id, session.id))
+    return _create_join(user, call)
+
+
+def decline_call(session: Session, call_id: UUID) -> Call:
+    return _advance(session.user, call_id, events.MemberDeclined(session.user_id, session.id))
+
+
+def hang_up_call(user: User, call_id: UUID) -> Call:
+    return _advance(user, call_id, events.MemberHungUp(user.id))
+
+
+def hold_call(user: User, call_id: UUID) -> Call:
+    return _advance(user, call_id, events.HoldChanged(user.id, is_held=True))
+
+
+def resume_call(user: User, call_id: UUID) -> Call:
+    call, _ = _advance_as_current_call(user, call_id, events.HoldChanged(user.id, is_held=False))
+    return call
+
+
+def set_recording(user: User, call_id: UUID, *, is_recording: bool) -> Call:
+    return _advance(user, call_id, events.RecordingToggled(user.id, is_recording))
+
+
+def transfer_call(
+    user: User, call_id: UUID, *, kind: TransferKind, to_user_id: UUID | None, to_e164: str | None
+) -> tuple[Call, Transfer | None]:
+    """Start a transfer. A cold one has its record at once, a warm one when it completes."""
+    number = get_visible_call(user, call_id).number
+    if to_user_id and (to_user_id == user.id or not can_access_number(get_member(user, to_user_id), number)):
+        message = f"toUserId must be another member with access to number {number.id}."
+        raise InvalidInputError("invalid_transfer_target", message, {"toUserId": ["invalid_transfer_target"]})
+    event = events.TransferRequested(
+        user.id, kind, to_user_id, _parse_target(to_e164, number) if to_e164 else None
+    )
+    if kind == "warm":
+        return _advance_as_current_call(user, call_id, event)
+    with transaction.atomic():
+        call = lock_visible_call(user, call_id)
+        return call, advance_call(call, event)
+
+
+def confirm_transfer(user: User, call_id: UUID) -> Call:
+    return _advance(user, call_id, events.TransferConfirmed(user.id))
+
+
+def cancel_transfer(user: User, call_id: UUID) -> Call:
+    return _advance(user, call_id, events.TransferCanceled(user.id))
+
+
+@transaction.atomic
+def end_user_calls(user: User, number_ids: Collection[UUID]) -> None:
+    """Take a member out of the live calls of numbers that they can no longer access."""
+    for call in lock_calls(filter_live_calls().filter(number_id__in=number_ids)):
+        advance_call(call, events.MemberLostAccess(user.id))
+
+
+@transaction.atomic
+def _advance(user: User, call_id: UUID, event: events.MemberEvent) -> Call:
+    call = lock_visible_call(user, call_id)
+    advance_call(call, event)
+    return call
+
+
+@transaction.atomic
+def _advance_as_current_call(
+    user: User, call_id: UUID, event: events.MemberEvent
+) -> tuple[Call, Transfer | None]:
+    """Apply an event after which the member talks on this call, and hold the member's other call."""
+    _lock_member(user)
+    has_member = IS_LIVE & Q(participant_ids__contains=[user.id])
+    calls = {call.id: call for call in lock_calls(Call.objects.filter(Q(id=call_id) | has_member))}
+    call = require_call_access(user, calls.pop(call_id, None))
+    is_new_participant = user.id not in call.participant_ids
+    transfer = advance_call(call, event)
+    if call.state == CallState.ON_HOLD:
+        return call, transfer
+    if is_new_participant and len(calls) >= MAX_CALLS_PER_MEMBER:
+        raise ConflictError("too_many_calls", f"User {user.id} is already on {len(calls)} calls.")
+    for other_call in calls.values():
+        advance_call(other_call, events.HoldChanged(user.id, is_held=True))
+    return call, transfer
+
+
+def _lock_member(user: User) -> None:
+    """Serialize the requests that change which of a member's calls is the current one."""
+    User.objects.select_for_update(no_key=True).get(id=user.id)
+
+
+def _parse_target(text: str, number: PhoneNumber) -> str:
+    e164 = parse_dial_target(text, number.workspace.country)
+    if e164 == number.e164:
+        raise InvalidInputError("own_number", f"toE164 {e164} is the business number of the call.")
+    return e164
+
+
+def _create_outbound_call(user: User, number: PhoneNumber, client_id: str, to_e164: str) -> Call:
+    call = Call(
+        workspace_id=number.workspace_id,
+        number=number,
+        thread=get_or_create_thread(number, [to_e164]),
+        direction=CallDirection.OUTBOUND,
+        from_e164=number.e164,
+        to_e164=to_e164,
+        campaign_tag=number.campaign_tag,
+        client_id=client_id,
+        placed_by=user,
+        started_at=timezone.now(),
+    )
+    machine = CallMachine(
+        call_id=call.id, direction=CallDirection.OUTBOUND, business_e164=number.e164, customer_e164=to_e164
+    )
+    call.machine_json = MACHINE_ADAPTER.dump_python(machine, mode="json")
+    call.save(force_insert=True)
+    return call
+
+
+def _create_join(user: User, call: Call) -> CallJoin:
+    """Get the credentials of the member's new leg. Without a device, the leg times out by itself."""
+    leg_id = next(leg.id for leg in call.participants if leg.user_id == user.id)
+    try:
+        credentials = get_voice_gateway().create_device_leg(leg_id)
+    except VoiceGatewayError as error:
+        logger.warning("Cannot create leg %s: %s", leg_id, error)
+        raise UnavailableError("telephony_unavailable", "The voice gateway is unavailable.") from error
+    return CallJoin(call, leg_id, credentials)

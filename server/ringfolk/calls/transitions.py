@@ -1,0 +1,91 @@
+"""Runs the state machine on a stored call. A transition needs the call's row lock."""
+
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from ringfolk.accounts.models import User, UserStatus
+from ringfolk.calls import effects
+from ringfolk.calls.command_queue import enqueue_commands
+from ringfolk.calls.machine.dispatch import apply_event, refuse_action_after_end
+from ringfolk.calls.machine.events import CallEvent
+from ringfolk.calls.machine.state import MACHINE_ADAPTER
+from ringfolk.calls.machine.transition import Context, Transition
+from ringfolk.calls.models import Call
+from ringfolk.calls.routing_log import dump_path
+from ringfolk.calls.selectors import get_busy_user_ids, require_call_access
+from ringfolk.numbers.selectors import filter_number_audience
+from ringfolk.threads.models import Transfer
+
+
+def lock_calls(calls: QuerySet[Call], *, skip_locked: bool = False) -> list[Call]:
+    """Lock in id order, so that two transactions that lock the same calls cannot deadlock."""
+    calls = calls.select_related("number__workspace", "thread").order_by("id")
+    return list(calls.select_for_update(of=["self"], no_key=True, skip_locked=skip_locked))
+
+
+def lock_call(call_id: UUID) -> Call | None:
+    return next(iter(lock_calls(Call.objects.filter(id=call_id))), None)
+
+
+def lock_visible_call(user: User, call_id: UUID) -> Call:
+    return require_call_access(user, lock_call(call_id))
+
+
+def advance_call(call: Call, event: CallEvent) -> Transfer | None:
+    """Apply `event`, and store the new state with its side effects. Return a new transfer record."""
+    previous = call.machine
+    if previous is None:
+        refuse_action_after_end(call.id, event)
+        return None
+
+    audience = list(filter_number_audience(call.number))
+    transition = apply_event(previous, event, _build_context(call, audience))
+    enqueue_commands(call.id, transition.gateway_commands)
+    if transition.machine == previous:
+        return None
+
+    machine = transition.machine
+    if machine.ended_at and not previous.ended_at:
+        effects.request_recordings(call, machine)
+    _save_transition(call, transition)
+    if not call.is_blocked:
+        effects.publish_transition(call, previous, machine, [user.id for user in audience])
+    return (
+        effects.record_transfer(call, transition.committed_transfer)
+        if transition.committed_transfer
+        else None
+    )
+
+
+def _build_context(call: Call, audience: list[User]) -> Context:
+    available_ids = {user.id for user in audience if user.status == UserStatus.AVAILABLE}
+    return Context(
+        now=timezone.now(),
+        available_user_ids=frozenset(available_ids - get_busy_user_ids(call)),
+        is_recording_enabled=call.number.recording_enabled,
+        records_every_call=call.number.record_every_call,
+    )
+
+
+def _save_transition(call: Call, transition: Transition) -> None:
+    machine = transition.machine
+    call.version += 1
+    call.state = machine.call_state
+    call.answered_at = machine.answered_at
+    call.answered_by_id = machine.answered_by_id
+    call.routing_path = machine.routing_path
+    call.routing_log_json += dump_path(transition.path, transition.occurred_at)
+    call.deadline_at = machine.next_deadline_at
+    call.leg_ids = [leg.id for leg in machine.legs]
+    call.participant_ids = [leg.user_id for leg in machine.legs if leg.user_id]
+    if machine.final_state and machine.ended_at:
+        call.machine = call.machine_json = None
+        call.ended_at = machine.ended_at
+        call.end_reason = machine.end_reason
+        call.duration_sec = machine.duration_seconds
+    else:
+        call.machine = machine
+        call.machine_json = MACHINE_ADAPTER.dump_python(machine, mode="json")
+    call.save()
