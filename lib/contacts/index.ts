@@ -1,0 +1,8 @@
+export {
+  type Contact,
+  contactKeys,
+  useContact,
+  useContactByNumber,
+  useContacts,
+  useContactSearch,
+} from "./queries";
