@@ -2,6 +2,7 @@ import json
 from dataclasses import replace
 from datetime import timedelta
 
+import jwt
 import pytest
 from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
@@ -41,7 +42,7 @@ def build_message(kind, token="a1b2", alert=ALERT):
 
 @pytest.fixture
 def apns(settings):
-    service = MockApns(APNS_KEY.public_key())
+    service = MockApns(jwt.Key.load(APNS_KEY.public_key(), "ES256"))
     with serve_application(service) as settings.APNS_URL:
         settings.APNS_CREDENTIALS = {
             "private_key": encode_key(APNS_KEY),
@@ -54,7 +55,7 @@ def apns(settings):
 
 @pytest.fixture
 def fcm(settings):
-    service = MockFcm(FCM_KEY.public_key())
+    service = MockFcm(jwt.Key.load(FCM_KEY.public_key(), "RS256"))
     with serve_application(service) as settings.FCM_URL:
         settings.FCM_SERVICE_ACCOUNT = {
             "project_id": "ringfolk",

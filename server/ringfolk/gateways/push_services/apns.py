@@ -46,6 +46,7 @@ def build_payload(message: PushMessage) -> dict[str, object]:
 class ApnsSender:
     def __init__(self, url: str, credentials: ApnsCredentials) -> None:
         self.credentials = credentials
+        self.signing_key = jwt.Key.load(credentials.private_key, "ES256")
         self.client = httpx.Client(base_url=url, http1=False, http2=True, timeout=REQUEST_TIMEOUT_SECONDS)
         self.token_lock = threading.Lock()
         self.provider_token = ""
@@ -57,7 +58,7 @@ class ApnsSender:
                 self.token_issued_at = int(time.time())
                 self.provider_token = jwt.encode(
                     {"iss": self.credentials.team_id, "iat": self.token_issued_at},
-                    self.credentials.private_key,
+                    self.signing_key,
                     algorithm="ES256",
                     headers={"kid": self.credentials.key_id},
                 )

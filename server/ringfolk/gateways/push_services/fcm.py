@@ -47,6 +47,7 @@ def is_token_rejection(response: httpx.Response) -> bool:
 class FcmSender:
     def __init__(self, url: str, service_account: Mapping[str, str]) -> None:
         self.service_account = service_account
+        self.signing_key = jwt.Key.load(service_account["private_key"], "RS256")
         self.send_url = f"{url}/v1/projects/{service_account['project_id']}/messages:send"
         self.client = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
         self.token_lock = threading.Lock()
@@ -62,7 +63,7 @@ class FcmSender:
             "iat": issued_at,
             "exp": issued_at + ASSERTION_LIFETIME_SECONDS,
         }
-        assertion = jwt.encode(claims, self.service_account["private_key"], algorithm="RS256")
+        assertion = jwt.encode(claims, self.signing_key, algorithm="RS256")
         response = self.client.post(
             self.service_account["token_uri"],
             data={"grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer", "assertion": assertion},
