@@ -103,6 +103,23 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/auth/sign-out:
+    post:
+      operationId: signOut
+      description: Revokes this device's token, its sockets and its push tokens.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/auth/verify:
     post:
       operationId: verifySignInCode
@@ -1306,6 +1323,208 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/invites:
+    get:
+      operationId: listInvites
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createInvite
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCreate'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/invites/{invite_id}:
+    delete:
+      operationId: revokeInvite
+      parameters:
+      - in: path
+        name: invite_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/invites/{invite_id}/resend:
+    post:
+      operationId: resendInvite
+      parameters:
+      - in: path
+        name: invite_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/invites/accept:
+    post:
+      operationId: acceptInvite
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteAccept'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/me:
+    get:
+      operationId: getCurrentUser
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateProfile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdate'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteAccount
+      description: The only admin gets 409 `last_admin`, and deletes the workspace
+        instead.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/me/invites:
+    get:
+      operationId: listReceivedInvites
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/media:
     post:
       operationId: uploadMedia
@@ -1363,6 +1582,115 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/members:
+    get:
+      operationId: listMembers
+      parameters:
+      - in: query
+        name: includeRemoved
+        schema:
+          type: boolean
+          default: false
+        description: History refers to removed members.
+      tags:
+      - members
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/members/{member_id}:
+    patch:
+      operationId: updateMember
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberUpdate'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeMember
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/members/{member_id}/flows:
+    get:
+      operationId: listMemberFlows
+      description: The routing flows that removing this member would change.
+      parameters:
+      - in: path
+        name: member_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AffectedFlowPage'
           description: ''
         default:
           description: An error
@@ -1526,6 +1854,134 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/numbers:
+    get:
+      operationId: listNumbers
+      description: The visible numbers, released ones included, oldest first.
+      tags:
+      - numbers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhoneNumberPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: buyNumber
+      tags:
+      - numbers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NumberCreate'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhoneNumber'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/numbers/{number_id}:
+    patch:
+      operationId: updateNumber
+      parameters:
+      - in: path
+        name: number_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - numbers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNumberUpdate'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhoneNumber'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: releaseNumber
+      parameters:
+      - in: path
+        name: number_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - numbers
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/numbers/available:
+    get:
+      operationId: listAvailableNumbers
+      parameters:
+      - in: query
+        name: areaCode
+        schema:
+          type: string
+          pattern: ^[0-9]{1,6}$
+          minLength: 1
+        required: true
+      tags:
+      - numbers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AvailableNumberPage'
           description: ''
         default:
           description: An error
@@ -2083,8 +2539,86 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/workspace:
+    patch:
+      operationId: updateWorkspace
+      tags:
+      - workspace
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWorkspaceUpdate'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteWorkspace
+      description: Deletes the workspace with every member's account, the history
+        and the media.
+      tags:
+      - workspace
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/workspaces:
+    post:
+      operationId: createWorkspace
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkspaceCreate'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccessChange:
+      type: object
+      description: The user's role or visible numbers changed, so the device must
+        discard and refetch its cache.
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     AddressBookEntry:
       type: object
       properties:
@@ -2113,6 +2647,30 @@ components:
           default: false
       required:
       - entries
+    AffectedFlow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    AffectedFlowPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AffectedFlow'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Analytics:
       type: object
       properties:
@@ -2232,6 +2790,26 @@ components:
       - outboundCalls
       - sentMessages
       - userId
+    AvailableNumber:
+      type: object
+      properties:
+        e164:
+          type: string
+      required:
+      - e164
+    AvailableNumberPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailableNumber'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Block:
       type: object
       properties:
@@ -3287,6 +3865,73 @@ components:
       - company
       - e164s
       - name
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+        workspaceName:
+          type: string
+        inviterName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - email
+      - expiresAt
+      - id
+      - inviterName
+      - role
+      - workspaceName
+    InviteAccept:
+      type: object
+      properties:
+        inviteId:
+          type: string
+          format: uuid
+      required:
+      - inviteId
+    InviteCreate:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          default: member
+      required:
+      - email
+    InvitePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     IvrConfig:
       type: object
       properties:
@@ -3406,6 +4051,48 @@ components:
       - key
       - mime
       - width
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        name:
+          type: string
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+        status:
+          enum:
+          - available
+          - away
+          type: string
+        isRemoved:
+          type: boolean
+      required:
+      - email
+      - id
+      - isRemoved
+      - name
+      - role
+      - status
+    MemberPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     MenuOption:
       type: object
       properties:
@@ -3607,6 +4294,18 @@ components:
       - missedCall
       - transfer
       - voicemail
+    NumberCreate:
+      type: object
+      properties:
+        e164:
+          type: string
+          maxLength: 40
+        label:
+          type: string
+          maxLength: 60
+      required:
+      - e164
+      - label
     NumberUnreadCount:
       type: object
       properties:
@@ -3685,6 +4384,14 @@ components:
           maxLength: 80
         isDefault:
           type: boolean
+    PatchedMemberUpdate:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - member
+          type: string
     PatchedNotificationSettings:
       type: object
       description: Whether each kind of notification is enabled.
@@ -3699,6 +4406,46 @@ components:
           type: boolean
         transfer:
           type: boolean
+    PatchedNumberUpdate:
+      type: object
+      properties:
+        label:
+          type: string
+          maxLength: 60
+        campaignTag:
+          type: string
+          nullable: true
+          maxLength: 40
+        routingFlowId:
+          type: string
+          format: uuid
+          nullable: true
+        sharedWith:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        recordingEnabled:
+          type: boolean
+        recordEveryCall:
+          type: boolean
+        autoReplyEnabled:
+          type: boolean
+        autoReplyText:
+          type: string
+          maxLength: 320
+    PatchedProfileUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        status:
+          enum:
+          - available
+          - away
+          type: string
     PatchedUpdateNote:
       type: object
       properties:
@@ -3721,6 +4468,12 @@ components:
         isUnread:
           type: boolean
           description: Applies to the requesting user.
+    PatchedWorkspaceUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
     PathEntry:
       type: object
       properties:
@@ -3783,6 +4536,79 @@ components:
       - timeoutSec
       - type
       - userIds
+    PhoneNumber:
+      type: object
+      properties:
+        label:
+          type: string
+          maxLength: 60
+        campaignTag:
+          type: string
+          nullable: true
+          maxLength: 40
+        routingFlowId:
+          type: string
+          format: uuid
+          nullable: true
+        sharedWith:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        recordingEnabled:
+          type: boolean
+        recordEveryCall:
+          type: boolean
+        autoReplyEnabled:
+          type: boolean
+        autoReplyText:
+          type: string
+          maxLength: 320
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        e164:
+          type: string
+        status:
+          enum:
+          - active
+          - releasing
+          - released
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - autoReplyEnabled
+      - autoReplyText
+      - campaignTag
+      - createdAt
+      - e164
+      - id
+      - label
+      - recordEveryCall
+      - recordingEnabled
+      - routingFlowId
+      - sharedWith
+      - status
+      - workspaceId
+    PhoneNumberPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhoneNumber'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Recording:
       type: object
       properties:
@@ -4098,6 +4924,8 @@ components:
     ServerEvents:
       type: object
       properties:
+        access:changed:
+          $ref: '#/components/schemas/AccessChange'
         call:answered:
           $ref: '#/components/schemas/Call'
         call:ended:
@@ -4108,6 +4936,10 @@ components:
           $ref: '#/components/schemas/Call'
         contacts:changed:
           $ref: '#/components/schemas/ContactsChanged'
+        invites:changed:
+          $ref: '#/components/schemas/TeamChange'
+        member:updated:
+          $ref: '#/components/schemas/Member'
         message:new:
           $ref: '#/components/schemas/Message'
         message:status:
@@ -4120,6 +4952,8 @@ components:
           $ref: '#/components/schemas/Note'
         notification:new:
           $ref: '#/components/schemas/Notification'
+        number:updated:
+          $ref: '#/components/schemas/PhoneNumber'
         routing:changed:
           $ref: '#/components/schemas/RoutingChange'
         summary:ready:
@@ -4134,18 +4968,24 @@ components:
           $ref: '#/components/schemas/Transfer'
         typing:changed:
           $ref: '#/components/schemas/Typing'
+        workspace:updated:
+          $ref: '#/components/schemas/Workspace'
       required:
+      - access:changed
       - call:answered
       - call:ended
       - call:ringing
       - call:updated
       - contacts:changed
+      - invites:changed
+      - member:updated
       - message:new
       - message:status
       - note:deleted
       - note:new
       - note:updated
       - notification:new
+      - number:updated
       - routing:changed
       - summary:ready
       - thread:assigned
@@ -4153,6 +4993,7 @@ components:
       - transcript:ready
       - transfer:new
       - typing:changed
+      - workspace:updated
     SignIn:
       type: object
       properties:
@@ -4290,6 +5131,14 @@ components:
       required:
       - next
       - results
+    TeamChange:
+      type: object
+      properties:
+        workspaceId:
+          type: string
+          format: uuid
+      required:
+      - workspaceId
     TextSegment:
       type: object
       properties:
@@ -4772,6 +5621,22 @@ components:
       - id
       - name
       - timezone
+    WorkspaceCreate:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        country:
+          type: string
+          description: ISO 3166-1 alpha-2
+          pattern: ^[A-Za-z]{2}$
+        timezone:
+          type: string
+          default: UTC
+      required:
+      - country
+      - name
   securitySchemes:
     sessionToken:
       type: http
