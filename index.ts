@@ -1,5 +1,6 @@
 import { getReleaseServerUrl } from "@/lib/config/server-url";
 import { createCallAudio } from "@/lib/platform/call-audio";
+import { createSystemNotifications } from "@/lib/platform/notifications";
 import { createSystemCallScreen } from "@/lib/platform/system-call-screen";
 import { createTokenStorage } from "@/lib/platform/token-storage";
 import { registerApp } from "@/lib/register-app";
@@ -7,6 +8,7 @@ import { registerApp } from "@/lib/register-app";
 registerApp({
   serverUrl: getReleaseServerUrl(),
   callAudio: createCallAudio(),
+  notifications: createSystemNotifications(),
   systemCallScreen: createSystemCallScreen(),
   tokenStorage: createTokenStorage(),
 });

@@ -1,14 +1,24 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ToastHost } from "@/components/ui/toast";
+import { useSystemColorScheme, useThemeColors } from "@/hooks/use-theme-colors";
+import { DarkTheme, DefaultTheme, ThemeProvider } from "@/lib/navigation";
 
 export function UiProviders({ children }: { children: ReactNode }): ReactNode {
+  const baseTheme = useSystemColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const { background } = useThemeColors();
+  // A navigator paints this background behind its screens during a transition.
+  const navigationTheme = useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }),
+    [baseTheme, background],
+  );
+
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        {children}
+        <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>

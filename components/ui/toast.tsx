@@ -3,9 +3,11 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
+import { getErrorMessage } from "@/lib/api";
+
 import type { ButtonAction } from "./button";
 import { ColorSchemeScope } from "./color-scheme-scope";
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { Pressable } from "./pressable";
 import { SlideIn } from "./slide-in";
 import { Text } from "./text";
@@ -14,7 +16,7 @@ const TOAST_DURATION_MS = 4000;
 /** Clears the tab bar and the composer. */
 const BOTTOM_OFFSET = 112;
 
-type ToastOptions = { tone?: "success" | "danger"; action?: ButtonAction };
+type ToastOptions = { tone?: "success" | "danger"; icon?: IconName; action?: ButtonAction };
 type Toast = ToastOptions & { message: string };
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -22,6 +24,10 @@ const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 /** Replaces the current toast. An open sheet covers toasts, so a sheet shows its errors inline. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   useToastStore.setState({ toast: { message, ...options } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), { tone: "danger" });
 }
 
 export function dismissToast(): void {
@@ -41,7 +47,7 @@ export function ToastHost(): ReactElement | null {
   }, [toast]);
 
   if (!toast) return null;
-  const { message, tone, action } = toast;
+  const { message, tone, icon, action } = toast;
   return (
     <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <SlideIn
@@ -57,9 +63,13 @@ export function ToastHost(): ReactElement | null {
           {tone === "danger" ? (
             <Icon name="error-filled" size={20} color="danger-text" />
           ) : (
-            <Icon name="check-circle-filled" size={20} color="success-text" />
+            <Icon
+              name={icon ?? "check-circle-filled"}
+              size={20}
+              color={icon ? "primary-text" : "success-text"}
+            />
           )}
-          <Text variant="control" weight="medium" className="shrink py-3">
+          <Text variant="control" weight="medium" numberOfLines={4} className="shrink py-3">
             {message}
           </Text>
           {action && (

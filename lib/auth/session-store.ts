@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 import type { Schemas } from "@/lib/api";
 
-export type CurrentUser = Schemas["CurrentUser"];
+export type CurrentUser = Schemas["User"];
 
 export interface SessionState {
   status: "restoring" | "signedOut" | "signedIn";

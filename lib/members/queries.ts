@@ -1,8 +1,10 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { type QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { fetchJson, type Page, type Schemas } from "@/lib/api";
+import { updateQueries } from "@/lib/query";
+import { upsertById } from "@/lib/query/upsert-by-id";
 
 export type Member = Schemas["Member"];
 
@@ -41,4 +43,19 @@ export function useMemberName(): (userId: string | null) => string {
     },
     [members, t],
   );
+}
+
+/** The routing flows that removing the member would change. */
+export function useMemberFlows(memberId: string): UseQueryResult<Schemas["AffectedFlow"][]> {
+  return useQuery({
+    queryKey: memberKeys.flows(memberId),
+    queryFn: async () =>
+      (await fetchJson<Page<Schemas["AffectedFlow"]>>(`/members/${memberId}/flows`)).results,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+export function upsertMember(queryClient: QueryClient, member: Member): void {
+  updateQueries<Member[]>(queryClient, memberKeys.list(), (members) => upsertById(members, member));
 }

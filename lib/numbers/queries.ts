@@ -1,6 +1,8 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { type QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { fetchJson, type Page, type Schemas } from "@/lib/api";
+import { updateQueries } from "@/lib/query";
+import { upsertById } from "@/lib/query/upsert-by-id";
 
 export type BusinessNumber = Schemas["PhoneNumber"];
 
@@ -35,4 +37,28 @@ export function useActiveNumbers(): UseQueryResult<BusinessNumber[]> {
 
 export function useNumber(numberId: string | null | undefined): BusinessNumber | undefined {
   return useNumbers().data?.find((number) => number.id === numberId);
+}
+
+/** The E.164 numbers for sale in `areaCode`. An empty `areaCode` disables the query. */
+export function useAvailableNumbers(areaCode: string): UseQueryResult<string[]> {
+  return useQuery({
+    queryKey: numberKeys.available(areaCode),
+    queryFn: async ({ signal }) => {
+      const page = await fetchJson<Page<Schemas["AvailableNumber"]>>(
+        "/numbers/available",
+        { areaCode },
+        signal,
+      );
+      return page.results.map(({ e164 }) => e164);
+    },
+    enabled: areaCode !== "",
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+export function upsertNumber(queryClient: QueryClient, number: BusinessNumber): void {
+  updateQueries<BusinessNumber[]>(queryClient, numberKeys.list(), (numbers) =>
+    upsertById(numbers, number),
+  );
 }

@@ -1,9 +1,19 @@
+import { accountEventHandlers } from "@/lib/auth/events";
+import { firstRunEventHandlers } from "@/lib/first-run";
+import { memberEventHandlers } from "@/lib/members/events";
+import { numberEventHandlers } from "@/lib/numbers/events";
 import { threadEventHandlers } from "@/lib/threads/event-handlers";
 
 import type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents } from "./types";
 
 /** Every feature's cache updates. Several features may handle the same event. */
-const EVENT_TABLE: ServerEventHandlers[] = [threadEventHandlers];
+const EVENT_TABLE: ServerEventHandlers[] = [
+  accountEventHandlers,
+  firstRunEventHandlers,
+  memberEventHandlers,
+  numberEventHandlers,
+  threadEventHandlers,
+];
 
 export function applyServerEvent<Name extends ServerEventName>(
   name: Name,

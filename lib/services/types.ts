@@ -1,4 +1,5 @@
 import type { CallAudio } from "@/lib/platform/call-audio-types";
+import type { SystemNotifications } from "@/lib/platform/notifications-types";
 import type { SystemCallScreen } from "@/lib/platform/system-call-screen-types";
 import type { TokenStorage } from "@/lib/platform/token-storage-types";
 
@@ -7,6 +8,7 @@ export interface Services {
   /** The server's origin, without `/api`. */
   serverUrl: string;
   callAudio: CallAudio;
+  notifications: SystemNotifications;
   systemCallScreen: SystemCallScreen;
   tokenStorage: TokenStorage;
 }

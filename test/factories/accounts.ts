@@ -7,6 +7,7 @@ export const WORKSPACE: Workspace = {
   name: "Harbor Plumbing",
   country: "US",
   timezone: "America/New_York",
+  createdAt: "2027-01-04T15:00:00Z",
 };
 
 export function buildMember(overrides: Partial<Member> = {}): Member {
@@ -31,7 +32,13 @@ export const ALEX = buildMember({
 
 /** Alex, the admin of Harbor Plumbing. */
 export function buildCurrentUser(overrides: Partial<CurrentUser> = {}): CurrentUser {
-  return { ...ALEX, workspace: WORKSPACE, ...overrides };
+  return {
+    ...ALEX,
+    workspaceId: WORKSPACE.id,
+    workspace: WORKSPACE,
+    canCreateWorkspace: true,
+    ...overrides,
+  };
 }
 
 export function buildNumber(overrides: Partial<BusinessNumber> = {}): BusinessNumber {
@@ -44,9 +51,11 @@ export function buildNumber(overrides: Partial<BusinessNumber> = {}): BusinessNu
     recordingEnabled: false,
     recordEveryCall: false,
     autoReplyEnabled: false,
-    autoReplyText: "",
+    autoReplyText: "Sorry we missed your call.",
     sharedWith: [ALEX.id, DANA.id],
     status: "active",
+    workspaceId: WORKSPACE.id,
+    createdAt: WORKSPACE.createdAt,
     ...overrides,
   };
 }

@@ -1,0 +1,1 @@
+export { BuyNumberScreen as default } from "@/components/numbers/buy-number-screen";

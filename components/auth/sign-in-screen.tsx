@@ -1,0 +1,20 @@
+import { type ReactNode, useState } from "react";
+
+import { CodeStep } from "./code-step";
+import { EmailStep } from "./email-step";
+
+export function SignInScreen(): ReactNode {
+  const [email, setEmail] = useState("");
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  if (isCodeSent) return <CodeStep email={email} onBack={() => setIsCodeSent(false)} />;
+  return (
+    <EmailStep
+      initialEmail={email}
+      onCodeSent={(sentEmail) => {
+        setEmail(sentEmail);
+        setIsCodeSent(true);
+      }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { router, usePathname } from "expo-router";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { showToast } from "@/components/ui/toast";
+import { useSessionStore } from "@/lib/auth";
+import { startPushRegistration } from "@/lib/notifications/push-registration";
+import { getNotificationHref, isNotificationRedundant } from "@/lib/notifications/targets";
+import { subscribeToServerEvent } from "@/lib/realtime";
+import { useServices } from "@/lib/services";
+import { useUnreadCounts } from "@/lib/threads";
+
+/** Connects the signed-in user to the system's notifications while it is mounted. */
+export function NotificationSession(): null {
+  const { t } = useTranslation("notifications");
+  const { notifications } = useServices();
+  const pathname = usePathname();
+  const unreadCount = useUnreadCounts().total;
+
+  useEffect(() => startPushRegistration(notifications), [notifications]);
+
+  useEffect(
+    () => notifications.subscribeToTaps((target) => router.navigate(getNotificationHref(target))),
+    [notifications],
+  );
+
+  useEffect(() => notifications.setBadgeCount(unreadCount), [notifications, unreadCount]);
+
+  useEffect(
+    () =>
+      subscribeToServerEvent("notification:new", (notification) => {
+        notifications.showNotification(notification);
+        if (isNotificationRedundant(notification, pathname)) return;
+        showToast(t("toast", { title: notification.title, body: notification.body }), {
+          icon: "bell",
+          action: {
+            label: t("open"),
+            onPress: () => router.navigate(getNotificationHref(notification)),
+          },
+        });
+      }),
+    [notifications, pathname, t],
+  );
+
+  useEffect(
+    () => () => {
+      // Android also unmounts the app when it destroys the activity, during a session.
+      if (useSessionStore.getState().status === "signedIn") return;
+      notifications.setBadgeCount(0);
+      notifications.dismissAll();
+    },
+    [notifications],
+  );
+
+  return null;
+}

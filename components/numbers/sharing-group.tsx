@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Avatar } from "@/components/ui/avatar";
+import { ChoiceRow } from "@/components/ui/choice-row";
+import { QueryState } from "@/components/ui/query-state";
+import { SettingsGroup } from "@/components/ui/settings-group";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { useMembers } from "@/lib/members";
+import type { BusinessNumber } from "@/lib/numbers";
+import { toggleSharing } from "@/lib/numbers/mutations";
+
+import { useSaveNumber } from "./use-save-number";
+
+export function SharingGroup({ number }: { number: BusinessNumber }): ReactNode {
+  const { t } = useTranslation(["numbers", "team"]);
+  const membersQuery = useMembers();
+  const saveNumber = useSaveNumber(number.id);
+
+  return (
+    <QueryState query={membersQuery} skeleton={<SkeletonRows rowCount={2} />}>
+      {(members) => (
+        <SettingsGroup
+          title={t("sharing.title")}
+          footer={t(number.status === "active" ? "sharing.footer" : "sharing.releasedFooter")}
+          action={{ label: t("sharing.invite"), onPress: () => router.push("/settings/team") }}
+        >
+          {members.map((member) => (
+            <ChoiceRow
+              key={member.id}
+              role="checkbox"
+              leading={<Avatar name={member.name} colorKey={member.id} size={36} />}
+              label={member.name}
+              detail={t(`team:roles.${member.role}.label`)}
+              isChecked={number.sharedWith.includes(member.id)}
+              onPress={() => saveNumber(toggleSharing(number, member.id))}
+            />
+          ))}
+        </SettingsGroup>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ServerEventHandlers } from "@/lib/realtime";
+
+import { upsertNumber } from "./queries";
+
+export const numberEventHandlers: ServerEventHandlers = {
+  "number:updated": (number, { queryClient }) => upsertNumber(queryClient, number),
+};
