@@ -13,7 +13,6 @@ import { concurrently, type ConcurrentlyCommandInput } from "concurrently";
 const SERVER_DIRECTORY = path.resolve(__dirname, "../server");
 const APP_DIRECTORY = path.resolve(__dirname, "../dev");
 const PYTHON = path.join(SERVER_DIRECTORY, ".venv/bin/python");
-const KILL_TIMEOUT_MS = 10_000;
 
 const isServerOnly = process.argv.includes("--server-only");
 // Every interface by default, so that a phone on the same network can connect.
@@ -89,7 +88,6 @@ prepareDatabase();
 printAddresses();
 concurrently([...buildServerCommands(), ...(isServerOnly ? [] : [buildAppCommand()])], {
   killOthersOn: ["success", "failure"],
-  killTimeout: KILL_TIMEOUT_MS,
   padPrefix: true,
 }).result.catch(() => {
   process.exitCode = 1;

@@ -71,7 +71,7 @@ class MockFcm(MockService):
             return self.grant_access_token(headers, parse_qs(body.decode()))
         message = json.loads(body)["message"]
         data, token = message["data"], message["token"]
-        content = json.dumps([data, message["android"].get("notification")], ensure_ascii=False)
+        content = json.dumps(data, ensure_ascii=False)
         invalid_argument = {"errorCode": "INVALID_ARGUMENT"}
         failures = [
             (scope["path"] != "/v1/projects/ringfolk/messages:send", 403, {}),

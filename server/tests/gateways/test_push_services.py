@@ -113,12 +113,8 @@ def test_apns_provider_token_is_replaced_before_it_expires(sender, apns, time_ma
 def test_fcm_alert_carries_text_badge_and_data(sender, fcm):
     sender.send_push(build_message(PushTokenKind.FCM))
 
-    notification, data = fcm.accepted[0]["android"]["notification"], fcm.accepted[0]["data"]
-    assert (notification["title"], notification["notification_count"], json.loads(data["body"])) == (
-        "José Muñoz",
-        3,
-        DATA,
-    )
+    data = fcm.accepted[0]["data"]
+    assert (data["title"], data["badge"], json.loads(data["body"])) == ("José Muñoz", "3", DATA)
 
 
 def test_fcm_ring_is_high_priority_data_message_that_expires_with_ring(sender, fcm, time_machine):

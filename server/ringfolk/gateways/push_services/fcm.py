@@ -15,24 +15,27 @@ ASSERTION_LIFETIME_SECONDS = 3600
 TOKEN_EXPIRY_MARGIN_SECONDS = 60
 REQUEST_TIMEOUT_SECONDS = 5
 REJECTED_TOKEN_CODES = {"UNREGISTERED", "SENDER_ID_MISMATCH"}
-NOTIFICATION_CHANNEL_ID = "default"
+NOTIFICATION_CHANNEL_ID = "conversations"
+
+
+def build_data(message: PushMessage) -> dict[str, str]:
+    if message.alert is None:
+        return dict(message.data)
+    # expo-notifications displays these keys, and parses `body` as the notification's JSON data.
+    return {
+        "title": message.alert.title,
+        "message": message.alert.body,
+        "badge": str(message.alert.badge_count),
+        "channelId": NOTIFICATION_CHANNEL_ID,
+        "tag": message.alert.group_id,
+        "body": orjson.dumps(dict(message.data)).decode(),
+    }
 
 
 def build_payload(message: PushMessage) -> dict[str, object]:
     ttl_seconds = max(0, int(message.expires_at.timestamp() - time.time()))
     android = {"priority": "HIGH", "ttl": f"{ttl_seconds}s"}
-    if message.alert is None:
-        return {"token": message.token, "android": android, "data": dict(message.data)}
-    notification = {
-        "title": message.alert.title,
-        "body": message.alert.body,
-        "channel_id": NOTIFICATION_CHANNEL_ID,
-        "notification_count": message.alert.badge_count,
-        "tag": message.alert.group_id,
-    }
-    # expo-notifications parses the `body` key as JSON and passes it to the app as the notification's data.
-    data = {"body": orjson.dumps(dict(message.data)).decode()}
-    return {"token": message.token, "android": android | {"notification": notification}, "data": data}
+    return {"token": message.token, "android": android, "data": build_data(message)}
 
 
 def is_token_rejection(response: httpx.Response) -> bool:
