@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { UiProviders } from "@/components/shell/ui-providers";
 import { type CurrentUser, restoreSession, signIn, startSession } from "@/lib/auth";
+import { startCalls } from "@/lib/calls/start-calls";
 import { createQueryClient } from "@/lib/query";
 import { type Services, ServicesContext } from "@/lib/services";
 
@@ -36,6 +37,7 @@ async function startTestSession(options: RenderOptions): Promise<Services> {
   const { user = buildCurrentUser() } = options;
   const services = createFakeServices(options.services);
   startSession(services);
+  startCalls(services);
   await restoreSession();
   if (user) await signIn(TEST_TOKEN, user);
   return services;

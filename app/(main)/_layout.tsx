@@ -2,6 +2,8 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { CallBannerFrame } from "@/components/call/call-banner";
+import { CallOverlay } from "@/components/call/call-overlay";
 import { NotificationSession } from "@/components/notifications/notification-session";
 import { Sidebar } from "@/components/shell/sidebar";
 import { MessagingSession } from "@/components/thread/messaging-session";
@@ -18,7 +20,9 @@ function MainContent(): ReactNode {
     <View className="flex-1 flex-row bg-background">
       {isWideLayout && <Sidebar />}
       <View role="main" className="flex-1">
-        <Stack screenOptions={{ headerShown: false }} />
+        <CallBannerFrame>
+          <Stack screenOptions={{ headerShown: false }} />
+        </CallBannerFrame>
       </View>
     </View>
   );
@@ -35,6 +39,7 @@ export default function MainLayout(): ReactNode {
       <RealtimeConnection userId={userId} token={token} />
       <MessagingSession userId={userId} />
       <MainContent />
+      <CallOverlay />
       <NotificationSession />
     </QueryProvider>
   );

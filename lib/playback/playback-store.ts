@@ -44,6 +44,7 @@ export const usePlaybackStore = create<PlaybackState>(() => ({
   isSuspended: false,
 }));
 
+const finishListeners = new Set<() => void>();
 let player: AudioPlayer | null = null;
 let loadTimer: ReturnType<typeof setTimeout> | undefined;
 /** Incremented on release, so that a superseded load can recognize itself. */
@@ -85,6 +86,7 @@ function handleStatus(currentPlayer: AudioPlayer, audioStatus: AudioStatus): voi
   } else if (audioStatus.didJustFinish) {
     releasePlayer();
     usePlaybackStore.setState({ status: "idle", positionSec: 0 });
+    finishListeners.forEach((listener) => listener());
   } else if (!audioStatus.isBuffering) {
     // The system also pauses, for example when headphones are unplugged.
     const status = currentPlayer.paused ? "paused" : "playing";
@@ -153,6 +155,15 @@ export function cyclePlaybackSpeed(): void {
   const speed = PLAYBACK_SPEEDS.find((candidate) => candidate > currentSpeed) ?? 1;
   usePlaybackStore.setState({ speed });
   player?.setPlaybackRate(speed, "high");
+}
+
+/** Calls `onFinish` whenever the source with `sourceId` plays to its end. */
+export function subscribeToPlaybackFinish(sourceId: string, onFinish: () => void): () => void {
+  const listener = (): void => {
+    if (usePlaybackStore.getState().sourceId === sourceId) onFinish();
+  };
+  finishListeners.add(listener);
+  return () => void finishListeners.delete(listener);
 }
 
 export function stopPlayback(): void {

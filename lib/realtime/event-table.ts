@@ -1,4 +1,5 @@
 import { accountEventHandlers } from "@/lib/auth/events";
+import { callEventHandlers } from "@/lib/calls/call-cache";
 import { firstRunEventHandlers } from "@/lib/first-run";
 import { memberEventHandlers } from "@/lib/members/events";
 import { numberEventHandlers } from "@/lib/numbers/events";
@@ -9,6 +10,7 @@ import type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents }
 /** Every feature's cache updates. Several features may handle the same event. */
 const EVENT_TABLE: ServerEventHandlers[] = [
   accountEventHandlers,
+  callEventHandlers,
   firstRunEventHandlers,
   memberEventHandlers,
   numberEventHandlers,

@@ -1,0 +1,129 @@
+import { useRouter } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useCallBack } from "@/components/call/use-call-back";
+import { Avatar } from "@/components/ui/avatar";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { Divider } from "@/components/ui/divider";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useWorkspace } from "@/lib/auth";
+import { describeCounterpart, getCallKind, isLiveCall } from "@/lib/calls/call-summary";
+import type { Call } from "@/lib/calls/types";
+import { useCallOutcome } from "@/lib/calls/use-call-outcome";
+import { formatDuration, formatShortDuration } from "@/lib/format/duration";
+import { getFirstName } from "@/lib/format/name";
+import { formatPhoneNumber } from "@/lib/format/phone-number";
+import { useMemberName } from "@/lib/members";
+
+type FactProps = { label: string; value?: string; children?: ReactNode };
+
+function Fact({ label, value, children }: FactProps): ReactElement {
+  return (
+    <View accessible role="group" className="w-1/3 gap-0.5 pr-2">
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <View className="min-h-5 flex-row items-center gap-1">
+        {children}
+        {value ? (
+          <Text variant="secondary" weight="semibold" numberOfLines={2} className="shrink">
+            {value}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+function CounterpartRow({ call }: { call: Call }): ReactElement {
+  const { t } = useTranslation("calls");
+  const router = useRouter();
+  const { country } = useWorkspace();
+  const callBack = useCallBack(call);
+  const { title, name, colorKey } = describeCounterpart(call, country);
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <Avatar name={name} colorKey={colorKey} size={48} />
+      <View className="ml-1 flex-1">
+        <Text variant="heading" numberOfLines={2} className="text-left">
+          {title}
+        </Text>
+        {name && call.counterpart.e164 ? (
+          <Text selectable variant="secondary" color="muted" numberOfLines={1}>
+            {formatPhoneNumber(call.counterpart.e164, country)}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton
+        icon="message"
+        label={t("actions.openConversation")}
+        variant="tinted"
+        onPress={() => router.navigate(`/threads/${call.threadId}`)}
+      />
+      {callBack && !isLiveCall(call) && (
+        <IconButton
+          icon="call"
+          label={t("actions.callName", { name: title })}
+          variant="tinted"
+          tone="success"
+          onPress={callBack}
+        />
+      )}
+    </View>
+  );
+}
+
+export function CallFactsCard({ call }: { call: Call }): ReactElement {
+  const { t } = useTranslation("calls");
+  const getMemberName = useMemberName();
+  const outcome = useCallOutcome(call);
+  const { direction, answeredAt, startedAt, campaignTag } = call;
+  const isInbound = direction === "in";
+  const memberName = getMemberName(isInbound ? call.answeredByUserId : call.placedByUserId);
+  const duration = isLiveCall(call) ? t("outcomes.inProgress") : formatDuration(call.durationSec);
+
+  return (
+    <Card className="gap-3">
+      <CounterpartRow call={call} />
+      <Divider />
+      <View className="flex-row flex-wrap gap-y-2.5">
+        <Fact label={t("detail.direction")} value={t(`detail.${direction}`)}>
+          <Icon
+            name={isInbound ? "call-inbound" : "call-outbound"}
+            size={14}
+            color={getCallKind(call) === "missed" ? "danger-text" : "success-text"}
+          />
+        </Fact>
+        {answeredAt ? (
+          <Fact label={t("detail.duration")} value={duration} />
+        ) : (
+          <Fact label={t("detail.result")} value={outcome} />
+        )}
+        {memberName ? (
+          <Fact
+            label={t(isInbound ? "detail.answeredBy" : "detail.calledBy")}
+            value={getFirstName(memberName)}
+          />
+        ) : null}
+        <Fact label={t("detail.number")} value={call.numberLabel} />
+        {campaignTag ? (
+          <Fact label={t("detail.campaign")}>
+            <Badge label={campaignTag} tone="cyan" />
+          </Fact>
+        ) : null}
+        {isInbound && answeredAt && (
+          <Fact
+            label={t("detail.wait")}
+            value={formatShortDuration((Date.parse(answeredAt) - Date.parse(startedAt)) / 1000)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,99 @@
+import { useRouter } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Avatar } from "@/components/ui/avatar";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { Pressable } from "@/components/ui/pressable";
+import { Text } from "@/components/ui/text";
+import { TONES } from "@/components/ui/tones";
+import { useWorkspace } from "@/lib/auth";
+import { describeCounterpart, getCallKind, isLiveCall } from "@/lib/calls/call-summary";
+import { useCallOutcome } from "@/lib/calls/use-call-outcome";
+import { formatTime } from "@/lib/format/date";
+import { formatDuration } from "@/lib/format/duration";
+
+import { CallDayList, type CallRowProps } from "./call-day-list";
+import { CALL_KIND_STYLES } from "./call-kinds";
+import { useCallBack } from "./use-call-back";
+
+const CallRow = memo(function CallRow({ call, onOpen }: CallRowProps): ReactElement {
+  const { t } = useTranslation("calls");
+  const { title, name, colorKey } = describeCounterpart(call, useWorkspace().country);
+  const outcome = useCallOutcome(call);
+  const callBack = useCallBack(call);
+  const kind = getCallKind(call);
+  const { icon, tone } = CALL_KIND_STYLES[kind];
+
+  const duration = isLiveCall(call) ? t("outcomes.inProgress") : formatDuration(call.durationSec);
+  const voicemailDuration = call.voicemail && formatDuration(call.voicemail.durationSec);
+  const detail = [outcome, call.answeredAt ? duration : voicemailDuration]
+    .filter(Boolean)
+    .join(" · ");
+  const time = formatTime(call.startedAt);
+
+  return (
+    <View className="flex-row items-center pr-4">
+      <Pressable
+        aria-label={[title, t(`kinds.${kind}`), detail, call.numberLabel, time].join(", ")}
+        onPress={() => onOpen(call.threadId, call.id)}
+        className="min-h-[70px] flex-1 flex-row items-center gap-3 py-2 pl-5 pr-2"
+      >
+        <Avatar name={name} colorKey={colorKey} size={48} />
+        <View className="flex-1 gap-0.5">
+          <Text
+            variant="rowTitle"
+            color={kind === "missed" ? "danger-text" : "foreground"}
+            numberOfLines={1}
+            className="text-left"
+          >
+            {title}
+          </Text>
+          <View className="flex-row items-center gap-1">
+            <Icon name={icon} size={14} color={TONES[tone].color} />
+            <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
+              {detail}
+            </Text>
+          </View>
+          <View className="flex-row items-center gap-1">
+            <Icon name="number" size={14} color="muted" />
+            <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+              {call.numberLabel}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1} className="shrink-0">
+              · {time}
+            </Text>
+          </View>
+        </View>
+      </Pressable>
+      {callBack && !isLiveCall(call) && (
+        <IconButton
+          icon="call"
+          label={t("actions.callName", { name: title })}
+          variant="tinted"
+          tone="success"
+          onPress={callBack}
+          className="mr-1"
+        />
+      )}
+      <View className="absolute bottom-0 left-20 right-0 h-px bg-border" />
+    </View>
+  );
+});
+
+export function CallList({ numberId }: { numberId: string | null }): ReactElement {
+  const { t } = useTranslation("calls");
+  const router = useRouter();
+  const empty = (
+    <EmptyState
+      icon="call"
+      title={t("list.emptyTitle")}
+      message={t("list.emptyMessage")}
+      action={{ label: t("list.emptyAction"), onPress: () => router.navigate("/keypad") }}
+    />
+  );
+  return <CallDayList params={{ numberId }} Row={CallRow} empty={empty} />;
+}

@@ -1,0 +1,56 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Banner } from "@/components/ui/banner";
+import { ColorSchemeScope } from "@/components/ui/color-scheme-scope";
+import { useCallStore } from "@/lib/calls/call-store";
+import { joinClassNames } from "@/lib/class-names";
+
+const MIN_REGULAR_HEIGHT = 720;
+
+/** Whether the call screens need smaller avatars and controls to fit without scrolling. */
+export function useIsCompactStage(): boolean {
+  const insets = useSafeAreaInsets();
+  return useWindowDimensions().height - insets.top - insets.bottom < MIN_REGULAR_HEIGHT;
+}
+
+type CallStageProps = {
+  className: string;
+  header: ReactNode;
+  /** The answer and hang-up buttons, which never scroll out of view. */
+  footer: ReactNode;
+  children: ReactNode;
+};
+
+/** The always-dark layout of the Incoming call and In-call screens. */
+export function CallStage({ className, header, footer, children }: CallStageProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactStage();
+  const notice = useCallStore((state) => state.notice);
+
+  return (
+    <ColorSchemeScope
+      scheme="dark"
+      className={joinClassNames("flex-1 items-center justify-center", className)}
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      <StatusBar style="light" />
+      <View className="max-h-[860px] w-full max-w-[430px] flex-1">
+        {header}
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-5">
+          {children}
+        </ScrollView>
+        <View className={joinClassNames("px-5", isCompact ? "pb-3 pt-2" : "pb-10 pt-4")}>
+          {footer}
+        </View>
+        {notice && (
+          <View className="absolute inset-x-4 top-14 rounded-card bg-surface">
+            <Banner tone={notice.tone} message={notice.message} />
+          </View>
+        )}
+      </View>
+    </ColorSchemeScope>
+  );
+}

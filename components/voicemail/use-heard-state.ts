@@ -1,0 +1,38 @@
+import { useEffect } from "react";
+
+import { showToast } from "@/components/ui/toast";
+import { getErrorMessage } from "@/lib/api";
+import { useCurrentUser } from "@/lib/auth";
+import type { Call } from "@/lib/calls/types";
+import { subscribeToPlaybackFinish } from "@/lib/playback/playback-store";
+import { useSetVoicemailHeard } from "@/lib/voicemail/queries";
+
+interface HeardState {
+  isHeard: boolean;
+  isSaving: boolean;
+  toggleHeard: () => void;
+}
+
+export function useHeardState({ id: callId, voicemail }: Call): HeardState {
+  const { id: userId } = useCurrentUser();
+  const { mutate, isPending } = useSetVoicemailHeard();
+  const isHeard = voicemail?.heardBy.includes(userId) ?? false;
+  const onError = (error: Error): void => showToast(getErrorMessage(error), { tone: "danger" });
+  return {
+    isHeard,
+    isSaving: isPending,
+    toggleHeard: () => mutate({ callId, isHeard: !isHeard }, { onError }),
+  };
+}
+
+/** Marks the call's voicemail as heard when it has played to its end. */
+export function useMarkHeardOnFinish({ id: callId, voicemail }: Call): void {
+  const { id: userId } = useCurrentUser();
+  const { mutate } = useSetVoicemailHeard();
+  const unheardMediaKey = voicemail?.heardBy.includes(userId) ? undefined : voicemail?.mediaKey;
+
+  useEffect(() => {
+    if (!unheardMediaKey) return undefined;
+    return subscribeToPlaybackFinish(unheardMediaKey, () => mutate({ callId, isHeard: true }));
+  }, [callId, mutate, unheardMediaKey]);
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { TranscriptCard } from "@/components/call-detail/speech-cards";
+import { buildAudioTrack } from "@/components/player/audio-track";
+import { Player } from "@/components/player/player";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Divider } from "@/components/ui/divider";
+import { Text } from "@/components/ui/text";
+import type { Call, Voicemail } from "@/lib/calls/types";
+import { formatList, getFirstName } from "@/lib/format/name";
+import { useMemberName } from "@/lib/members";
+
+import { useHeardState, useMarkHeardOnFinish } from "./use-heard-state";
+
+/** A voicemail's player, its heard state and its transcript. */
+export function VoicemailCards({
+  call,
+  voicemail,
+}: {
+  call: Call;
+  voicemail: Voicemail;
+}): ReactElement {
+  const { t } = useTranslation("voicemail");
+  const getMemberName = useMemberName();
+  const { isHeard, isSaving, toggleHeard } = useHeardState(call);
+  useMarkHeardOnFinish(call);
+  const names = formatList(voicemail.heardBy.map((userId) => getFirstName(getMemberName(userId))));
+
+  return (
+    <>
+      <Card className="gap-3 pb-3 pt-2">
+        <Player name={t("name")} {...buildAudioTrack(voicemail)} />
+        <Divider />
+        <View className="flex-row items-center gap-3">
+          <Text variant="secondary" color="muted" className="flex-1">
+            {voicemail.heardBy.length > 0 ? t("heardBy", { names }) : t("heardByNobody")}
+          </Text>
+          <Button
+            variant="secondary"
+            size="small"
+            icon={isHeard ? "undo" : "check"}
+            label={t(isHeard ? "markUnheard" : "markHeard")}
+            isLoading={isSaving}
+            onPress={toggleHeard}
+          />
+        </View>
+      </Card>
+      <TranscriptCard callId={call.id} mediaKey={voicemail.mediaKey} transcribed={voicemail} />
+    </>
+  );
+}

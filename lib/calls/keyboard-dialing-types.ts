@@ -1,0 +1,7 @@
+export interface KeyboardDialingOptions {
+  isEnabled: boolean;
+  onKey: (key: string) => void;
+  onBackspace?: () => void;
+  onPaste?: (text: string) => void;
+  onSubmit?: () => void;
+}

@@ -1,0 +1,6 @@
+import * as Linking from "expo-linking";
+
+/** Opens the device's own dialer. Resolves with false if there is none, as on most tablets. */
+export function openDeviceDialer(digits: string): Promise<boolean> {
+  return Linking.openURL(`tel:${digits}`).catch(() => false);
+}
