@@ -13,7 +13,7 @@ const REFETCH_INTERVAL_MS = 60_000;
 export const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1_000;
 
 /** The `retry` option for a mutation that is safe to repeat when the server is slow. */
-export function shouldRetryTimeout(failureCount: number, error: unknown): boolean {
+export function shouldRetryTimeout(failureCount: number, error: Error): boolean {
   return failureCount < MAX_RETRY_COUNT && hasErrorCode(error, "timeout");
 }
 
