@@ -459,6 +459,73 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/calls/{call_id}/notes:
+    get:
+      operationId: listCallNotes
+      description: Every note of the call on one page, oldest first.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createCallNote
+      description: The note is also an item of the call's thread.
+      parameters:
+      - in: path
+        name: call_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateNote'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/calls/{call_id}/recording:
     post:
       operationId: setRecording
@@ -3073,6 +3140,205 @@ components:
       - missed
       - outbound
       - voicemail
+    CallItem:
+      type: object
+      description: The whole state of a call. Of two copies, the one with the higher
+        `version` is the newer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        clientId:
+          type: string
+          nullable: true
+        threadId:
+          type: string
+          format: uuid
+        numberId:
+          type: string
+          format: uuid
+        numberLabel:
+          type: string
+        numberE164:
+          type: string
+        campaignTag:
+          type: string
+          nullable: true
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+        fromE164:
+          type: string
+          nullable: true
+        toE164:
+          type: string
+        counterpart:
+          $ref: '#/components/schemas/CallCounterpart'
+        isBlocked:
+          type: boolean
+        state:
+          enum:
+          - ringing
+          - active
+          - onHold
+          - transferring
+          - completed
+          - missed
+          - voicemail
+          - failed
+          type: string
+        placedByUserId:
+          type: string
+          format: uuid
+          nullable: true
+        answeredByUserId:
+          type: string
+          format: uuid
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+        answeredAt:
+          type: string
+          format: date-time
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        durationSec:
+          type: integer
+          description: From the answer to the end; 0 until the call ends.
+        endReason:
+          enum:
+          - customerHangup
+          - memberHangup
+          - busy
+          - noAnswer
+          - failure
+          - connectionLost
+          - blocked
+          - null
+          type: string
+          nullable: true
+        routingPath:
+          type: string
+          nullable: true
+          description: The flow's and the ring step's names.
+        routingLog:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutingLogEntry'
+        ringingUserIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        ringExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        participants:
+          type: array
+          items:
+            $ref: '#/components/schemas/CallParticipant'
+        transfer:
+          allOf:
+          - $ref: '#/components/schemas/LiveTransfer'
+          nullable: true
+        recordingEnabled:
+          type: boolean
+        isRecording:
+          type: boolean
+          description: The toggle. Holds and consultations are never recorded.
+        recordingKey:
+          type: string
+          nullable: true
+        recording:
+          allOf:
+          - $ref: '#/components/schemas/Recording'
+          nullable: true
+        transcript:
+          type: string
+          nullable: true
+          description: 'Empty: no speech.'
+        transcriptSegments:
+          type: array
+          items:
+            $ref: '#/components/schemas/TranscriptSegment'
+        transcriptState:
+          enum:
+          - none
+          - pending
+          - ready
+          - failed
+          type: string
+        summary:
+          type: string
+          nullable: true
+        summaryState:
+          enum:
+          - none
+          - pending
+          - ready
+          - failed
+          type: string
+        voicemail:
+          allOf:
+          - $ref: '#/components/schemas/Voicemail'
+          nullable: true
+        type:
+          type: string
+          enum:
+          - call
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - answeredAt
+      - answeredByUserId
+      - campaignTag
+      - clientId
+      - counterpart
+      - createdAt
+      - direction
+      - durationSec
+      - endReason
+      - endedAt
+      - fromE164
+      - id
+      - isBlocked
+      - isRecording
+      - numberE164
+      - numberId
+      - numberLabel
+      - participants
+      - placedByUserId
+      - recording
+      - recordingEnabled
+      - recordingKey
+      - ringExpiresAt
+      - ringingUserIds
+      - routingLog
+      - routingPath
+      - startedAt
+      - state
+      - summary
+      - summaryState
+      - threadId
+      - toE164
+      - transcript
+      - transcriptSegments
+      - transcriptState
+      - transfer
+      - type
+      - version
+      - voicemail
     CallJoin:
       type: object
       description: The call, and what this device needs to join it. `id` is the call's.
@@ -4246,6 +4512,19 @@ components:
       - id
       - threadId
       - type
+    NotePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Note'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Notification:
       type: object
       properties:
@@ -5234,6 +5513,7 @@ components:
     TimelineItem:
       oneOf:
       - $ref: '#/components/schemas/Message'
+      - $ref: '#/components/schemas/CallItem'
       - $ref: '#/components/schemas/Note'
       - $ref: '#/components/schemas/Transfer'
     TimelinePage:

@@ -31,7 +31,7 @@ def create_note(
         return note, False
     require_active_number(thread.number)
     note = Note.objects.create(thread=thread, author=user, body=body, client_id=client_id, call_id=call_id)
-    _index_note(note)
+    index_note(note)
     change = ThreadChange(thread)
     publish_event(NOTE_NEW, note, change.audience_ids)
     change.add_activity(build_note_snippet(note), note.created_at)
@@ -44,7 +44,7 @@ def update_note(user: User, note_id: UUID, body: str) -> Note:
     note = _lock_own_note(user, note_id)
     note.body, note.edited_at = body, timezone.now()
     note.save(update_fields=["body", "edited_at"])
-    _index_note(note)
+    index_note(note)
     publish_event(NOTE_UPDATED, note, get_number_audience_ids(note.thread.number))
     refresh_snippet(note.thread, build_note_snippet(note))
     return note
@@ -59,7 +59,7 @@ def delete_note(user: User, note_id: UUID) -> Thread:
     return note.thread
 
 
-def _index_note(note: Note) -> None:
+def index_note(note: Note) -> None:
     index_item(
         kind=EntryKind.NOTE,
         object_id=note.id,

@@ -6,8 +6,12 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
+from django.db.models.functions import Coalesce
+
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_workspace
+from ringfolk.calls.choices import RecordingKind
+from ringfolk.calls.models import Recording
 from ringfolk.contacts.models import Contact
 from ringfolk.core.phone_numbers import format_phone_number
 from ringfolk.messaging.models import Message
@@ -58,7 +62,7 @@ def _build_item_results(
     counterparts = load_counterparts(
         workspace.id, (address for addresses in addresses_by_thread_id.values() for address in addresses)
     )
-    facts_by_id = _load_item_facts(entries)
+    facts_by_key = _load_item_facts(entries)
     results = []
     for entry in entries:
         if entry.thread_id is None or entry.thread_id not in addresses_by_thread_id:
@@ -76,20 +80,36 @@ def _build_item_results(
                 counterparts=[counterparts[address] for address in addresses],
                 excerpt=build_excerpt(text, terms),
                 occurred_at=entry.occurred_at,
-                facts=facts_by_id.get(entry.object_id, ItemFacts()),
+                facts=facts_by_key.get((entry.kind, entry.object_id), ItemFacts()),
             )
         )
     return results
 
 
-def _load_item_facts(entries: Sequence[SearchEntry]) -> dict[UUID, ItemFacts]:
-    facts = {}
+def _load_item_facts(entries: Sequence[SearchEntry]) -> dict[tuple[str, UUID], ItemFacts]:
+    facts: dict[tuple[str, UUID], ItemFacts] = {}
     messages = Message.objects.filter(id__in=_select_object_ids(entries, EntryKind.MESSAGE))
     for message_id, direction, sender_id in messages.values_list("id", "direction", "sender_user_id"):
-        facts[message_id] = ItemFacts(direction, sender_id)
+        facts[EntryKind.MESSAGE, message_id] = ItemFacts(direction, sender_id)
     notes = Note.objects.filter(id__in=_select_object_ids(entries, EntryKind.NOTE))
     for note_id, author_id in notes.values_list("id", "author_id"):
-        facts[note_id] = ItemFacts(user_id=author_id)
+        facts[EntryKind.NOTE, note_id] = ItemFacts(user_id=author_id)
+    recordings = Recording.objects.filter(call_id__in=_select_object_ids(entries, *CALL_KINDS)).values_list(
+        "kind",
+        "media__duration_ms",
+        "call_id",
+        "call__direction",
+        "call__duration_sec",
+        Coalesce("call__answered_by_id", "call__placed_by_id"),
+    )
+    for kind, media_duration_ms, call_id, direction, call_duration_sec, user_id in recordings:
+        if kind == RecordingKind.VOICEMAIL:
+            facts[EntryKind.VOICEMAIL, call_id] = ItemFacts(
+                direction, None, round((media_duration_ms or 0) / 1000)
+            )
+        else:
+            call_facts = ItemFacts(direction, user_id, call_duration_sec)
+            facts[EntryKind.TRANSCRIPT, call_id] = facts[EntryKind.SUMMARY, call_id] = call_facts
     return facts
 
 

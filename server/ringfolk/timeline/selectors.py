@@ -5,8 +5,10 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 
+from ringfolk.calls.models import Call
+from ringfolk.calls.selectors import load_call_details
 from ringfolk.core.errors import NotFoundError
 from ringfolk.core.pagination import build_cursor_error, build_keyset_filter, decode_cursor, encode_cursor
 from ringfolk.messaging.models import Message
@@ -18,7 +20,7 @@ OLDER = "older"
 NEWER = "newer"
 ORDERINGS = {OLDER: ("-created_at", "-id"), NEWER: ("created_at", "id")}
 
-Item = Message | Note | Transfer
+Item = Message | Call | Note | Transfer
 SortKey = tuple[datetime, UUID]
 
 
@@ -50,6 +52,10 @@ def get_timeline_page_around(thread: Thread, item_id: UUID) -> TimelinePage:
     return _build_page([*newer_items[::-1], item, *older_items], has_older=has_older, has_newer=has_newer)
 
 
+def list_call_notes(call: Call) -> list[Note]:
+    return list(Note.objects.filter(thread_id=call.thread_id, call_id=call.id).order_by("created_at", "id"))
+
+
 def find_latest_item(thread: Thread) -> Item | None:
     items, _ = _list_items(thread, OLDER, None, 1)
     return items[0] if items else None
@@ -58,6 +64,7 @@ def find_latest_item(thread: Thread) -> Item | None:
 def _filter_item_tables(thread: Thread) -> list[QuerySet[Any]]:
     return [
         Message.objects.filter(thread=thread),
+        Call.objects.filter(thread=thread).alias(created_at=F("started_at")),
         Note.objects.filter(thread=thread),
         Transfer.objects.filter(thread=thread),
     ]
@@ -76,11 +83,16 @@ def _list_items(
     return items[:limit], len(items) > limit
 
 
+def get_item_time(item: Item) -> datetime:
+    return item.started_at if isinstance(item, Call) else item.created_at
+
+
 def _get_sort_key(item: Item) -> SortKey:
-    return item.created_at, item.id
+    return get_item_time(item), item.id
 
 
 def _build_page(items: list[Item], *, has_older: bool, has_newer: bool) -> TimelinePage:
+    load_call_details(item for item in items if isinstance(item, Call))
     return TimelinePage(
         results=items,
         next=encode_cursor([OLDER, *_get_sort_key(items[-1])]) if items and has_older else None,

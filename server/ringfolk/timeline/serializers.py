@@ -3,18 +3,27 @@ from typing import Any
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
 from rest_framework import serializers
 
+from ringfolk.calls.models import Call
+from ringfolk.calls.serializers import CallSerializer
 from ringfolk.core.pagination import PageQuerySerializer
 from ringfolk.core.serializers import ApiSerializer
 from ringfolk.messaging.models import Message
 from ringfolk.messaging.serializers import MessageSerializer
 from ringfolk.notes.models import Note
 from ringfolk.notes.serializers import NoteSerializer
-from ringfolk.threads.models import Transfer
-from ringfolk.threads.serializers import TransferSerializer
+from ringfolk.threads.models import ItemType, Transfer
+from ringfolk.threads.serializers import TransferSerializer, build_item_type_field
 from ringfolk.timeline.selectors import TimelinePage
+
+
+class CallItemSerializer(CallSerializer):
+    type = build_item_type_field(ItemType.CALL)
+    created_at = serializers.DateTimeField(source="started_at")
+
 
 SERIALIZERS_BY_ITEM_CLASS: dict[type, type[ApiSerializer]] = {
     Message: MessageSerializer,
+    Call: CallItemSerializer,
     Note: NoteSerializer,
     Transfer: TransferSerializer,
 }

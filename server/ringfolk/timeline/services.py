@@ -3,6 +3,8 @@ from uuid import UUID
 from django.db import transaction
 
 from ringfolk.accounts.models import User
+from ringfolk.calls.effects import build_snippet as build_call_snippet
+from ringfolk.calls.models import Call
 from ringfolk.messaging.models import Message
 from ringfolk.messaging.store import build_message_snippet
 from ringfolk.notes.models import Note
@@ -10,7 +12,7 @@ from ringfolk.notes.services import build_note_snippet, delete_note
 from ringfolk.threads.assignment import build_transfer_snippet
 from ringfolk.threads.services import ThreadChange, is_latest_item
 from ringfolk.threads.snippets import Snippet
-from ringfolk.timeline.selectors import Item, find_latest_item
+from ringfolk.timeline.selectors import Item, find_latest_item, get_item_time
 
 
 @transaction.atomic
@@ -22,13 +24,15 @@ def remove_note(user: User, note_id: UUID) -> None:
     thread.snippet = None
     change = ThreadChange(thread)
     if item := find_latest_item(thread):
-        change.add_activity(_build_snippet(item), item.created_at)
+        change.add_activity(_build_snippet(item), get_item_time(item))
     change.save()
 
 
 def _build_snippet(item: Item) -> Snippet:
     if isinstance(item, Message):
         return build_message_snippet(item)
+    if isinstance(item, Call):
+        return build_call_snippet(item)
     if isinstance(item, Note):
         return build_note_snippet(item)
     return build_transfer_snippet(item)

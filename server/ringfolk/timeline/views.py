@@ -8,15 +8,18 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from ringfolk.accounts.permissions import get_user
+from ringfolk.calls.selectors import get_visible_call
+from ringfolk.core.pagination import Page, build_page_serializer
 from ringfolk.core.serializers import parse_body, parse_query
 from ringfolk.notes.serializers import CreateNoteSerializer, NoteSerializer, UpdateNoteSerializer
 from ringfolk.notes.services import create_note, update_note
 from ringfolk.threads.selectors import get_visible_thread
-from ringfolk.timeline.selectors import get_timeline_page, get_timeline_page_around
+from ringfolk.timeline.selectors import get_timeline_page, get_timeline_page_around, list_call_notes
 from ringfolk.timeline.serializers import TimelinePageSerializer, TimelineQuerySerializer
 from ringfolk.timeline.services import remove_note
 
 CREATE_NOTE_RESPONSES = {200: NoteSerializer, 201: NoteSerializer}
+NotePageSerializer = build_page_serializer(NoteSerializer)
 
 
 class TimelineView(APIView):
@@ -37,6 +40,26 @@ class ThreadNotesView(APIView):
     @extend_schema(operation_id="createNote", request=CreateNoteSerializer, responses=CREATE_NOTE_RESPONSES)
     def post(self, request: Request, thread_id: UUID) -> Response:
         note, is_new = create_note(get_user(request), thread_id, **parse_body(CreateNoteSerializer, request))
+        return Response(NoteSerializer(note).data, status=201 if is_new else 200)
+
+
+class CallNotesView(APIView):
+    @extend_schema(operation_id="listCallNotes", responses=NotePageSerializer)
+    def get(self, request: Request, call_id: UUID) -> Response:
+        """Every note of the call on one page, oldest first."""
+        notes = list_call_notes(get_visible_call(get_user(request), call_id))
+        return Response(NotePageSerializer(Page(notes)).data)
+
+    @extend_schema(
+        operation_id="createCallNote", request=CreateNoteSerializer, responses=CREATE_NOTE_RESPONSES
+    )
+    def post(self, request: Request, call_id: UUID) -> Response:
+        """The note is also an item of the call's thread."""
+        user = get_user(request)
+        call = get_visible_call(user, call_id)
+        note, is_new = create_note(
+            user, call.thread_id, call_id=call.id, **parse_body(CreateNoteSerializer, request)
+        )
         return Response(NoteSerializer(note).data, status=201 if is_new else 200)
 
 
