@@ -21,7 +21,7 @@ const VARIANTS = {
 const SMALL_BUTTON_HEIGHT = 36;
 
 /** A labeled action, as empty states, banners and section labels accept it. */
-export type ButtonAction = { label: string; onPress: () => void };
+export type ButtonAction = { label: string; accessibilityLabel?: string; onPress: () => void };
 
 type ButtonProps = Omit<PressableProps, "children"> & {
   label: string;

@@ -23,6 +23,7 @@ export function SectionLabel({ label, action, className }: SectionLabelProps): R
       </Text>
       {action && (
         <Pressable
+          aria-label={action.accessibilityLabel}
           onPress={action.onPress}
           hitSlop={getHitSlop(24)}
           className="min-h-6 justify-center"

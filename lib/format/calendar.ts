@@ -54,3 +54,14 @@ export function getRecentDateRange(
   const today = getZonedDateTime(timeZone, now).date;
   return { from: addCalendarDays(today, 1 - dayCount), to: today };
 }
+
+/** The instant at which the wall clock of `timeZone` shows `date` and `time`. */
+export function convertZonedTimeToInstant(date: string, time: string, timeZone: string): Date {
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  const correctGuess = (guessMs: number): number => {
+    const zoned = getZonedDateTime(timeZone, new Date(guessMs));
+    return guessMs + wallClockMs - Date.parse(`${zoned.date}T${zoned.time}Z`);
+  };
+  // The second correction applies when a daylight saving change lies between the guesses.
+  return new Date(correctGuess(correctGuess(wallClockMs)));
+}

@@ -2,12 +2,11 @@ import { Image } from "expo-image";
 
 import { getApiUrl, getAuthHeaders } from "@/lib/api";
 
-import { getMediaPath } from "./media-path";
 import type { MediaSource } from "./types";
 
 /** Native players and image views stream the file themselves, with the token as a header. */
-export async function loadMediaSource(key: string): Promise<MediaSource> {
-  return { uri: getApiUrl(getMediaPath(key)), headers: getAuthHeaders() };
+export async function loadMediaSource(apiPath: string): Promise<MediaSource> {
+  return { uri: getApiUrl(apiPath), headers: getAuthHeaders() };
 }
 
 export async function clearMediaCache(): Promise<void> {

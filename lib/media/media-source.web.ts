@@ -1,25 +1,24 @@
 import { apiClient, FILE_TRANSFER_TIMEOUT_MS } from "@/lib/api";
 
-import { getMediaPath } from "./media-path";
 import type { MediaSource } from "./types";
 
-const objectUrlsByKey = new Map<string, string>();
+const objectUrlsByPath = new Map<string, string>();
 
 /** A browser's media elements cannot send a token, so the file is fetched into a blob URL. */
-export async function loadMediaSource(key: string): Promise<MediaSource> {
-  let uri = objectUrlsByKey.get(key);
+export async function loadMediaSource(apiPath: string): Promise<MediaSource> {
+  let uri = objectUrlsByPath.get(apiPath);
   if (!uri) {
-    const { data: blob } = await apiClient.get<Blob>(getMediaPath(key), {
+    const { data: blob } = await apiClient.get<Blob>(apiPath, {
       responseType: "blob",
       timeout: FILE_TRANSFER_TIMEOUT_MS,
     });
     uri = URL.createObjectURL(blob);
-    objectUrlsByKey.set(key, uri);
+    objectUrlsByPath.set(apiPath, uri);
   }
   return { uri };
 }
 
 export async function clearMediaCache(): Promise<void> {
-  objectUrlsByKey.forEach((uri) => URL.revokeObjectURL(uri));
-  objectUrlsByKey.clear();
+  objectUrlsByPath.forEach((uri) => URL.revokeObjectURL(uri));
+  objectUrlsByPath.clear();
 }

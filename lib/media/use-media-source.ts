@@ -1,5 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import { getMediaPath } from "./media-path";
 import { loadMediaSource } from "./media-source";
 import type { MediaSource } from "./types";
 
@@ -7,7 +8,7 @@ import type { MediaSource } from "./types";
 export function useMediaSource(key: string | null): UseQueryResult<MediaSource> {
   return useQuery({
     queryKey: ["media-source", key],
-    queryFn: key === null ? skipToken : () => loadMediaSource(key),
+    queryFn: key === null ? skipToken : () => loadMediaSource(getMediaPath(key)),
     // A stored file never changes, so only a failed load is tried again.
     staleTime: (query) => (query.state.data ? "static" : 0),
     refetchInterval: false,

@@ -8,15 +8,15 @@ import { create } from "zustand";
 
 import { getErrorMessage } from "@/lib/api";
 import { i18n } from "@/lib/i18n";
-import { loadMediaSource } from "@/lib/media";
+import { getMediaPath, loadMediaSource } from "@/lib/media";
 
 const PLAYBACK_SPEEDS = [1, 1.5, 2];
 const STATUS_INTERVAL_MS = 100;
 /** expo-audio reports no load error on Android, so a load that takes this long has failed. */
 const LOAD_TIMEOUT_MS = 20_000;
 
-/** A stored file, or a file on this device. */
-export type PlaybackSource = { mediaKey: string } | { uri: string };
+/** A stored file, audio at another API path, or a file on this device. */
+export type PlaybackSource = { mediaKey: string } | { apiPath: string } | { uri: string };
 
 export type PlaybackStatus = "idle" | "loading" | "playing" | "paused";
 
@@ -50,8 +50,10 @@ let loadTimer: ReturnType<typeof setTimeout> | undefined;
 /** Incremented on release, so that a superseded load can recognize itself. */
 let generation = 0;
 
+/** The URI of a local file, else the API path. */
 export function getSourceId(source: PlaybackSource): string {
-  return "mediaKey" in source ? source.mediaKey : source.uri;
+  if ("uri" in source) return source.uri;
+  return "mediaKey" in source ? getMediaPath(source.mediaKey) : source.apiPath;
 }
 
 function releasePlayer(): void {
@@ -98,7 +100,7 @@ async function loadPlayer(source: PlaybackSource): Promise<void> {
   const loadGeneration = generation;
   usePlaybackStore.setState({ status: "loading", errorMessage: null });
   try {
-    const audioSource = "mediaKey" in source ? await loadMediaSource(source.mediaKey) : source;
+    const audioSource = "uri" in source ? source : await loadMediaSource(getSourceId(source));
     await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
     if (loadGeneration !== generation) return;
     const newPlayer = createAudioPlayer(audioSource, { updateInterval: STATUS_INTERVAL_MS });

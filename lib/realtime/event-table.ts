@@ -3,6 +3,7 @@ import { callEventHandlers } from "@/lib/calls/call-cache";
 import { firstRunEventHandlers } from "@/lib/first-run";
 import { memberEventHandlers } from "@/lib/members/events";
 import { numberEventHandlers } from "@/lib/numbers/events";
+import { routingEventHandlers } from "@/lib/routing/events";
 import { threadEventHandlers } from "@/lib/threads/event-handlers";
 
 import type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents } from "./types";
@@ -14,6 +15,7 @@ const EVENT_TABLE: ServerEventHandlers[] = [
   firstRunEventHandlers,
   memberEventHandlers,
   numberEventHandlers,
+  routingEventHandlers,
   threadEventHandlers,
 ];
 

@@ -1,13 +1,18 @@
 // Each export is one i18next namespace.
+export { default as analytics } from "./analytics.json";
 export { default as auth } from "./auth.json";
 export { default as calls } from "./calls.json";
 export { default as common } from "./common.json";
 export { default as errors } from "./errors.json";
+export { default as greetings } from "./greetings.json";
+export { default as hours } from "./hours.json";
 export { default as inbox } from "./inbox.json";
 export { default as keypad } from "./keypad.json";
 export { default as notifications } from "./notifications.json";
 export { default as numbers } from "./numbers.json";
 export { default as player } from "./player.json";
+export { default as routing } from "./routing.json";
+export { default as search } from "./search.json";
 export { default as settings } from "./settings.json";
 export { default as shell } from "./shell.json";
 export { default as team } from "./team.json";

@@ -1,0 +1,1 @@
+export { FlowListScreen as default } from "@/components/routing/flow-list-screen";

@@ -1,0 +1,144 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { DetailHeader } from "@/components/ui/detail-header";
+import { ErrorState } from "@/components/ui/error-state";
+import { Screen } from "@/components/ui/screen";
+import { SettingsGroup } from "@/components/ui/settings-group";
+import { SettingsRow } from "@/components/ui/settings-row";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { showToast } from "@/components/ui/toast";
+import { useDraft } from "@/hooks/use-draft";
+import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
+import { getErrorMessage } from "@/lib/api";
+import { useWorkspace } from "@/lib/auth";
+import {
+  describeOpenStatus,
+  getTimeZoneCity,
+  getTimeZoneName,
+  useHours,
+  useSaveHours,
+  type Hours,
+  type Schedule,
+} from "@/lib/hours";
+
+import { Holidays } from "./holidays";
+import { TimeZoneSheet } from "./time-zone-sheet";
+import { WeeklyHours } from "./weekly-hours";
+
+function OpenStatus({ hours }: { hours: Hours }): ReactElement {
+  const { status, detail } = describeOpenStatus(hours);
+  return (
+    <>
+      <Text weight="semibold" color={hours.isOpen ? "success-text" : "warning-text"}>
+        {status}
+      </Text>
+      {detail && ` · ${detail}`}
+    </>
+  );
+}
+
+function HoursEditor({ hours }: { hours: Hours }): ReactElement {
+  const { t } = useTranslation(["hours", "common"]);
+  const { country } = useWorkspace();
+  const { draft, isDirty, setDraft, markSaved } = useDraft<Schedule>({
+    timezone: hours.timezone,
+    weekly: hours.weekly,
+    holidays: hours.holidays,
+  });
+  const [isChoosingTimeZone, setIsChoosingTimeZone] = useState(false);
+  const saveHours = useSaveHours();
+  const guardProps = useUnsavedChangesGuard(isDirty);
+
+  function saveDraft(): void {
+    saveHours.mutate(draft, {
+      onSuccess: () => {
+        markSaved(draft);
+        showToast(t("saved"));
+      },
+    });
+  }
+
+  const header = (
+    <DetailHeader
+      title={t("title")}
+      subtitle={isDirty ? t("unsaved") : <OpenStatus hours={hours} />}
+      backHref="/settings"
+    >
+      <Button
+        label={t("common:save")}
+        size="small"
+        disabled={!isDirty}
+        isLoading={saveHours.isPending}
+        onPress={saveDraft}
+      />
+    </DetailHeader>
+  );
+
+  return (
+    <Screen
+      isScrollable
+      header={header}
+      footer={
+        saveHours.error && (
+          <Banner
+            tone="danger"
+            title={t("notSaved")}
+            message={getErrorMessage(saveHours.error)}
+            action={{ label: t("common:retry"), onPress: saveDraft }}
+          />
+        )
+      }
+    >
+      <SettingsGroup>
+        <SettingsRow
+          icon="globe"
+          label={t("timeZone.title")}
+          detail={`${getTimeZoneName(draft.timezone)} (${getTimeZoneCity(draft.timezone)})`}
+          onPress={() => setIsChoosingTimeZone(true)}
+        />
+      </SettingsGroup>
+      <WeeklyHours weekly={draft.weekly} onChange={(weekly) => setDraft({ ...draft, weekly })} />
+      <Holidays
+        holidays={draft.holidays}
+        timeZone={draft.timezone}
+        onChange={(holidays) => setDraft({ ...draft, holidays })}
+      />
+      {isChoosingTimeZone && (
+        <TimeZoneSheet
+          value={draft.timezone}
+          country={country}
+          onChange={(timezone) => setDraft({ ...draft, timezone })}
+          onClose={() => setIsChoosingTimeZone(false)}
+        />
+      )}
+      <ConfirmDialog {...guardProps} />
+    </Screen>
+  );
+}
+
+export function HoursScreen(): ReactElement {
+  const { t } = useTranslation("hours");
+  const hoursQuery = useHours();
+  if (hoursQuery.data) return <HoursEditor hours={hoursQuery.data} />;
+
+  return (
+    <Screen isScrollable header={<DetailHeader title={t("title")} backHref="/settings" />}>
+      {hoursQuery.error ? (
+        <ErrorState
+          message={getErrorMessage(hoursQuery.error)}
+          onRetry={() => void hoursQuery.refetch()}
+        />
+      ) : (
+        <SkeletonGroup className="gap-11">
+          <Skeleton className="h-[60px] rounded-card" />
+          <Skeleton className="h-[372px] rounded-card" />
+        </SkeletonGroup>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { flowKeys, useFlows } from "./queries";
+export type { Flow } from "./types";

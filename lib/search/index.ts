@@ -1,0 +1,1 @@
+export { searchKeys, type SearchResult, type TextSegment, useSearch } from "./queries";
