@@ -3,13 +3,13 @@
 Subclass `MessagingGatewayContract` and provide a `carrier` fixture that implements `CarrierPeer`.
 """
 
-import time
 from dataclasses import dataclass
 from typing import Protocol
 
 import pytest
 
 from ringfolk.gateways.messaging import Attachment, MessagingGateway, OutboundSms
+from tests.live_server import wait_until
 from tests.messaging.helpers import (
     BUSINESS_E164,
     CUSTOMER_E164,
@@ -23,7 +23,6 @@ from tests.messaging.helpers import (
 )
 from tests.threads.factories import ThreadFactory
 
-TIMEOUT_SECONDS = 30
 BODIES = {
     "short": "See you at 10",
     "long_gsm": "The estimate is €1,250 {parts} [labor]. " * 12,
@@ -53,14 +52,6 @@ class CarrierPeer(Protocol):
     ) -> None: ...
 
     def deliver_receipt(self, provider_id: str, *, is_delivered: bool) -> None: ...
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not (result := predicate()):
-        assert time.monotonic() < deadline, f"The condition was false for {TIMEOUT_SECONDS} s."
-        time.sleep(0.02)
-    return result
 
 
 class MessagingGatewayContract:

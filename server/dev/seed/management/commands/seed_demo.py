@@ -1,13 +1,17 @@
 from django.core.management.base import BaseCommand
 from django.db import transaction
 
+from dev.seed.conversations import seed_conversations
+from dev.seed.customers import seed_customers
 from dev.seed.team import EMAIL_DOMAIN, seed_team
 from ringfolk.accounts.models import User
 
 
 @transaction.atomic
 def seed_demo_workspace() -> None:
-    seed_team()
+    team = seed_team()
+    seed_customers(team)
+    seed_conversations(team)
 
 
 class Command(BaseCommand):
