@@ -21,7 +21,7 @@ def synthesize_line(voice: str, text: str) -> bytes:
         path = str(Path(directory) / "line.wav")
         subprocess.run(["flite", "-voice", voice, "-t", text, "-o", path], check=True)
         with wave.open(path) as audio:
-            return audio.readframes(audio.getnframes())
+            return bytes(audio.readframes(audio.getnframes()))
 
 
 def generate_sample(sample: Sample) -> list[float]:

@@ -112,7 +112,7 @@ def load_wav(sample: Sample) -> bytes:
 
 def load_frames(sample: Sample) -> bytes:
     with wave.open(BytesIO(load_wav(sample))) as audio:
-        return audio.readframes(audio.getnframes())
+        return bytes(audio.readframes(audio.getnframes()))
 
 
 def build_transcript(sample: Sample, duration_seconds: float = MAX_SAMPLE_SECONDS) -> Transcript:

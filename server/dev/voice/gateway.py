@@ -4,7 +4,7 @@ from datetime import datetime
 from functools import partial
 from typing import BinaryIO
 
-from django.db.models import F, QuerySet
+from django.db.models import F, QuerySet, Value
 from django.utils import timezone
 
 from dev.speech.samples import DRAIN_CLEANING_VOICEMAIL, WATER_HEATER_CALL, load_frames
@@ -158,5 +158,5 @@ def _add_prompt(legs: QuerySet[FakeLeg], playback_id: str, prompt: Prompt) -> li
 
 
 def _pause(recordings: QuerySet[FakeRecording]) -> None:
-    elapsed = timezone.now() - F("resumed_at")
+    elapsed = Value(timezone.now()) - F("resumed_at")
     recordings.filter(resumed_at__isnull=False).update(duration=F("duration") + elapsed, resumed_at=None)

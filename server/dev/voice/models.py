@@ -31,7 +31,8 @@ class FakeLeg(models.Model):
     ended_at = models.DateTimeField(null=True)
 
     def get_current_time(self) -> datetime:
-        return timezone.now() + self.clock_offset
+        offset: timedelta = self.clock_offset
+        return timezone.now() + offset
 
 
 class FakeRecording(models.Model):

@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q
 from django.utils import timezone
 
 from dev.voice.gateway import FakeVoiceGateway, filter_live_legs
@@ -70,11 +70,16 @@ def get_party_view(call_id: UUID, e164: str | None = None) -> PartyView:
     """Return the view of the party with `e164`, by default the customer."""
     execute_pending_commands(get_gateway())
     call = _get_call(call_id)
-    legs = _filter_party_legs(call)
-    if e164:
-        leg = legs.filter(party_address=normalize_inbound_address(e164, call.number.workspace.country)).last()
-    else:
-        leg = legs.first()
+    address = (
+        normalize_inbound_address(e164, call.number.workspace.country) if e164 else call.counterpart_e164
+    )
+    is_of_call = Q(id=call.provider_id) | Q(id__startswith=str(call.id))
+    # A party can be dialed more than once. Descending order puts a live leg, without an end, first.
+    leg = (
+        FakeLeg.objects.filter(is_of_call, is_device=False, party_address=address)
+        .order_by("-ended_at")
+        .first()
+    )
     if leg is None:
         raise NotFoundError("not_found", f"Call {call_id} has no leg for that party.")
     return PartyView(call, leg)
@@ -154,12 +159,6 @@ def _get_call(call_id: UUID) -> Call:
     if call is None:
         raise NotFoundError("not_found", f"Call {call_id} does not exist.")
     return call
-
-
-def _filter_party_legs(call: Call) -> QuerySet[FakeLeg]:
-    """Return the call's legs on the telephone network, the customer's first."""
-    is_of_call = Q(id=call.provider_id) | Q(id__startswith=str(call.id))
-    return FakeLeg.objects.filter(is_of_call, is_device=False).order_by("created_at")
 
 
 def _find_party_in_state(call_id: UUID, state: LegState) -> str | None:

@@ -83,7 +83,7 @@ def _store_audio(call: Call, file: IO[bytes], *, is_voicemail: bool) -> Media | 
     if measurement.duration_ms < (MIN_VOICEMAIL_MS if is_voicemail else 1):
         return None
     return store_media(
-        File(file),
+        File(file, name="audio.wav"),
         workspace_id=call.workspace_id,
         number_id=call.number_id,
         kind=MediaKind.VOICEMAIL if is_voicemail else MediaKind.RECORDING,

@@ -35,7 +35,7 @@ def require_call_access(user: User, call: Call | None) -> Call:
 
 def filter_visible_calls(user: User, number_id: UUID | None = None) -> QuerySet[Call]:
     number_ids = [get_visible_number(user, number_id).id] if number_id else get_visible_number_ids(user)
-    return Call.objects.filter(workspace_id=user.workspace_id, number_id__in=number_ids, is_blocked=False)
+    return Call.objects.filter(workspace=user.workspace, number_id__in=number_ids, is_blocked=False)
 
 
 def list_calls(

@@ -13,6 +13,7 @@ from ringfolk.accounts.models import Session, User
 from ringfolk.accounts.selectors import get_member
 from ringfolk.calls.choices import CallDirection, CallState
 from ringfolk.calls.gateway import get_voice_gateway
+from ringfolk.calls.gateway_events import receive_leg_event
 from ringfolk.calls.machine import events
 from ringfolk.calls.machine.state import MACHINE_ADAPTER, CallMachine, TransferKind
 from ringfolk.calls.models import IS_LIVE, Call
@@ -25,7 +26,7 @@ from ringfolk.calls.selectors import (
 from ringfolk.calls.transitions import advance_call, lock_calls, lock_visible_call
 from ringfolk.core.errors import ConflictError, InvalidInputError, UnavailableError
 from ringfolk.core.phone_numbers import parse_dial_target
-from ringfolk.gateways.voice import DeviceCredentials, VoiceGatewayError
+from ringfolk.gateways.voice import DeviceCredentials, LegEndCause, LegEnded, VoiceGatewayError
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import can_access_number, get_visible_number, require_active_number
 from ringfolk.threads.models import Transfer
@@ -181,11 +182,16 @@ def _create_outbound_call(user: User, number: PhoneNumber, client_id: str, to_e1
 
 
 def _create_join(user: User, call: Call) -> CallJoin:
-    """Get the credentials of the member's new leg. Without a device, the leg times out by itself."""
+    """Get the credentials of the member's new leg.
+
+    If the gateway fails, a first join fails at once; a rejoin may be repeated until its leg times out.
+    """
     leg_id = next(leg.id for leg in call.participants if leg.user_id == user.id)
     try:
         credentials = get_voice_gateway().create_device_leg(leg_id)
     except VoiceGatewayError as error:
         logger.warning("Cannot create leg %s: %s", leg_id, error)
+        if not (call.machine and call.machine.was_connected):
+            receive_leg_event(LegEnded(leg_id, LegEndCause.FAILURE, timezone.now()))
         raise UnavailableError("telephony_unavailable", "The voice gateway is unavailable.") from error
     return CallJoin(call, leg_id, credentials)

@@ -9,11 +9,12 @@ from ringfolk.calls.models import Recording
 from ringfolk.calls.speech import has_pending_speech_job, run_speech_job
 from ringfolk.core.tasks import enqueue_on_commit
 
+SPEECH_QUEUE = "speech"
 # A pending job is enqueued again at this interval, in case Redis or its worker lost it.
 REQUEUE_INTERVAL = timedelta(seconds=15)
 
 
-@shared_task(queue="speech", expires=REQUEUE_INTERVAL.total_seconds())
+@shared_task(expires=REQUEUE_INTERVAL.total_seconds())
 def process_recording(recording_id: str) -> None:
     run_speech_job(UUID(recording_id))
 
@@ -25,7 +26,7 @@ def start_speech_job(recording: Recording) -> None:
     recording.job_attempt_count = 0
     recording.save()
     if is_pending:
-        enqueue_on_commit(process_recording, str(recording.id))
+        enqueue_on_commit(process_recording, str(recording.id), queue=SPEECH_QUEUE)
 
 
 @transaction.atomic
@@ -34,4 +35,4 @@ def enqueue_due_speech_jobs() -> None:
     recording_ids = list(due.select_for_update(skip_locked=True).values_list("id", flat=True))
     due.filter(id__in=recording_ids).update(job_due_at=timezone.now() + REQUEUE_INTERVAL)
     for recording_id in recording_ids:
-        enqueue_on_commit(process_recording, str(recording_id))
+        enqueue_on_commit(process_recording, str(recording_id), queue=SPEECH_QUEUE)

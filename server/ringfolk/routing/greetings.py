@@ -82,7 +82,7 @@ def store_greeting_audio(workspace_id: UUID, source: IO[bytes]) -> Media:
     transcode_to_telephone_wav(source, wav, MAX_GREETING_SECONDS)
     measurement = measure_wav(wav)
     return store_media(
-        File(wav),
+        File(wav, name="audio.wav"),
         workspace_id=workspace_id,
         kind=MediaKind.GREETING,
         mime=WAV_MIME,

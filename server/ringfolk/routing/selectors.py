@@ -48,9 +48,7 @@ def get_flow_ids_by_number(workspace_id: UUID) -> dict[UUID, UUID]:
 def filter_flows_with_user(user: User) -> QuerySet[RoutingFlow]:
     in_ring_group = Q(steps_json__contains=[{"user_ids": [str(user.id)]}])
     in_traversal = Q(steps_json__contains=[{"targets": [{"user_id": str(user.id)}]}])
-    return RoutingFlow.objects.filter(in_ring_group | in_traversal, workspace_id=user.workspace_id).order_by(
-        "name"
-    )
+    return RoutingFlow.objects.filter(in_ring_group | in_traversal, workspace=user.workspace).order_by("name")
 
 
 def get_number_flow(number: PhoneNumber) -> Flow:
