@@ -1,13 +1,12 @@
-import { openSettings } from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import {
   useNotificationPermission,
   useRequestNotificationPermission,
 } from "@/lib/notifications/queries";
+import { CAN_OPEN_APP_SETTINGS, openAppSettings } from "@/lib/platform/app-settings";
 
 /** Renders nothing once notifications are permitted. */
 export function NotificationBanner({ className }: { className?: string }): ReactNode {
@@ -29,16 +28,13 @@ export function NotificationBanner({ className }: { className?: string }): React
   }
   if (permission !== "denied") return null;
 
-  // A page cannot open the browser's settings.
-  const isWeb = Platform.OS === "web";
+  const settingsAction = { label: t("common:openSettings"), onPress: openAppSettings };
   return (
     <Banner
       icon="bell-off"
       title={t("banner.deniedTitle")}
-      message={t(isWeb ? "banner.deniedMessageWeb" : "banner.deniedMessage")}
-      action={
-        isWeb ? undefined : { label: t("common:openSettings"), onPress: () => void openSettings() }
-      }
+      message={t(CAN_OPEN_APP_SETTINGS ? "banner.deniedMessage" : "banner.deniedMessageWeb")}
+      action={CAN_OPEN_APP_SETTINGS ? settingsAction : undefined}
       className={className}
     />
   );

@@ -5,6 +5,7 @@ import { SettingsGroup } from "@/components/ui/settings-group";
 import { SwitchRow } from "@/components/ui/settings-row";
 import type { BusinessNumber } from "@/lib/numbers";
 
+import { RoutingRow } from "./routing-row";
 import { useSaveNumber } from "./use-save-number";
 
 export function CallsGroup({ number }: { number: BusinessNumber }): ReactNode {
@@ -15,6 +16,7 @@ export function CallsGroup({ number }: { number: BusinessNumber }): ReactNode {
       title={t("calls")}
       footer={number.recordingEnabled ? t("recording.footer") : undefined}
     >
+      <RoutingRow number={number} />
       <SwitchRow
         icon="record"
         tone="danger"

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
+import { useOpenStatusLabel } from "@/lib/hours";
 import { useMembers } from "@/lib/members";
 import { useActiveNumbers } from "@/lib/numbers";
 
@@ -11,6 +12,7 @@ export function AdminGroup(): ReactNode {
   const { t } = useTranslation("settings", { keyPrefix: "admin" });
   const numbers = useActiveNumbers().data;
   const members = useMembers().data;
+  const openStatusLabel = useOpenStatusLabel();
   const availableCount = members?.filter(({ status }) => status === "available").length;
 
   return (
@@ -32,7 +34,7 @@ export function AdminGroup(): ReactNode {
         icon="clock"
         tone="warning"
         label={t("hours")}
-        detail={t("hoursDetail")}
+        detail={openStatusLabel ?? t("hoursDetail")}
         onPress={() => router.push("/settings/hours")}
       />
       <SettingsRow
