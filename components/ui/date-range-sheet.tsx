@@ -18,8 +18,6 @@ type DateRangeSheetProps = {
   initialRange: DateRange;
   /** The IANA zone that defines "today" for the presets. */
   timeZone: string;
-  /** Returns a message for a range that the caller cannot accept. */
-  validateRange?: (range: DateRange) => string | undefined;
   onApply: (range: DateRange) => void;
   onClose: () => void;
 };
@@ -28,13 +26,12 @@ type DateRangeSheetProps = {
 export function DateRangeSheet({
   initialRange,
   timeZone,
-  validateRange,
   onApply,
   onClose,
 }: DateRangeSheetProps): ReactElement {
   const { t } = useTranslation("ui");
   const [range, setRange] = useState(initialRange);
-  const errorMessage = range.from > range.to ? t("dateRange.reversed") : validateRange?.(range);
+  const errorMessage = range.from > range.to ? t("dateRange.reversed") : null;
 
   function applyRange(): void {
     onClose();

@@ -37,7 +37,7 @@ export function listExits(step: Step): Exit[] {
     case "voicemail":
       return [];
     default:
-      return [{ edge: { kind: "noAnswer", sourceId }, targetId: step.config.nextStep ?? null }];
+      return [{ edge: { kind: "noAnswer", sourceId }, targetId: step.config.nextStep }];
   }
 }
 

@@ -1,7 +1,12 @@
 import type { Schemas } from "@/lib/api";
 
-export type Flow = Schemas["Flow"];
-export type Step = Schemas["RoutingStep"];
+type DeepRequired<Value> = Value extends object
+  ? { [Key in keyof Value]-?: DeepRequired<Value[Key]> }
+  : Value;
+
+/** Requests and responses share one schema. Its optional fields are always present in responses. */
+export type Flow = DeepRequired<Schemas["Flow"]>;
+export type Step = Flow["steps"][number];
 export type StepType = Step["type"];
 export type StepOfType<Type extends StepType> = Extract<Step, { type: Type }>;
 export type RingStep = StepOfType<"ringGroup" | "traversal" | "forward">;

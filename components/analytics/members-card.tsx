@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Avatar } from "@/components/ui/avatar";
+import type { Analytics } from "@/lib/analytics";
+import { getFirstName } from "@/lib/format/name";
+import { formatCount } from "@/lib/format/number";
+
+import { ChartCard } from "./chart-card";
+import { DataTable } from "./data-table";
+
+export function MembersCard({ members }: { members: Analytics["members"] }): ReactElement {
+  const { t } = useTranslation("analytics");
+
+  function getMemberLabel({ name, isRemoved }: Analytics["members"][number]): string {
+    const isFirstNameUnique =
+      members.filter((other) => getFirstName(other.name) === getFirstName(name)).length === 1;
+    const label = isFirstNameUnique ? getFirstName(name) : name;
+    return isRemoved ? t("removedMember", { name: label }) : label;
+  }
+
+  return (
+    <ChartCard title={t("charts.members")}>
+      <DataTable
+        label={t("charts.members")}
+        headings={[
+          t("headings.member"),
+          t("series.answered"),
+          t("series.outbound"),
+          t("series.texts"),
+        ]}
+        rows={members.map((member) => ({
+          key: member.userId,
+          label: getMemberLabel(member),
+          leading: <Avatar name={member.name} colorKey={member.userId} size={32} />,
+          values: [member.answeredCalls, member.outboundCalls, member.sentMessages].map(
+            formatCount,
+          ),
+        }))}
+      />
+    </ChartCard>
+  );
+}
