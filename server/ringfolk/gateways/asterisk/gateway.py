@@ -25,6 +25,8 @@ STATE_CHANGE_TIMEOUT_SECONDS = 5
 STATE_POLL_INTERVAL_SECONDS = 0.01
 
 ALREADY_EXISTS = (HTTPStatus.CONFLICT,)
+# A bridge that is being destroyed answers 409.
+BRIDGE_GONE = (HTTPStatus.NOT_FOUND, HTTPStatus.CONFLICT)
 # addChannel and removeChannel answer 400 for an unknown channel and 422 for one that is leaving.
 BRIDGE_MEMBER_GONE = (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.UNPROCESSABLE_ENTITY)
 
@@ -111,10 +113,12 @@ class AsteriskVoiceGateway:
     def announce(self, bridge_id: str, playback_id: str, prompt: Prompt) -> None:
         if self._find_playback(playback_id) is None:
             path = f"bridges/{bridge_id}/play/{playback_id}"
-            self._client.request("POST", path, {"media": _get_prompt_uri(prompt)}, ignored_statuses=NOT_FOUND)
+            self._client.request(
+                "POST", path, {"media": _get_prompt_uri(prompt)}, ignored_statuses=BRIDGE_GONE
+            )
 
     def destroy_bridge(self, bridge_id: str) -> None:
-        self._client.request("DELETE", f"bridges/{bridge_id}", ignored_statuses=NOT_FOUND)
+        self._client.request("DELETE", f"bridges/{bridge_id}", ignored_statuses=BRIDGE_GONE)
 
     def record(self, bridge_id: str, recording_id: str) -> None:
         self._client.request(

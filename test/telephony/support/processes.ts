@@ -1,0 +1,79 @@
+import { type ChildProcess, spawn, type SpawnOptions } from "node:child_process";
+import { once } from "node:events";
+import { appendFileSync, mkdirSync, openSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { expect } from "@playwright/test";
+
+export const REPOSITORY = path.resolve(__dirname, "../../..");
+export const SCRIPT_DIRECTORY = path.join(REPOSITORY, "test/telephony/scripts");
+export const SERVER_DIRECTORY = path.join(REPOSITORY, "server");
+export const PYTHON = path.join(SERVER_DIRECTORY, ".venv/bin/python");
+/** Holds the logs and files of the last run. */
+export const WORK_DIRECTORY = path.join(
+  REPOSITORY,
+  `test-results/telephony/worker-${process.env.TEST_WORKER_INDEX}`,
+);
+
+export function createWorkDirectory(name: string): string {
+  const directory = path.join(WORK_DIRECTORY, name);
+  mkdirSync(directory, { recursive: true });
+  return directory;
+}
+
+export async function waitUntil(
+  description: string,
+  isTrue: () => boolean | Promise<boolean>,
+): Promise<void> {
+  await expect.poll(isTrue, { message: description, intervals: [100], timeout: 60_000 }).toBe(true);
+}
+
+/** A child process whose output goes to `<name>.log` in the work directory. */
+export class BackgroundProcess {
+  private child: ChildProcess | null = null;
+  private logStartIndex = 0;
+  private readonly logPath: string;
+
+  constructor(
+    private readonly name: string,
+    private readonly commandLine: string[],
+    private readonly options: SpawnOptions = {},
+  ) {
+    this.logPath = path.join(createWorkDirectory("logs"), `${name}.log`);
+    appendFileSync(this.logPath, "");
+  }
+
+  start(): this {
+    if (this.child) return this;
+    const [command = "", ...args] = this.commandLine;
+    const log = openSync(this.logPath, "a");
+    this.logStartIndex = this.readLog().length;
+    this.child = spawn(command, args, {
+      ...this.options,
+      detached: true,
+      stdio: ["ignore", log, log],
+    });
+    return this;
+  }
+
+  /** Sends SIGKILL to the process and its children. */
+  async kill(): Promise<void> {
+    const { child } = this;
+    this.child = null;
+    if (!child?.pid || child.exitCode !== null || child.signalCode !== null) return;
+    process.kill(-child.pid, "SIGKILL");
+    await once(child, "exit");
+  }
+
+  readLog(): string {
+    return readFileSync(this.logPath, "utf8");
+  }
+
+  async waitForOutput(text: string): Promise<void> {
+    await waitUntil(`${this.name} logs "${text}"`, () => {
+      const output = this.readLog().slice(this.logStartIndex);
+      if (this.child?.exitCode !== null) throw new Error(`${this.name} exited:\n${output}`);
+      return output.includes(text);
+    });
+  }
+}
