@@ -9,6 +9,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { VoicemailCards } from "@/components/voicemail/voicemail-cards";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useIsAdmin } from "@/lib/auth";
 import { useCall } from "@/lib/calls/queries";
 import { formatDateTime } from "@/lib/format/date";
@@ -34,11 +35,13 @@ export function CallDetailScreen({ callId, title }: CallDetailScreenProps): Reac
   const { t } = useTranslation("calls");
   const isAdmin = useIsAdmin();
   const query = useCall(callId);
+  const refreshProps = usePullToRefresh(query.refetch);
   const subtitle = query.data && formatDateTime(query.data.startedAt);
 
   return (
     <Screen
       isScrollable
+      {...refreshProps}
       header={<DetailHeader title={title} subtitle={subtitle} />}
       className="gap-3"
     >

@@ -1,10 +1,11 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useMemo, useState, type ComponentType, type ReactElement } from "react";
+import { useCallback, useMemo, type ComponentType, type ReactElement } from "react";
 import { RefreshControl, View } from "react-native";
 
 import { QueryState } from "@/components/ui/query-state";
 import { SectionLabel } from "@/components/ui/section-label";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useThemeColors } from "@/hooks/use-theme-colors";
 import { type DayRow, groupCallsByDay } from "@/lib/calls/day-rows";
 import type { CallListParams } from "@/lib/calls/keys";
@@ -30,7 +31,7 @@ export function CallDayList({ params, Row, empty }: CallDayListProps): ReactElem
   const openThread = useOpenThread();
   const query = useCalls(params);
   const rows = useMemo(() => groupCallsByDay(query.data ?? []), [query.data]);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
 
   const renderRow = useCallback<ListRenderItem<DayRow>>(
     ({ item }) =>
@@ -41,12 +42,6 @@ export function CallDayList({ params, Row, empty }: CallDayListProps): ReactElem
       ),
     [Row, openThread],
   );
-
-  async function refreshCalls(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   return (
     <View className="flex-1 border-t border-border bg-surface">
@@ -66,7 +61,7 @@ export function CallDayList({ params, Row, empty }: CallDayListProps): ReactElem
             refreshControl={
               <RefreshControl
                 refreshing={isRefreshing}
-                onRefresh={refreshCalls}
+                onRefresh={onRefresh}
                 tintColor={colors.muted}
               />
             }

@@ -1,12 +1,11 @@
-import * as Linking from "expo-linking";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { closeCallDialog, useCallStore } from "@/lib/calls/call-store";
+import { CAN_OPEN_APP_SETTINGS, openAppSettings } from "@/lib/platform/app-settings";
 
 /** Explains why a call cannot start: a denied microphone, or an emergency number without a dialer. */
 export function CallDialog(): ReactElement | null {
@@ -14,7 +13,7 @@ export function CallDialog(): ReactElement | null {
   const dialog = useCallStore((state) => state.dialog);
   if (!dialog) return null;
 
-  const canOpenSettings = dialog.type === "microphone" && Platform.OS !== "web";
+  const canOpenSettings = dialog.type === "microphone" && CAN_OPEN_APP_SETTINGS;
   const message =
     dialog.type === "emergency"
       ? t("emergency.message", { digits: dialog.digits })
@@ -22,7 +21,7 @@ export function CallDialog(): ReactElement | null {
 
   function confirmDialog(): void {
     closeCallDialog();
-    if (canOpenSettings) void Linking.openSettings();
+    if (canOpenSettings) void openAppSettings();
   }
 
   return (

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
-import { showToast } from "@/components/ui/toast";
-import { getErrorMessage } from "@/lib/api";
+import { showErrorToast } from "@/components/ui/toast";
 import { useRetrySpeechJob } from "@/lib/calls/queries";
 
 type RetryButtonProps = { callId: string; job: "transcript" | "summary"; className?: string };
@@ -11,7 +10,6 @@ type RetryButtonProps = { callId: string; job: "transcript" | "summary"; classNa
 export function RetryButton({ callId, job, className }: RetryButtonProps): ReactElement {
   const { t } = useTranslation(["calls", "common"]);
   const { mutate, isPending } = useRetrySpeechJob(callId, job);
-  const onError = (error: Error): void => showToast(getErrorMessage(error), { tone: "danger" });
   return (
     <Button
       variant="secondary"
@@ -20,7 +18,7 @@ export function RetryButton({ callId, job, className }: RetryButtonProps): React
       label={t("common:retry")}
       aria-label={t(`${job}.retry`)}
       isLoading={isPending}
-      onPress={() => mutate(undefined, { onError })}
+      onPress={() => mutate(undefined, { onError: showErrorToast })}
       className={className}
     />
   );

@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 
-import { showToast } from "@/components/ui/toast";
-import { getErrorMessage } from "@/lib/api";
+import { showErrorToast } from "@/components/ui/toast";
 import { useCurrentUser } from "@/lib/auth";
 import type { Call } from "@/lib/calls/types";
 import { subscribeToPlaybackFinish } from "@/lib/playback/playback-store";
@@ -17,11 +16,10 @@ export function useHeardState({ id: callId, voicemail }: Call): HeardState {
   const { id: userId } = useCurrentUser();
   const { mutate, isPending } = useSetVoicemailHeard();
   const isHeard = voicemail?.heardBy.includes(userId) ?? false;
-  const onError = (error: Error): void => showToast(getErrorMessage(error), { tone: "danger" });
   return {
     isHeard,
     isSaving: isPending,
-    toggleHeard: () => mutate({ callId, isHeard: !isHeard }, { onError }),
+    toggleHeard: () => mutate({ callId, isHeard: !isHeard }, { onError: showErrorToast }),
   };
 }
 

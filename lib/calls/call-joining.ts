@@ -77,13 +77,13 @@ async function joinCall(callId: string, requestLeg: () => Promise<JoinedCall>): 
   const { joiningCallIds, leavingCallIds } = getRuntime();
   const userId = getUserId();
   joiningCallIds.add(callId);
-  try {
-    const joinedCall = await requestLeg().finally(() => joiningCallIds.delete(callId));
-    if (getUserId() === userId && !leavingCallIds.has(callId)) connectLeg(joinedCall);
-  } catch (error) {
-    if (!leavingCallIds.has(callId)) throw error;
-  }
+  const [result] = await Promise.allSettled([requestLeg()]);
+  joiningCallIds.delete(callId);
+
+  if (getUserId() !== userId) return;
   if (leavingCallIds.has(callId)) await reportDeparture(callId, "hangup");
+  else if (result.status === "fulfilled") connectLeg(result.value);
+  else throw result.reason;
 }
 
 /** Resolves with whether the call started. Failures are shown as a notice or a dialog. */

@@ -60,7 +60,7 @@ export function useCallNotes(call: Call): UseQueryResult<Schemas["Note"][]> {
 
 export function useAddCallNote(
   call: Call,
-): UseMutationResult<unknown, Error, { clientId: string; body: string }> {
+): UseMutationResult<unknown, unknown, { clientId: string; body: string }> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (note) => apiClient.post(`/calls/${call.id}/notes`, note),
