@@ -1,5 +1,6 @@
 import type { CurrentUser, Workspace } from "@/lib/auth";
 import type { Member } from "@/lib/members";
+import type { Invite } from "@/lib/members/invites";
 import type { BusinessNumber } from "@/lib/numbers";
 
 export const WORKSPACE: Workspace = {
@@ -61,3 +62,16 @@ export function buildNumber(overrides: Partial<BusinessNumber> = {}): BusinessNu
 }
 
 export const MAIN_NUMBER = buildNumber();
+
+export function buildInvite(overrides: Partial<Invite> = {}): Invite {
+  return {
+    id: "invite-1",
+    email: "priya@harborplumbing.example",
+    role: "member",
+    workspaceName: WORKSPACE.name,
+    inviterName: ALEX.name,
+    createdAt: WORKSPACE.createdAt,
+    expiresAt: "2999-01-01T00:00:00Z",
+    ...overrides,
+  };
+}
