@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
+import { useRecentCallCount } from "@/lib/analytics";
 import { useOpenStatusLabel } from "@/lib/hours";
 import { useMembers } from "@/lib/members";
 import { useActiveNumbers } from "@/lib/numbers";
@@ -13,6 +14,7 @@ export function AdminGroup(): ReactNode {
   const numbers = useActiveNumbers().data;
   const members = useMembers().data;
   const openStatusLabel = useOpenStatusLabel();
+  const callCount = useRecentCallCount();
   const availableCount = members?.filter(({ status }) => status === "available").length;
 
   return (
@@ -50,7 +52,7 @@ export function AdminGroup(): ReactNode {
         icon="analytics"
         tone="cyan"
         label={t("analytics")}
-        detail={t("analyticsDetail")}
+        detail={callCount ? t("recentCallCount", { count: callCount }) : t("analyticsDetail")}
         onPress={() => router.push("/settings/analytics")}
       />
       <SettingsRow
