@@ -108,8 +108,8 @@ def build_multipart_body(envelope: bytes, message: OutboundMms) -> tuple[str, by
     )
 
     content = MIMEPart()
-    content["Content-ID"] = f"<{MESSAGE_CONTENT_ID}>"
     content.make_mixed()
+    content["Content-ID"] = f"<{MESSAGE_CONTENT_ID}>"
     for index, attachment in enumerate(message.attachments, start=1):
         # The upload's own file name is omitted, because it is not meant for the customer.
         extension = mimetypes.guess_extension(attachment.mime) or ""

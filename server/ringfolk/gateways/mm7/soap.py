@@ -1,6 +1,7 @@
 """Reads and writes MM7's SOAP envelopes and the MIME container that carries them."""
 
 import email
+import email.policy
 from dataclasses import dataclass
 from email.message import Message
 from enum import IntEnum
@@ -17,6 +18,7 @@ MM7_NAMESPACES = {
     Mm7Version.RELEASE_6: f"{SCHEMA_BASE_URL}/REL-6-MM7-1-4",
 }
 XML_CONTENT_TYPE = "text/xml; charset=utf-8"
+CRLF_POLICY = email.policy.compat32.clone(linesep="\r\n")
 
 
 class StatusCode(IntEnum):
@@ -51,14 +53,9 @@ def parse_envelope(content_type: str, body: bytes) -> Envelope:
     header = f"Content-Type: {' '.join(content_type.split())}\r\n\r\n".encode(errors="replace")
     try:
         container = email.message_from_bytes(header + body)
-        all_parts = list(container.walk())
+        parts = list_leaf_parts(container)
     except RecursionError as error:
         raise InvalidMm7Error("The MIME parts are nested too deeply") from error
-    containers = [part for part in all_parts if part.get_content_maintype() == "multipart"]
-    parts = [part for part in all_parts if not part.is_multipart()]
-    # A missing closing boundary means a truncated body, which must not be acknowledged.
-    if defects := [defect for part in containers for defect in part.defects]:
-        raise InvalidMm7Error(f"Invalid MIME structure: {type(defects[0]).__name__}")
     if not parts:
         raise InvalidMm7Error("The body has no MIME part")
 
@@ -73,6 +70,19 @@ def parse_envelope(content_type: str, body: bytes) -> Envelope:
         operation=operation,
         content_parts=tuple(part for part in parts if part is not soap_part),
     )
+
+
+def list_leaf_parts(part: Message) -> list[Message]:
+    if part.get_content_maintype() != "multipart":
+        return [part]
+    # A missing closing boundary means a truncated body, which must not be acknowledged.
+    if part.defects:
+        raise InvalidMm7Error(f"Invalid MIME structure: {type(part.defects[0]).__name__}")
+    return [leaf for child in get_child_parts(part) for leaf in list_leaf_parts(child)]
+
+
+def get_child_parts(part: Message) -> list[Message]:
+    return [child for child in part.get_payload() if isinstance(child, Message)]
 
 
 def parse_xml(document: bytes) -> Element:
@@ -90,7 +100,10 @@ def get_content_id(part: Message) -> str:
 
 def get_part_content(part: Message) -> bytes:
     content = part.get_payload(decode=True)
-    return content if isinstance(content, bytes) else b""
+    if isinstance(content, bytes):
+        return content
+    # The parser has opened an attached email (message/*), so it is serialized again.
+    return b"".join(child.as_bytes(policy=CRLF_POLICY) for child in get_child_parts(part))
 
 
 def get_local_name(element: Element) -> str:

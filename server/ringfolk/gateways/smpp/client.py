@@ -62,7 +62,6 @@ class BoundSession:
 class SmppClient:
     def __init__(self, config: SmppConfig) -> None:
         self._config = config
-        self._ssl_context = ssl.create_default_context(cafile=config.tls_ca_file) if config.use_tls else None
         self._bound_session: BoundSession | None = None
         self._reconnect_delay_seconds = config.initial_reconnect_delay_seconds
         self._rate_lock = threading.Lock()
@@ -139,9 +138,11 @@ class SmppClient:
             self._next_submit_time = time.monotonic() + 1 / self._config.segments_per_second
 
     async def _run_session(self, handler: InboundHandler, stop_event: threading.Event) -> None:
-        connection = asyncio.open_connection(self._config.host, self._config.port, ssl=self._ssl_context)
-        reader, writer = await asyncio.wait_for(connection, self._config.response_timeout_seconds)
-        session = SmppSession(self._config, reader, writer)
+        config = self._config
+        ssl_context = ssl.create_default_context(cafile=config.tls_ca_file) if config.use_tls else None
+        connection = asyncio.open_connection(config.host, config.port, ssl=ssl_context)
+        reader, writer = await asyncio.wait_for(connection, config.response_timeout_seconds)
+        session = SmppSession(config, reader, writer)
         store_delivery = sync_to_async(partial(self._store_delivery, handler))
         try:
             async with asyncio.TaskGroup() as task_group:

@@ -4,17 +4,24 @@ smpplib's own client is not used: it does not verify the TLS host name, and it c
 thread while another reads.
 """
 
+import re
 import struct
 from dataclasses import dataclass, field
 from enum import IntEnum
 
-from smpplib import command, consts, exceptions, smpp
+from smpplib import command, consts, smpp
 
 HEADER = struct.Struct(">IIII")
 TLV_HEADER = struct.Struct(">HH")
 # message_payload holds up to 64 KB, beside the other fields.
 MAX_PDU_LENGTH = 70_000
 RESPONSE_BIT = 0x80000000
+
+# The mandatory fields up to the user data. smpplib misreads a body that ends inside them.
+C_STRING = rb"[^\0]*\0"
+ADDRESS_FIELDS = C_STRING + (b".." + C_STRING) * 2
+DATA_SM_FIELDS = re.compile(ADDRESS_FIELDS + b"...", re.DOTALL)
+DELIVER_SM_FIELDS = re.compile(ADDRESS_FIELDS + b"..." + C_STRING * 2 + b".....", re.DOTALL)
 
 
 class CommandId(IntEnum):
@@ -109,17 +116,18 @@ def parse_message_id(response: Pdu) -> str:
 
 def parse_delivery(pdu: Pdu) -> Delivery:
     is_data_sm = pdu.command_id == CommandId.DATA_SM
+    if not (DATA_SM_FIELDS if is_data_sm else DELIVER_SM_FIELDS).match(pdu.body):
+        raise InvalidPduError(f"The body of {len(pdu.body)} bytes ends inside its mandatory fields")
     parsed = DataSm("data_sm", sequence=1) if is_data_sm else DeliverSm("deliver_sm", sequence=1)
     parsed.options = {}
     try:
         parsed.parse_params(pdu.body)
-    except (struct.error, exceptions.UnknownCommandError) as error:
-        raise InvalidPduError(f"Malformed body: {error}") from error
+    except struct.error as error:
+        raise InvalidPduError(f"The body ends inside an optional parameter: {error}") from error
 
     short_message = b"" if is_data_sm else parsed.short_message or b""
-    is_truncated = parsed.data_coding is None or (not is_data_sm and parsed.sm_length != len(short_message))
-    if is_truncated:
-        raise InvalidPduError(f"The body of {len(pdu.body)} bytes ends inside its mandatory fields")
+    if not is_data_sm and len(short_message) < parsed.sm_length:
+        raise InvalidPduError(f"short_message is shorter than sm_length {parsed.sm_length}")
     return Delivery(
         source_ton=parsed.source_addr_ton,
         source_address=decode_c_string(parsed.source_addr),
