@@ -1,11 +1,12 @@
 from ringfolk.accounts.models import User
+from ringfolk.accounts.selectors import get_workspace
 from ringfolk.core.errors import ForbiddenError, NotFoundError
 from ringfolk.media.models import Media, MediaKind
 from ringfolk.numbers.selectors import require_number_access
 
 
 def get_visible_media(user: User, key: str) -> Media:
-    media = Media.objects.select_related("number").filter(key=key, workspace_id=user.workspace_id).first()
+    media = Media.objects.select_related("number").filter(key=key, workspace=get_workspace(user)).first()
     if media is None:
         raise NotFoundError("not_found", f"No media has key {key}.")
     if media.number is not None:

@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db import IntegrityError, transaction
 
 from ringfolk.accounts.models import User
+from ringfolk.accounts.selectors import get_workspace
 from ringfolk.core.errors import ConflictError, InvalidInputError, NotFoundError
 from ringfolk.core.loops import notify_channel
 from ringfolk.media.models import Media
@@ -59,7 +60,7 @@ def send_addressed_message(
 @transaction.atomic
 def retry_message(user: User, message_id: UUID) -> Message:
     """Queue a failed message again. In any other status, nothing changes."""
-    messages = Message.objects.filter(id=message_id, thread__workspace_id=user.workspace_id)
+    messages = Message.objects.filter(id=message_id, thread__workspace=get_workspace(user))
     thread_id = messages.values_list("thread_id", flat=True).first()
     if thread_id is None:
         raise NotFoundError("not_found", f"No message has id {message_id}.")

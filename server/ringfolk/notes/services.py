@@ -4,6 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from ringfolk.accounts.models import User
+from ringfolk.accounts.selectors import get_workspace
 from ringfolk.core.errors import ForbiddenError, NotFoundError
 from ringfolk.events.publisher import publish_event
 from ringfolk.notes.events import NOTE_DELETED, NOTE_NEW, NOTE_UPDATED
@@ -70,7 +71,7 @@ def index_note(note: Note) -> None:
 
 
 def _lock_own_note(user: User, note_id: UUID) -> Note:
-    notes = Note.objects.filter(id=note_id, thread__workspace_id=user.workspace_id)
+    notes = Note.objects.filter(id=note_id, thread__workspace=get_workspace(user))
     try:
         thread = lock_visible_thread(user, notes.get().thread_id)
         # Read again under the lock: a concurrent request can have deleted the note.

@@ -31,7 +31,7 @@ def find_entries(user: User, query: SearchQuery) -> tuple[list[SearchEntry], boo
     """
     if not query.terms:
         return [], False
-    matches = SearchEntry.objects.filter(build_match_condition(query.terms), workspace_id=user.workspace_id)
+    matches = SearchEntry.objects.filter(build_match_condition(query.terms), workspace=get_workspace(user))
     matches = matches.defer("tokens")
     contacts = matches.filter(IS_CONTACT).order_by("text", "id")
     items = _filter_visible_items(user, matches, query).order_by("-occurred_at", "-id")

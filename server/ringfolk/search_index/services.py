@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Protocol
+from typing import Any, Protocol
 from uuid import UUID
 
 from django.db import connection
@@ -63,7 +63,7 @@ def index_item(
     if not tokens:
         remove_item(kind=kind, object_id=object_id)
         return
-    identity = [thread.workspace_id, kind.value, object_id, thread.number_id, thread.id]
+    identity: list[Any] = [thread.workspace_id, kind.value, object_id, thread.number_id, thread.id]
     with connection.cursor() as cursor:
         cursor.execute(UPSERT_ITEM_SQL, [*identity, occurred_at, text, " ".join(tokens)])
 
@@ -78,7 +78,7 @@ def index_contacts(workspace_id: UUID, documents: Iterable[ContactDocument]) -> 
     for start in range(0, len(distinct_documents), CONTACT_BATCH_SIZE):
         batch = distinct_documents[start : start + CONTACT_BATCH_SIZE]
         texts = [document.text for document in batch]
-        columns = [
+        columns: list[list[Any]] = [
             [document.contact_id for document in batch],
             [document.updated_at for document in batch],
             texts,

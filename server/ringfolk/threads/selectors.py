@@ -5,6 +5,7 @@ from django.db import models
 from django.db.models import Count, QuerySet
 
 from ringfolk.accounts.models import User
+from ringfolk.accounts.selectors import get_workspace
 from ringfolk.core.errors import NotFoundError
 from ringfolk.numbers.selectors import get_visible_number, get_visible_number_ids, require_number_access
 from ringfolk.threads.models import CounterpartStatus, Thread, ThreadState
@@ -18,7 +19,7 @@ class ThreadFilter(models.TextChoices):
 
 
 def filter_visible_threads(user: User) -> QuerySet[Thread]:
-    threads = Thread.objects.filter(workspace_id=user.workspace_id)
+    threads = Thread.objects.filter(workspace=get_workspace(user))
     return threads if user.is_admin else threads.filter(number_id__in=get_visible_number_ids(user))
 
 
@@ -85,7 +86,7 @@ def _select_for_update() -> QuerySet[Thread]:
 
 def _get_accessible_thread(user: User, threads: QuerySet[Thread], thread_id: UUID) -> Thread:
     try:
-        thread = threads.get(id=thread_id, workspace_id=user.workspace_id)
+        thread = threads.get(id=thread_id, workspace=get_workspace(user))
     except Thread.DoesNotExist:
         raise NotFoundError("not_found", f"No thread has id {thread_id}.") from None
     require_number_access(user, thread.number)
