@@ -1,8 +1,10 @@
 from django.core.management.base import BaseCommand
 from django.db import transaction
 
+from dev.seed.calls import seed_calls
 from dev.seed.conversations import seed_conversations
 from dev.seed.customers import seed_customers
+from dev.seed.routing import seed_routing
 from dev.seed.team import EMAIL_DOMAIN, seed_team
 from ringfolk.accounts.models import User
 
@@ -12,6 +14,8 @@ def seed_demo_workspace() -> None:
     team = seed_team()
     seed_customers(team)
     seed_conversations(team)
+    seed_routing(team)
+    seed_calls(team)
 
 
 class Command(BaseCommand):
