@@ -1,3 +1,4 @@
+import { type Call, CALL_EVENT_NAMES } from "@/lib/calls/types";
 import { findEntry, removeEntry } from "@/lib/outbox";
 import type { EventContext, ServerEventHandlers } from "@/lib/realtime";
 
@@ -21,7 +22,12 @@ function handleWrittenItem(item: Message | Note, context: EventContext): void {
   if (item.clientId && findEntry(item.clientId)?.failureCode) void removeEntry(item.clientId);
 }
 
+function handleCall(call: Call, context: EventContext): void {
+  handleItem({ ...call, type: "call", createdAt: call.startedAt }, context);
+}
+
 export const threadEventHandlers: ServerEventHandlers = {
+  ...Object.fromEntries(CALL_EVENT_NAMES.map((name) => [name, handleCall])),
   "thread:updated": handleThread,
   "thread:assigned": handleThread,
   "message:new": handleWrittenItem,

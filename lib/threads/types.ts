@@ -26,4 +26,4 @@ export interface ThreadAddress {
   counterpartE164s: string[];
 }
 
-export type NamedAddress = Pick<Counterpart, "address" | "name">;
+export type NamedAddress = Pick<Counterpart, "address" | "name"> & { contactId?: string | null };

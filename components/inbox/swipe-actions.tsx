@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { View } from "react-native";
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import type { ThreadAction } from "@/components/thread/use-thread-actions";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { playHaptic } from "@/lib/platform/haptics";
+
+const SWIPE_THRESHOLD = 72;
+
+interface SwipeActionsProps {
+  /** Revealed at the left edge by a swipe to the right. */
+  leftAction: ThreadAction;
+  rightAction: ThreadAction;
+  children: ReactNode;
+}
+
+function ActionPanel({ action }: { action: ThreadAction }): ReactElement {
+  return (
+    <View aria-hidden className="w-28 items-center justify-center gap-1 bg-primary">
+      <Icon name={action.icon} size={22} color="on-primary" />
+      <Text variant="caption" weight="semibold" color="on-primary" maxFontSizeMultiplier={1.2}>
+        {action.label}
+      </Text>
+    </View>
+  );
+}
+
+/** Runs an action when its row is swiped past the threshold. */
+export function SwipeActions({
+  leftAction,
+  rightAction,
+  children,
+}: SwipeActionsProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function runAction(direction: SwipeDirection): void {
+    swipeableRef.current?.close();
+    playHaptic("impact");
+    (direction === SwipeDirection.RIGHT ? leftAction : rightAction).onPress();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      leftThreshold={SWIPE_THRESHOLD}
+      rightThreshold={SWIPE_THRESHOLD}
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={() => <ActionPanel action={leftAction} />}
+      renderRightActions={() => <ActionPanel action={rightAction} />}
+      onSwipeableWillOpen={runAction}
+    >
+      {children}
+    </Swipeable>
+  );
+}

@@ -1,0 +1,120 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type NativeScrollEvent, Platform, StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { SlideIn } from "@/components/ui/slide-in";
+import { isOutboxEntry, type TimelineRow } from "@/lib/threads/timeline-rows";
+import type { NamedAddress } from "@/lib/threads/types";
+import { useThreadLabels } from "@/lib/threads/use-thread-labels";
+
+import { TimelineRowView } from "./timeline-row-view";
+
+/** Within this fraction of a screen from the end, the list follows new items. */
+const FOLLOW_THRESHOLD = 0.25;
+
+interface TimelineListProps {
+  rows: TimelineRow[];
+  counterparts: NamedAddress[];
+  /** The item at which the list opens, instead of the newest. */
+  anchorItemId?: string | null;
+  onLoadOlder?: () => void;
+  /** Present while newer items remain to be loaded. */
+  newerItems?: { onLoad: () => void; onJump: () => void };
+}
+
+function isFarFromEnd(event: NativeScrollEvent): boolean {
+  const { contentSize, contentOffset, layoutMeasurement } = event;
+  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distance > layoutMeasurement.height;
+}
+
+export function TimelineList({
+  rows,
+  counterparts,
+  anchorItemId,
+  onLoadOlder,
+  newerItems,
+}: TimelineListProps): ReactElement {
+  const { t } = useTranslation("thread");
+  const { getCounterpartName } = useThreadLabels();
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const [openedAt] = useState(Date.now);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+
+  const isAnchor = ({ content }: TimelineRow): boolean =>
+    !isOutboxEntry(content) && content.id === anchorItemId;
+  const [anchorIndex] = useState(() => rows.findIndex(isAnchor));
+
+  // The user's own text always comes into view, however far back they had scrolled.
+  const lastRow = rows.at(-1);
+  const lastQueuedKey = lastRow && isOutboxEntry(lastRow.content) ? lastRow.key : null;
+  useEffect(() => {
+    if (lastQueuedKey !== null) listRef.current?.scrollToEnd();
+  }, [lastQueuedKey]);
+
+  function getAuthorName({ content }: TimelineRow): string | null {
+    if (counterparts.length < 2 || !("fromAddress" in content) || !content.fromAddress) return null;
+    const { fromAddress: address } = content;
+    const author = counterparts.find((counterpart) => counterpart.address === address);
+    return getCounterpartName(author ?? { address, name: null });
+  }
+
+  function renderRow({ item: row }: { item: TimelineRow }): ReactElement {
+    const { key, ...rowProps } = row;
+    const view = (
+      <TimelineRowView
+        {...rowProps}
+        authorName={getAuthorName(row)}
+        isHighlighted={isAnchor(row)}
+      />
+    );
+    const isNew = Date.parse(row.createdAt) > openedAt;
+    return isNew ? (
+      <SlideIn key={key} offset={12}>
+        {view}
+      </SlideIn>
+    ) : (
+      view
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        role="region"
+        aria-label={t("timeline.label")}
+        tabIndex={0}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.content.type}
+        renderItem={renderRow}
+        initialScrollIndex={anchorIndex >= 0 ? Math.max(0, anchorIndex - 2) : undefined}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: newerItems ? undefined : FOLLOW_THRESHOLD,
+        }}
+        onStartReached={onLoadOlder}
+        onStartReachedThreshold={1}
+        onEndReached={newerItems?.onLoad}
+        onScroll={({ nativeEvent }) => setIsScrolledBack(isFarFromEnd(nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
+        contentContainerStyle={styles.content}
+      />
+      {(isScrolledBack || newerItems) && (
+        <IconButton
+          icon="arrow-down"
+          size={40}
+          label={t("timeline.jumpToLatest")}
+          onPress={newerItems?.onJump ?? (() => listRef.current?.scrollToEnd())}
+          className="absolute bottom-3 right-4 border border-border bg-surface"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingVertical: 4 } });
