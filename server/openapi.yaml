@@ -5872,10 +5872,10 @@ components:
           minimum: 0
         open:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
         close:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
       required:
       - close
       - day

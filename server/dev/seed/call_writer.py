@@ -22,7 +22,7 @@ from ringfolk.routing.choices import PathEntryType
 from ringfolk.routing.engine import Conditions, PathEntry, trace_routing
 from ringfolk.routing.selectors import get_number_flow
 from ringfolk.search_index.models import EntryKind
-from ringfolk.threads.models import ThreadState
+from ringfolk.threads.models import Thread, ThreadState
 from ringfolk.threads.services import UnreadChange, get_or_create_thread, record_activity
 
 RING_SECONDS = 20
@@ -33,6 +33,7 @@ class CallWriter:
 
     def __init__(self, number: PhoneNumber) -> None:
         self.number = number
+        self._threads: dict[str, Thread] = {}
         self._flow = get_number_flow(number)
         self.users = list(filter_number_audience(number).filter(status=UserStatus.AVAILABLE).order_by("name"))
         self._conditions = Conditions(
@@ -81,10 +82,12 @@ class CallWriter:
         return call
 
     def _build_call(self, e164: str, started_at: datetime, length_seconds: int, state: CallState) -> Call:
+        if e164 not in self._threads:
+            self._threads[e164] = get_or_create_thread(self.number, [e164], initial_state=ThreadState.DONE)
         return Call(
             workspace_id=self.number.workspace_id,
             number=self.number,
-            thread=get_or_create_thread(self.number, [e164], initial_state=ThreadState.DONE),
+            thread=self._threads[e164],
             direction=CallDirection.INBOUND,
             from_e164=e164,
             to_e164=self.number.e164,

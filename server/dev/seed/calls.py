@@ -84,7 +84,8 @@ def _seed_history(team: DemoTeam, writers: list[CallWriter], everyone: list[User
 def _build_random_call(
     generator: random.Random, writer: CallWriter, started_at: datetime, days_ago: int
 ) -> Call:
-    e164 = generator.choice(customers.REGULARS)
+    # The campaign and emergency numbers have fewer distinct callers than the main one.
+    e164 = generator.choice(customers.REGULARS if writer.number.label == "Main" else customers.REGULARS[::3])
     # Members late in the alphabet answer less, so that the per-member chart has a shape.
     [user] = generator.choices(writer.users, weights=range(len(writer.users) + 1, 1, -1))
     duration_seconds = generator.randint(25, 420)

@@ -57,7 +57,7 @@ def _save_download(recording: Recording, file: IO[bytes] | None) -> None:
     enqueue_commands(call.id, [commands.DeleteRecording(format_gateway_id(call.id, recording.kind))])
     if media:
         recording.call, recording.media = call, media
-        start_speech_job(recording)
+        recording.save()
     else:
         recording.delete()
 
@@ -71,6 +71,8 @@ def _save_download(recording: Recording, file: IO[bytes] | None) -> None:
         call.state = CallState.VOICEMAIL
         publish_change(call)
         report_unanswered_call(call, get_number_audience_ids(call.number))
+    if media:
+        start_speech_job(recording)
 
 
 def _store_audio(call: Call, file: IO[bytes], *, is_voicemail: bool) -> Media | None:

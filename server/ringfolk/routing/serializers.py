@@ -1,3 +1,4 @@
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from ringfolk.core.serializers import ApiSerializer, TimezoneField
@@ -59,12 +60,18 @@ class FlowTestSerializer(ApiSerializer):
     path = PathEntrySerializer(many=True)
 
 
+@extend_schema_field({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"})
+class WallTimeField(serializers.TimeField):
+    format = "%H:%M"
+    input_formats = ["%H:%M"]
+
+
 class WeeklyIntervalSerializer(ApiSerializer):
     """Day 0 is Sunday. Times are HH:mm. A `close` at or before `open` is on the next day."""
 
     day = serializers.IntegerField(min_value=0, max_value=6)
-    open = serializers.TimeField(format="%H:%M", input_formats=["%H:%M"])
-    close = serializers.TimeField(format="%H:%M", input_formats=["%H:%M"])
+    open = WallTimeField()
+    close = WallTimeField()
 
 
 class HoursRequestSerializer(ApiSerializer):

@@ -99,6 +99,10 @@ class Flow:
     name: str | None
     steps: tuple[Step, ...]
 
+    def __deepcopy__(self, memo: object) -> "Flow":
+        """A flow is immutable, so the copies of a call's state share it."""
+        return self
+
     def find_step(self, step_id: str | None) -> Step | None:
         return next((step for step in self.steps if step.id == step_id), None)
 

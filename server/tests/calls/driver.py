@@ -145,3 +145,12 @@ def get_ids(*users):
 def update_row(row, **fields):
     type(row).objects.filter(pk=row.pk).update(**fields)
     row.refresh_from_db()
+
+
+def raise_error(error_type):
+    """Return a function that always raises `error_type`."""
+
+    def fail(*_):
+        raise error_type("injected failure")
+
+    return fail
