@@ -1,8 +1,11 @@
 import pytest
+from django.apps import apps
 
+from dev.voice.simulator import process_pending_work
 from ringfolk.accounts.models import User, Workspace
 from ringfolk.numbers.selectors import find_active_number
 from tests.accounts.helpers import sign_in
+from tests.api.scenario import create_scenario
 from tests.helpers import assert_error
 
 pytestmark = pytest.mark.django_db
@@ -75,3 +78,14 @@ def test_deletion_keeps_other_workspaces(admin_client, member, foreign_admin):
     admin_client.delete("/api/workspace")
 
     assert list(User.objects.all()) == [foreign_admin]
+
+
+def test_deletion_leaves_no_row_or_file(admin, admin_client, number, member, settings):
+    create_scenario(admin, admin_client, number, member)
+
+    admin_client.delete("/api/workspace")
+    process_pending_work()
+
+    product_models = [model for model in apps.get_models() if model.__module__.startswith("ringfolk.")]
+    assert [model.__name__ for model in product_models if model.objects.exists()] == ["RateLimitWindow"]
+    assert [path for path in settings.MEDIA_ROOT.rglob("*") if path.is_file()] == []
