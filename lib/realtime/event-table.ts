@@ -1,5 +1,6 @@
 import { accountEventHandlers } from "@/lib/auth/events";
 import { callEventHandlers } from "@/lib/calls/call-cache";
+import { contactEventHandlers } from "@/lib/contacts/events";
 import { firstRunEventHandlers } from "@/lib/first-run";
 import { memberEventHandlers } from "@/lib/members/events";
 import { numberEventHandlers } from "@/lib/numbers/events";
@@ -12,6 +13,7 @@ import type { EventContext, ServerEventHandlers, ServerEventName, ServerEvents }
 const EVENT_TABLE: ServerEventHandlers[] = [
   accountEventHandlers,
   callEventHandlers,
+  contactEventHandlers,
   firstRunEventHandlers,
   memberEventHandlers,
   numberEventHandlers,

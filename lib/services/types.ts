@@ -1,3 +1,4 @@
+import type { AddressBook } from "@/lib/platform/address-book-types";
 import type { CallAudio } from "@/lib/platform/call-audio-types";
 import type { SystemNotifications } from "@/lib/platform/notifications-types";
 import type { SystemCallScreen } from "@/lib/platform/system-call-screen-types";
@@ -7,6 +8,8 @@ import type { TokenStorage } from "@/lib/platform/token-storage-types";
 export interface Services {
   /** The server's origin, without `/api`. */
   serverUrl: string;
+  /** Null in a browser. */
+  addressBook: AddressBook | null;
   callAudio: CallAudio;
   notifications: SystemNotifications;
   systemCallScreen: SystemCallScreen;

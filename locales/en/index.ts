@@ -3,6 +3,7 @@ export { default as analytics } from "./analytics.json";
 export { default as auth } from "./auth.json";
 export { default as calls } from "./calls.json";
 export { default as common } from "./common.json";
+export { default as contacts } from "./contacts.json";
 export { default as errors } from "./errors.json";
 export { default as greetings } from "./greetings.json";
 export { default as hours } from "./hours.json";

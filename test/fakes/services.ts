@@ -1,3 +1,4 @@
+import { createFakeAddressBook } from "@/dev/fake-address-book";
 import { createSilentCallAudio } from "@/dev/silent-call-audio";
 import type { TokenStorage } from "@/lib/platform/token-storage-types";
 import type { Services } from "@/lib/services";
@@ -21,6 +22,7 @@ export function createFakeTokenStorage(initialToken: string | null = null): Toke
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     serverUrl: "http://127.0.0.1:8000",
+    addressBook: createFakeAddressBook([]),
     callAudio: createSilentCallAudio(),
     notifications: createFakeNotifications(),
     systemCallScreen: createFakeSystemCallScreen(),

@@ -1,0 +1,1 @@
+export { DeviceImportScreen as default } from "@/components/contacts/import/device-import-screen";

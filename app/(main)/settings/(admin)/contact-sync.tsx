@@ -1,0 +1,1 @@
+export { ContactSyncScreen as default } from "@/components/contacts/sync/contact-sync-screen";

@@ -1,0 +1,74 @@
+import { FlashList } from "@shopify/flash-list";
+import { useRouter } from "expo-router";
+import { type ReactElement, useCallback, useMemo } from "react";
+import { View } from "react-native";
+
+import { OptionSheet } from "@/components/ui/option-sheet";
+import { SectionLabel } from "@/components/ui/section-label";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import type { Contact, useContacts } from "@/lib/contacts";
+import { buildContactListItems } from "@/lib/contacts/sections";
+
+import { ContactRow } from "./contact-row";
+import { useContactActions } from "./use-contact-actions";
+
+interface ContactListProps {
+  contacts: Contact[];
+  query: ReturnType<typeof useContacts>;
+  hasHeadings: boolean;
+}
+
+export function ContactList({ contacts, query, hasHeadings }: ContactListProps): ReactElement {
+  const router = useRouter();
+  const { startAction, numberSheetProps } = useContactActions();
+  const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
+  const items = useMemo(
+    () => buildContactListItems(contacts, hasHeadings),
+    [contacts, hasHeadings],
+  );
+
+  const openContact = useCallback(
+    ({ id }: Contact) => router.push({ pathname: "/contacts/[id]", params: { id } }),
+    [router],
+  );
+  const callContact = useCallback(
+    ({ e164s }: Contact) => startAction("call", e164s),
+    [startAction],
+  );
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item, index }) =>
+          item.type === "heading" ? (
+            <View className="border-t border-border bg-surface px-4 pt-2">
+              <SectionLabel label={item.letter} />
+            </View>
+          ) : (
+            <ContactRow
+              contact={item.contact}
+              hasDivider={items[index + 1]?.type === "contact"}
+              onOpen={openContact}
+              onCall={callContact}
+            />
+          )
+        }
+        ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows rowCount={2} /> : null}
+        onEndReached={() => {
+          if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+        }}
+        onEndReachedThreshold={1}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      <OptionSheet {...numberSheetProps} />
+    </>
+  );
+}
