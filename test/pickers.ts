@@ -3,12 +3,18 @@ import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+/** The picker's sheet can be nested in another sheet, whose own "Done" button follows it. */
+function confirmPickerSheet(): void {
+  const [doneButton] = screen.getAllByRole("button", { name: "Done" });
+  if (doneButton) fireEvent.press(doneButton);
+}
+
 /** Chooses `value` in the `Select` named `label`, through the current platform's picker. */
 export function chooseSelectValue(label: string, value: string): void {
   if (Platform.OS === "ios") {
     fireEvent.press(screen.getByRole("combobox", { name: label }));
     fireEvent(screen.getByTestId("select-wheel"), "valueChange", value);
-    fireEvent.press(screen.getByRole("button", { name: "Done" }));
+    confirmPickerSheet();
     return;
   }
   const picker = screen
@@ -24,7 +30,7 @@ export function chooseDateTime(label: string, date: Date): void {
   fireEvent.press(screen.getByRole("button", { name: label }));
   if (Platform.OS === "ios") {
     fireEvent(screen.getByTestId("date-time-picker"), "change", event, date);
-    fireEvent.press(screen.getByRole("button", { name: "Done" }));
+    confirmPickerSheet();
     return;
   }
   act(() => jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0].onChange?.(event, date));

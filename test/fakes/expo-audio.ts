@@ -1,4 +1,5 @@
-import type { AudioStatus } from "expo-audio";
+import type { AudioStatus, RecorderState } from "expo-audio";
+import { useState } from "react";
 
 /** The native player of expo-audio. It loads at once, and a test reports its progress. */
 export class FakeAudioPlayer {
@@ -48,4 +49,32 @@ export function getLatestAudioPlayer(): FakeAudioPlayer {
   const result = createAudioPlayer.mock.results.at(-1);
   if (!result) throw new Error("createAudioPlayer() has not been called.");
   return result.value;
+}
+
+/** The native recorder of expo-audio. Its duration follows the clock. */
+class FakeAudioRecorder {
+  uri: string | null = null;
+  private startedAtMs = 0;
+
+  async prepareToRecordAsync(): Promise<void> {}
+
+  record(): void {
+    this.startedAtMs = Date.now();
+  }
+
+  getStatus(): Partial<RecorderState> {
+    return { durationMillis: Date.now() - this.startedAtMs, metering: -20 };
+  }
+
+  async stop(): Promise<void> {
+    this.uri = "file:///cache/recording.m4a";
+  }
+}
+
+export const RecordingPresets = { HIGH_QUALITY: {} };
+
+export const requestRecordingPermissionsAsync = jest.fn(async () => ({ granted: true }));
+
+export function useAudioRecorder(): FakeAudioRecorder {
+  return useState(() => new FakeAudioRecorder())[0];
 }

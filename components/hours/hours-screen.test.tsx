@@ -1,0 +1,104 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { useSessionStore } from "@/lib/auth";
+import type { Hours, Schedule } from "@/lib/hours";
+import { apiMock, getRequestBodies } from "@/test/api-mock";
+import { buildHours } from "@/test/factories/routing";
+import { chooseDateTime } from "@/test/pickers";
+import { renderScreen } from "@/test/render";
+
+import { HoursScreen } from "./hours-screen";
+
+function pressButton(name: string): void {
+  fireEvent.press(screen.getByRole("button", { name }));
+}
+
+async function renderHours(hours: Hours = buildHours()): Promise<void> {
+  apiMock.onGet("/hours").reply(200, hours);
+  apiMock.onPut("/hours").reply((request) => [200, { ...hours, ...JSON.parse(request.data) }]);
+  await renderScreen(<HoursScreen />);
+  await screen.findByText("Weekly hours");
+}
+
+async function saveHours(): Promise<Schedule> {
+  pressButton("Save");
+  await screen.findByText("Business hours saved");
+  return getRequestBodies("put", "/hours").at(-1) as Schedule;
+}
+
+it("says whether the business is open", async () => {
+  await renderHours(buildHours({ isOpen: false }));
+
+  expect(screen.getByText("Closed now")).toBeOnTheScreen();
+});
+
+it("opens a closed day with the first open day's hours", async () => {
+  await renderHours();
+
+  fireEvent.press(screen.getByRole("switch", { name: "Open on Saturday" }));
+
+  expect((await saveHours()).weekly).toContainEqual({ day: 6, open: "07:00", close: "18:00" });
+});
+
+it("marks an interval that closes the next day", async () => {
+  await renderHours();
+
+  chooseDateTime("Monday closes", new Date(2027, 0, 4, 2, 0));
+
+  expect(screen.getByText("Closes the next day")).toBeOnTheScreen();
+});
+
+it("adds a second interval to a day", async () => {
+  await renderHours();
+
+  pressButton("Tuesday options");
+  pressButton("Add more hours");
+
+  expect((await saveHours()).weekly.slice(1)).toEqual([
+    { day: 2, open: "09:00", close: "17:00" },
+    { day: 2, open: "18:00", close: "20:00" },
+  ]);
+});
+
+it("copies a day to the weekdays", async () => {
+  await renderHours();
+
+  pressButton("Monday options");
+  pressButton("Copy to Monday–Friday");
+
+  expect((await saveHours()).weekly).toEqual(
+    [1, 2, 3, 4, 5].map((day) => ({ day, open: "07:00", close: "18:00" })),
+  );
+});
+
+it("adds a holiday in date order", async () => {
+  await renderHours(buildHours({ holidays: ["2027-12-25"] }));
+
+  pressButton("Add holiday");
+  chooseDateTime("Date", new Date(2027, 6, 5));
+  pressButton("Add");
+
+  expect((await saveHours()).holidays).toEqual(["2027-07-05", "2027-12-25"]);
+});
+
+it("applies a saved time zone to the workspace", async () => {
+  await renderHours();
+
+  pressButton("Time zone");
+  fireEvent.changeText(screen.getByLabelText("Search by city or country"), "germany");
+  fireEvent.press(screen.getByRole("radio", { name: "Berlin" }));
+  await saveHours();
+
+  expect(useSessionStore.getState().user?.workspace?.timezone).toBe("Europe/Berlin");
+});
+
+it("keeps the edits when a save fails", async () => {
+  await renderHours();
+  apiMock.onPut("/hours").reply(500);
+  fireEvent.press(screen.getByRole("switch", { name: "Open on Monday" }));
+
+  pressButton("Save");
+
+  expect(await screen.findByText("Not saved")).toBeOnTheScreen();
+  expect(screen.getByRole("switch", { name: "Open on Monday" })).not.toBeChecked();
+});
