@@ -19,3 +19,9 @@ body input:focus-visible,
 body textarea:focus-visible {
   outline: none;
 }
+
+/* Tailwind's reset would otherwise override `placeholderTextColor` with a low-contrast grey. */
+body input::placeholder,
+body textarea::placeholder {
+  color: rgb(var(--color-muted));
+}

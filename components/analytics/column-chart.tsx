@@ -13,6 +13,10 @@ const BAR_WIDTH_RATIO = 0.66;
 const Y_AXIS_WIDTH = 36;
 const SECTION_COUNT = 2;
 const LABEL_WIDTH = 56;
+/** Intervals that fall on round hours or on the same weekday. */
+const LABEL_INTERVALS = [1, 2, 3, 6, 7, 14];
+/** react-native-gifted-charts draws stacked bars this far to the right of their column. */
+const STACKED_BAR_OFFSET = 6;
 /** With more columns, totals do not fit above the bars and a y axis replaces them. */
 const MAX_COLUMNS_WITH_TOTALS = 7;
 
@@ -35,11 +39,15 @@ function Plot({
   const colors = useThemeColors();
   const hasTotals = columns.length <= MAX_COLUMNS_WITH_TOTALS;
   const yAxisWidth = hasTotals ? 0 : Y_AXIS_WIDTH;
-  const columnWidth = (width - yAxisWidth) / columns.length;
+  const plotLeft = hasTotals ? 0 : yAxisWidth + STACKED_BAR_OFFSET;
+  const columnWidth = (width - plotLeft) / columns.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
   const spacing = columnWidth - barWidth;
+  const initialSpacing = spacing / 2 - (hasTotals ? STACKED_BAR_OFFSET : 0);
   const maxTotal = Math.max(1, ...columns.map(sumValues));
-  const labelInterval = hasTotals ? 1 : Math.ceil(LABEL_WIDTH / columnWidth);
+  const labelInterval = hasTotals
+    ? 1
+    : (LABEL_INTERVALS.find((interval) => interval * columnWidth >= LABEL_WIDTH) ?? columns.length);
 
   const stackData = columns.map((column) => ({
     stacks: series.map(({ color }, index) => ({
@@ -70,7 +78,7 @@ function Plot({
         noOfSections={SECTION_COUNT}
         barWidth={barWidth}
         spacing={spacing}
-        initialSpacing={spacing / 2}
+        initialSpacing={initialSpacing}
         endSpacing={0}
         stackBorderTopLeftRadius={3}
         stackBorderTopRightRadius={3}
@@ -102,7 +110,7 @@ function Plot({
                 className="absolute text-center"
                 style={{
                   width: LABEL_WIDTH,
-                  left: yAxisWidth + (index + 0.5) * columnWidth - LABEL_WIDTH / 2,
+                  left: plotLeft + (index + 0.5) * columnWidth - LABEL_WIDTH / 2,
                 }}
               >
                 {axisLabel}

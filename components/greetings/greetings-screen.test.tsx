@@ -17,7 +17,8 @@ jest.mock("expo-linking", () => ({
 }));
 
 async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function renderGreetings(greetings: Greeting[] = []): Promise<void> {

@@ -21,7 +21,7 @@ import {
   type GreetingKind,
 } from "@/lib/greetings";
 import type { LocalFile } from "@/lib/media";
-import { pickAudioFile } from "@/lib/platform/audio-file-picker";
+import { pickDocument } from "@/lib/platform/document-picker";
 import { useVoiceRecorder, type Recording } from "@/lib/platform/voice-recorder";
 import { usePlayback } from "@/lib/playback/use-playback";
 
@@ -86,7 +86,7 @@ export function NewGreetingSheet({
   async function pickFile(): Promise<void> {
     setHasPickerFailed(false);
     try {
-      const file = await pickAudioFile();
+      const file = await pickDocument(["audio/*"]);
       if (file) setAudio({ file });
     } catch {
       setHasPickerFailed(true);

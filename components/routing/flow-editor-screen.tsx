@@ -86,7 +86,7 @@ function LoadedEditor({
         otherFlows={flows.filter((other) => other !== flow)}
         members={members}
         numbers={numbers}
-        onSaved={({ id }) => router.setParams({ id, template: undefined })}
+        onSaved={({ id }) => router.setParams({ id })}
         onDelete={() => setIsConfirmingDelete(true)}
       />
       <ConfirmDialog

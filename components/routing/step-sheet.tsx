@@ -35,7 +35,7 @@ function StepActions({ graph, step, onChangeGraph, onClose }: StepSheetProps): R
       {movePositions.length > 0 && (
         <Button
           label={t("step.move")}
-          icon="swap"
+          icon="reorder"
           variant="secondary"
           size="small"
           onPress={() => setOpenAction("move")}

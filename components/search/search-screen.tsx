@@ -76,7 +76,7 @@ export function SearchScreen(): ReactElement {
           value={text}
           onChangeText={setText}
           // Keeps the search in the URL, so that a browser's reload and back button restore it.
-          onBlur={() => router.setParams({ q: text.trim() || undefined })}
+          onBlur={() => router.setParams({ q: text.trim() })}
         />
         <View className="flex-row items-center justify-between gap-3">
           <View className="shrink">

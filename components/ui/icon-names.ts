@@ -78,6 +78,7 @@ export const ICON_GLYPHS = {
   play: { ios: "play.fill", material: "play-arrow" },
   record: { ios: "record.circle", material: "radio-button-checked" },
   remove: { ios: "minus", material: "remove" },
+  reorder: { ios: "arrow.up.arrow.down", material: "swap-vert" },
   retry: { ios: "arrow.clockwise", material: "refresh" },
   ringing: { ios: "phone.and.waveform.fill", material: "ring-volume" },
   routing: { ios: "arrow.triangle.branch", material: "alt-route" },

@@ -103,7 +103,6 @@ export function Select<Value extends string>({
         <View className={triggerClassName}>
           {triggerContent}
           <Picker
-            role="combobox"
             accessibilityLabel={label}
             mode="dropdown"
             selectedValue={value}

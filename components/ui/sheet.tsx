@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useDragToDismiss } from "@/hooks/use-drag-to-dismiss";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { joinClassNames } from "@/lib/class-names";
 
@@ -26,19 +28,22 @@ type SheetProps = {
 };
 
 /** A bottom sheet on a phone, and a centered panel in the wide layout. */
-export function Sheet({
-  isOpen,
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
   title,
   onClose,
   footer,
   isScrollable = true,
   className,
   children,
-}: SheetProps): ReactElement | null {
+}: Omit<SheetProps, "isOpen">): ReactElement {
   const { t } = useTranslation("ui");
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
-  if (!isOpen) return null;
+  const { handleProps, panelStyle } = useDragToDismiss(onClose);
 
   const contentClassName = joinClassNames("gap-4 px-5 pb-4", className);
   return (
@@ -48,32 +53,44 @@ export function Sheet({
       maxWidth={SHEET_MAX_WIDTH}
       onClose={onClose}
     >
-      <View
-        className={joinClassNames(
-          "shrink overflow-hidden bg-surface",
-          isWideLayout ? "rounded-sheet" : "rounded-t-sheet",
-        )}
-        style={{ paddingBottom: isWideLayout ? 0 : insets.bottom }}
-      >
-        <View className="flex-row items-center gap-2 pb-1.5 pl-5 pr-2 pt-2.5">
-          <Text role="heading" aria-level={2} variant="heading" className="flex-1">
-            {title}
-          </Text>
-          <IconButton icon="close" label={t("close")} tone="neutral" onPress={onClose} />
-        </View>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="grow-0"
-            contentContainerClassName={contentClassName}
+      <Animated.View style={[styles.panel, panelStyle]}>
+        <View
+          className={joinClassNames(
+            "shrink overflow-hidden bg-surface",
+            isWideLayout ? "rounded-sheet" : "rounded-t-sheet",
+          )}
+          style={{ paddingBottom: isWideLayout ? 0 : insets.bottom }}
+        >
+          <View
+            className="web:select-none flex-row items-center gap-2 pb-1.5 pl-5 pr-2 pt-3"
+            {...(!isWideLayout && handleProps)}
           >
-            {children}
-          </ScrollView>
-        ) : (
-          <View className={joinClassNames("shrink", contentClassName)}>{children}</View>
-        )}
-        {footer ? <View className="gap-2 px-5 pb-4 pt-2">{footer}</View> : null}
-      </View>
+            {!isWideLayout && (
+              <View className="absolute inset-x-0 top-2 items-center">
+                <View className="h-1 w-9 rounded-full bg-connector" />
+              </View>
+            )}
+            <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t("close")} tone="neutral" onPress={onClose} />
+          </View>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              className="grow-0"
+              contentContainerClassName={contentClassName}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View className={joinClassNames("shrink", contentClassName)}>{children}</View>
+          )}
+          {footer ? <View className="gap-2 px-5 pb-4 pt-2">{footer}</View> : null}
+        </View>
+      </Animated.View>
     </Overlay>
   );
 }
+
+const styles = StyleSheet.create({ panel: { flexShrink: 1 } });

@@ -2,6 +2,29 @@ import { getAllTimezones, getCountry } from "countries-and-timezones";
 
 const MAX_RESULT_COUNT = 40;
 
+/** Listed first, because their countries have dozens of zones and most cover a few towns. */
+const MAJOR_CITIES = [
+  "New York",
+  "Chicago",
+  "Denver",
+  "Phoenix",
+  "Los Angeles",
+  "Anchorage",
+  "Honolulu",
+  "Toronto",
+  "Vancouver",
+  "Edmonton",
+  "Winnipeg",
+  "Halifax",
+  "Mexico City",
+  "Sao Paulo",
+  "Sydney",
+  "Melbourne",
+  "Brisbane",
+  "Adelaide",
+  "Perth",
+];
+
 export function getTimeZoneCity(timeZone: string): string {
   return (timeZone.split("/").at(-1) ?? timeZone).replaceAll("_", " ");
 }
@@ -25,10 +48,10 @@ export function getTimeZoneName(timeZone: string): string {
 export function searchTimeZones(text: string, country: string): string[] {
   const localZones: string[] = getCountry(country)?.timezones ?? [];
   const searchText = text.trim().toLowerCase();
-  // Names with three parts, such as America/Indiana/Knox, cover single counties.
-  const sortedLocalZones = [...localZones].sort(
-    (first, second) => first.split("/").length - second.split("/").length,
+  const majorZones = MAJOR_CITIES.flatMap((city) =>
+    localZones.filter((zone) => getTimeZoneCity(zone) === city),
   );
+  const sortedLocalZones = [...new Set([...majorZones, ...localZones])];
   if (searchText === "") return sortedLocalZones;
 
   const isMatch = (name: string): boolean => name.toLowerCase().includes(searchText);

@@ -63,7 +63,7 @@ test("a date range excludes older messages", async ({ workspace, openApp }) => {
   await expect(page.getByText("2 results")).toBeVisible();
 
   await getButton(page, "Any time").click();
-  await getButton(page, "Last 7 days").click();
+  await getButton(page, "7 days").click();
   await getButton(page, "Apply").click();
 
   await expect(page.getByText("1 result", { exact: true })).toBeVisible();
