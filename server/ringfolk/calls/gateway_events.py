@@ -24,19 +24,20 @@ from ringfolk.threads.services import create_withheld_thread, get_or_create_thre
 logger = logging.getLogger(__name__)
 
 MAX_CALLER_DIGITS = 20
+MAX_CALLS_BETWEEN_BUSINESS_NUMBERS = 3
 
 
 @transaction.atomic
 def receive_inbound_call(event: InboundLegArrived) -> Call | None:
-    """Start routing a call, or reject it and return None if no active number has its address."""
+    """Start routing a call, or reject it and return None if it is for no active number or is looping."""
     if call := Call.objects.filter(provider_id=event.leg_id).first():
         return call
     number = find_dialed_number(event.to_address)
-    if number is None:
+    caller = _parse_caller(event.from_address, number) if number else None
+    if number is None or (caller and _is_forwarding_loop(caller, number)):
         enqueue_commands(None, [commands.HangUp(event.leg_id)])
         return None
 
-    caller = _parse_caller(event.from_address, number)
     call = Call(
         workspace_id=number.workspace_id,
         number=number,
@@ -98,6 +99,12 @@ def find_dialed_number(address: str) -> PhoneNumber | None:
         if find_e164(digits, number.workspace.country) == number.e164:
             return number
     return None
+
+
+def _is_forwarding_loop(caller: str, number: PhoneNumber) -> bool:
+    """Two business numbers that forward to each other would otherwise call each other without end."""
+    calls = filter_live_calls().filter(number=number, from_e164=caller)
+    return calls.count() >= MAX_CALLS_BETWEEN_BUSINESS_NUMBERS and find_active_number(caller) is not None
 
 
 def _parse_caller(address: str | None, number: PhoneNumber) -> str | None:

@@ -1,8 +1,9 @@
 """The loops that `run_telephony` runs for calls."""
 
 import logging
-import threading
 from functools import partial
+
+from django.db import OperationalError
 
 from ringfolk.calls.command_queue import COMMAND_CHANNEL, execute_pending_commands
 from ringfolk.calls.downloads import download_pending_recordings
@@ -39,9 +40,14 @@ def handle_voice_event(gateway: VoiceGateway, event: VoiceEvent) -> None:
 def build_loops(gateway: VoiceGateway) -> list[Loop]:
     orphan_collector = OrphanLegCollector(gateway)
 
-    def listen(stop_event: threading.Event) -> None:
-        # An exception restarts the connection, which replays the live legs and reconciles.
-        gateway.listen(lambda event: run_once(partial(handle_voice_event, gateway, event)), stop_event)
+    def handle_event(event: VoiceEvent) -> None:
+        try:
+            run_once(partial(handle_voice_event, gateway, event))
+        except (OperationalError, VoiceGatewayError):
+            # This restarts the connection, which replays the live legs and reconciles.
+            raise
+        except Exception:
+            logger.exception("Cannot handle %s; the other calls continue", type(event).__name__)
 
     def reconcile() -> None:
         try:
@@ -53,7 +59,7 @@ def build_loops(gateway: VoiceGateway) -> list[Loop]:
     execute_commands = partial(execute_pending_commands, gateway)
     download_recordings = partial(download_pending_recordings, gateway)
     return [
-        listen,
+        partial(gateway.listen, handle_event),
         partial(
             run_polling_loop, execute_commands, interval_seconds=RETRY_POLL_SECONDS, channel=COMMAND_CHANNEL
         ),

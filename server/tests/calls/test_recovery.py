@@ -167,6 +167,16 @@ def test_command_that_keeps_failing_is_dropped(call, clock, member_client, monke
     assert not filter_live_legs().exists()
 
 
+def test_event_that_cannot_be_handled_does_not_stop_the_listener(gateway, monkeypatch, caplog):
+    monkeypatch.setattr("ringfolk.calls.runtime.end_vanished_legs", raise_error(ValueError))
+    listen, stop_event = build_loops(gateway)[0], threading.Event()
+    stop_event.set()
+
+    listen(stop_event)
+
+    assert "Cannot handle GatewayConnected" in caplog.text
+
+
 def test_call_with_corrupt_state_does_not_delay_other_deadlines(line, clock):
     corrupt_call, call = line.receive_call(), line.receive_call(SECOND_CUSTOMER_E164)
     earliest_deadline = timezone.now() - timedelta(seconds=1)

@@ -8,6 +8,7 @@ from dev.voice.gateway import FakeVoiceGateway, filter_live_legs
 from ringfolk.gateways.voice import PlaybackFinished
 from ringfolk.routing.greeting_urls import build_greeting_url
 from tests.calls.driver import CUSTOMER_E164, get_ids, update_row
+from tests.numbers.factories import PhoneNumberFactory
 from tests.routing.helpers import (
     EXTERNAL_E164,
     build_menu,
@@ -231,6 +232,16 @@ class TestForward:
         results = anonymous_client.get("/dev/calls", {"e164": EXTERNAL_E164}).json()["results"]
 
         assert [(result["id"], result["isAnswered"]) for result in results] == [(call.id, False)]
+
+
+def test_loop_between_two_business_numbers_is_cut(line, number, anonymous_client):
+    other_e164 = PhoneNumberFactory().e164
+    for _ in range(3):
+        line.receive_call(other_e164)
+
+    response = anonymous_client.post("/dev/calls", {"from": other_e164, "to": number.e164})
+
+    assert (response.status_code, filter_live_legs().count()) == (404, 3)
 
 
 def test_main_greeting_plays_before_the_ring(line, route, member):
