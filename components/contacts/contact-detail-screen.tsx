@@ -54,7 +54,7 @@ function ContactDetail({ contact }: { contact: Contact }): ReactElement {
       }
     >
       <View className="items-center gap-1 pt-3">
-        <Avatar name={contact.name} colorKey={contact.e164s[0] ?? ""} size={88} />
+        <Avatar name={contact.name} colorKey={contact.id} size={88} />
         <Text
           role="heading"
           aria-level={2}

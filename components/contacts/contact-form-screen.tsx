@@ -87,7 +87,7 @@ export function ContactFormScreen({ contact, initialE164 }: ContactFormScreenPro
     >
       {saveContact.error && <Banner tone="danger" message={getErrorMessage(saveContact.error)} />}
       <View className="items-center pt-1">
-        <Avatar name={name} colorKey={contact?.e164s[0] ?? initialE164 ?? ""} size={72} />
+        <Avatar name={name} colorKey={contact?.id ?? initialE164 ?? ""} size={72} />
       </View>
       <FormTextField
         control={control}

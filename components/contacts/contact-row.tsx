@@ -43,7 +43,7 @@ export const ContactRow = memo(function ContactRow({
           onPress={() => onOpen(contact)}
           className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pl-5 pr-3"
         >
-          <Avatar name={contact.name} colorKey={contact.e164s[0] ?? ""} size={44} />
+          <Avatar name={contact.name} colorKey={contact.id} size={44} />
           <View className="flex-1 items-start gap-0.5">
             <Text variant="rowTitle" numberOfLines={1}>
               {contact.name}
