@@ -60,6 +60,13 @@ beforeEach(() => {
   apiMock.onGet("/calls").reply(503);
 });
 
+it("asks for the microphone before the first call", async () => {
+  callAudio.permission = "undetermined";
+  const requestPermission = jest.spyOn(callAudio, "requestMicrophonePermission");
+  await renderScreen(<CallOverlay />, { services: { callAudio } });
+  await waitFor(() => expect(requestPermission).toHaveBeenCalledTimes(1));
+});
+
 describe("Incoming call", () => {
   it("shows the business number, the routing path and who else rings", async () => {
     await renderRinging();

@@ -13,6 +13,7 @@ import {
   setMinimized,
   useCallStore,
 } from "@/lib/calls/call-store";
+import { useEarlyMicrophonePermission } from "@/lib/calls/use-early-microphone-permission";
 
 import { CallDialog } from "./call-dialog";
 import { InCallScreen } from "./in-call-screen";
@@ -88,6 +89,7 @@ export function CallOverlay(): ReactElement {
   const isScreenCovered = useCallStore(selectIsScreenCovered);
   useNoticeDisplay(isScreenCovered);
   useOpenEndedCall();
+  useEarlyMicrophonePermission();
 
   return (
     <>

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser, useWorkspace } from "@/lib/auth";
-import { cancelTransfer, completeTransfer, endCall } from "@/lib/calls/call-controls";
+import { cancelTransfer, completeTransfer, declineTransfer } from "@/lib/calls/call-controls";
 import type { LiveTransfer } from "@/lib/calls/types";
 import { getFirstName } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
@@ -61,7 +61,7 @@ export function TransferPanel({ callId, transfer, callerName }: TransferPanelPro
         <Button
           variant="secondary"
           label={t(isInitiator ? "transfer.cancel" : "transfer.decline")}
-          {...buildActionProps(isInitiator ? cancelTransfer : endCall)}
+          {...buildActionProps(isInitiator ? cancelTransfer : declineTransfer)}
         />
         {isConsulting && (
           <Button

@@ -45,7 +45,7 @@ export function DialHint({ digits, input, onPaste }: DialHintProps): ReactElemen
     case "valid":
       return contact ? (
         <View className="max-w-full flex-row items-center gap-2">
-          <Avatar name={contact.name} colorKey={input.e164} size={24} />
+          <Avatar name={contact.name} colorKey={contact.id} size={24} />
           <Text variant="rowTitle" color="primary-text" numberOfLines={1} className="shrink">
             {contact.name}
             {contact.company ? (

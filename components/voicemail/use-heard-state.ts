@@ -31,6 +31,8 @@ export function useMarkHeardOnFinish({ id: callId, voicemail }: Call): void {
 
   useEffect(() => {
     if (!unheardMediaKey) return undefined;
-    return subscribeToPlaybackFinish(unheardMediaKey, () => mutate({ callId, isHeard: true }));
+    return subscribeToPlaybackFinish({ mediaKey: unheardMediaKey }, () =>
+      mutate({ callId, isHeard: true }),
+    );
   }, [callId, mutate, unheardMediaKey]);
 }

@@ -126,3 +126,8 @@ export function completeTransfer(callId: string): Promise<void> {
 export function cancelTransfer(callId: string): Promise<void> {
   return performAction(callId, "transfer/cancel");
 }
+
+/** Unlike a hang-up, this leaves the call intact if the initiator has just completed the transfer. */
+export function declineTransfer(callId: string): Promise<void> {
+  return performAction(callId, "decline");
+}

@@ -130,12 +130,16 @@ export async function answerCall(callId: string): Promise<boolean> {
 
 /** Replaces a lost leg: a repeated answer from the same device returns new credentials. */
 export async function rejoinCall(callId: string): Promise<void> {
-  const isReconnecting = (): boolean => findDeviceCall(callId)?.phase === "reconnecting";
-  if (!isReconnecting() || getRuntime().joiningCallIds.has(callId)) return;
+  const { phase, rejoinDeadline = 0 } = findDeviceCall(callId) ?? {};
+  if (phase !== "reconnecting" || getRuntime().joiningCallIds.has(callId)) return;
+  // Checked between attempts, because closing a connection in progress counts as a hang-up.
+  if (Date.now() >= rejoinDeadline) return abandonCall(callId);
+  clearCallTimer(callId);
   try {
     await joinCall(callId, () => postAnswer(callId));
   } catch (error) {
-    if (isTransientError(error)) setTimeout(() => void rejoinCall(callId), REJOIN_RETRY_DELAY_MS);
+    if (isTransientError(error))
+      setCallTimer(callId, REJOIN_RETRY_DELAY_MS, () => void rejoinCall(callId));
     else abandonCall(callId);
   }
 }
@@ -150,8 +154,8 @@ function abandonCall(callId: string): void {
 
 export function markReconnecting(callId: string): void {
   if (findDeviceCall(callId)?.phase !== "connected") return;
-  updateDeviceCall(callId, { phase: "reconnecting" });
-  setCallTimer(callId, RECONNECT_TIMEOUT_MS, () => abandonCall(callId));
+  const rejoinDeadline = Date.now() + RECONNECT_TIMEOUT_MS;
+  updateDeviceCall(callId, { phase: "reconnecting", rejoinDeadline });
 }
 
 export function handleAudioState(callId: string, state: AudioConnectionState): void {

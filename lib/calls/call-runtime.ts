@@ -16,7 +16,7 @@ export interface CallRuntime extends CallServices {
   leavingCallIds: Set<string>;
   /** Calls with a hold or resume request in flight. */
   holdingCallIds: Set<string>;
-  /** A call's ring expiry or its reconnection timeout. */
+  /** A call's ring expiry or its next rejoin attempt. */
   timers: Map<string, ReturnType<typeof setTimeout>>;
 }
 

@@ -11,6 +11,8 @@ export interface DeviceCall {
   phase: "ringing" | "connecting" | "connected" | "reconnecting";
   /** This device's leg, once the server has created one. */
   legId: string | null;
+  /** While reconnecting, the time in epoch milliseconds after which no rejoin starts. */
+  rejoinDeadline?: number;
   isMuted: boolean;
   /** What this device requests. `call.state` says what the server has applied. */
   isHeld: boolean;

@@ -36,13 +36,13 @@ export function getCallbackNumber({ counterpart }: Call): string | null {
 }
 
 export function describeCounterpart(call: Call, country: string): CounterpartLabels {
-  const { e164, name, company } = call.counterpart;
+  const { e164, contactId, name, company } = call.counterpart;
   const number = e164 ? formatPhoneNumber(e164, country) : i18n.t("calls:noCallerId");
   return {
     name,
     title: name || number,
     shortName: name ? getFirstName(name) : number,
     subtitle: name ? [company, number].filter(Boolean).join(" · ") : "",
-    colorKey: e164 ?? "",
+    colorKey: contactId ?? e164 ?? "",
   };
 }

@@ -159,10 +159,13 @@ export function cyclePlaybackSpeed(): void {
   player?.setPlaybackRate(speed, "high");
 }
 
-/** Calls `onFinish` whenever the source with `sourceId` plays to its end. */
-export function subscribeToPlaybackFinish(sourceId: string, onFinish: () => void): () => void {
+/** Calls `onFinish` whenever `source` plays to its end. */
+export function subscribeToPlaybackFinish(
+  source: PlaybackSource,
+  onFinish: () => void,
+): () => void {
   const listener = (): void => {
-    if (usePlaybackStore.getState().sourceId === sourceId) onFinish();
+    if (usePlaybackStore.getState().sourceId === getSourceId(source)) onFinish();
   };
   finishListeners.add(listener);
   return () => void finishListeners.delete(listener);
