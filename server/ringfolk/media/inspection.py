@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 from pathlib import PureWindowsPath
+from typing import IO, cast
 
 from django.core.files import File
 from PIL import ExifTags, Image
@@ -35,7 +36,8 @@ def normalize_filename(declared_filename: str) -> str:
 def inspect_picture(file: "File[bytes]") -> Picture | None:
     """Read the header of `file`, without decoding pixels. Return None if it is not a picture."""
     try:
-        with Image.open(file, formats=PICTURE_FORMATS) as image:
+        # Pillow calls repr() on its argument, which fails for a `File` of an unnamed temporary file.
+        with Image.open(cast(IO[bytes], file.file), formats=PICTURE_FORMATS) as image:
             width, height = image.size
             # getexif() decodes a whole PNG, and only JPEG cameras write an orientation.
             is_jpeg = image.format in ("JPEG", "MPO")

@@ -2,10 +2,11 @@ import asyncio
 import io
 import tracemalloc
 from datetime import timedelta
+from tempfile import TemporaryFile
 
 import pytest
 import time_machine
-from django.core.files.base import ContentFile
+from django.core.files.base import ContentFile, File
 from django.core.files.storage import default_storage
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.test import AsyncRequestFactory
@@ -143,6 +144,14 @@ def test_greeting_is_readable_by_admins_only(admin_client, member_client, worksp
         200,
         403,
     ]
+
+
+def test_unnamed_temporary_file_can_be_stored(workspace):
+    with TemporaryFile() as file:
+        file.write(b"audio")
+        media = store_media(File(file), workspace_id=workspace.id, kind=MediaKind.GREETING, mime="audio/wav")
+
+    assert default_storage.open(media.file.name).read() == b"audio"
 
 
 def test_only_unattached_uploads_expire(member_client, thread, digits_key):
