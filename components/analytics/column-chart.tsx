@@ -15,8 +15,6 @@ const SECTION_COUNT = 2;
 const LABEL_WIDTH = 56;
 /** Intervals that fall on round hours or on the same weekday. */
 const LABEL_INTERVALS = [1, 2, 3, 6, 7, 14];
-/** react-native-gifted-charts draws stacked bars this far to the right of their column. */
-const STACKED_BAR_OFFSET = 6;
 /** With more columns, totals do not fit above the bars and a y axis replaces them. */
 const MAX_COLUMNS_WITH_TOTALS = 7;
 
@@ -39,11 +37,9 @@ function Plot({
   const colors = useThemeColors();
   const hasTotals = columns.length <= MAX_COLUMNS_WITH_TOTALS;
   const yAxisWidth = hasTotals ? 0 : Y_AXIS_WIDTH;
-  const plotLeft = hasTotals ? 0 : yAxisWidth + STACKED_BAR_OFFSET;
-  const columnWidth = (width - plotLeft) / columns.length;
+  const columnWidth = (width - yAxisWidth) / columns.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
   const spacing = columnWidth - barWidth;
-  const initialSpacing = spacing / 2 - (hasTotals ? STACKED_BAR_OFFSET : 0);
   const maxTotal = Math.max(1, ...columns.map(sumValues));
   const labelInterval = hasTotals
     ? 1
@@ -70,32 +66,35 @@ function Plot({
 
   return (
     <>
-      <BarChart
-        stackData={stackData}
-        width={width - yAxisWidth}
-        height={PLOT_HEIGHT}
-        maxValue={hasTotals ? maxTotal : getAxisMaximum(maxTotal)}
-        noOfSections={SECTION_COUNT}
-        barWidth={barWidth}
-        spacing={spacing}
-        initialSpacing={initialSpacing}
-        endSpacing={0}
-        stackBorderTopLeftRadius={3}
-        stackBorderTopRightRadius={3}
-        hideRules={hasTotals}
-        rulesType="solid"
-        rulesColor={colors.border}
-        xAxisColor={colors.border}
-        xAxisLabelsHeight={0}
-        yAxisThickness={0}
-        yAxisExtraHeight={hasTotals ? 18 : 8}
-        yAxisLabelWidth={yAxisWidth}
-        hideYAxisText={hasTotals}
-        yAxisTextStyle={{ color: colors.muted, fontSize: 11 }}
-        formatYLabel={(label) => formatValue(Number(label))}
-        disablePress
-        disableScroll
-      />
+      {/* A margin replaces `initialSpacing`, which the library applies twice on the web. */}
+      <View style={{ marginLeft: spacing / 2 }}>
+        <BarChart
+          stackData={stackData}
+          width={width - yAxisWidth - spacing}
+          height={PLOT_HEIGHT}
+          maxValue={hasTotals ? maxTotal : getAxisMaximum(maxTotal)}
+          noOfSections={SECTION_COUNT}
+          barWidth={barWidth}
+          spacing={spacing}
+          initialSpacing={0}
+          endSpacing={0}
+          stackBorderTopLeftRadius={3}
+          stackBorderTopRightRadius={3}
+          hideRules={hasTotals}
+          rulesType="solid"
+          rulesColor={colors.border}
+          xAxisColor={colors.border}
+          xAxisLabelsHeight={0}
+          yAxisThickness={0}
+          yAxisExtraHeight={hasTotals ? 18 : 8}
+          yAxisLabelWidth={yAxisWidth}
+          hideYAxisText={hasTotals}
+          yAxisTextStyle={{ color: colors.muted, fontSize: 11 }}
+          formatYLabel={(label) => formatValue(Number(label))}
+          disablePress
+          disableScroll
+        />
+      </View>
       {/* The library clips a label to its bar's width, which is too narrow for a month of days. */}
       <View className="h-4">
         {columns.map(
@@ -110,7 +109,7 @@ function Plot({
                 className="absolute text-center"
                 style={{
                   width: LABEL_WIDTH,
-                  left: plotLeft + (index + 0.5) * columnWidth - LABEL_WIDTH / 2,
+                  left: yAxisWidth + (index + 0.5) * columnWidth - LABEL_WIDTH / 2,
                 }}
               >
                 {axisLabel}
