@@ -27,6 +27,7 @@ function describeViolation(
   if (code === "empty") return t("routing:errors.noTargets");
   if (code === "blank") return t("routing:errors.noNumber");
   if (code === "emergency_number") return t("routing:errors.emergencyNumber");
+  if (code === "forward_to_same_number") return t("routing:errors.sameNumber");
   return getErrorCodeMessage(code);
 }
 

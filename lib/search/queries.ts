@@ -7,6 +7,9 @@ import {
 
 import { fetchJson, type Schemas } from "@/lib/api";
 import type { DateRange } from "@/lib/format/calendar";
+import { useIsFocused } from "@/lib/navigation";
+
+const RESULT_LIFETIME_MS = 10 * 60_000;
 
 export type SearchResult = Schemas["SearchResult"];
 export type TextSegment = Schemas["TextSegment"];
@@ -28,6 +31,7 @@ export function useSearch(
   text: string,
   range: DateRange | null,
 ): UseInfiniteQueryResult<SearchResult[]> {
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: searchKeys.results(text, range),
     queryFn: ({ pageParam, signal }) =>
@@ -38,7 +42,10 @@ export function useSearch(
     enabled: text !== "",
     placeholderData: text === "" ? undefined : keepPreviousData,
     refetchInterval: false,
-    gcTime: 0,
+    // Returning to the screen reloads the results, which may have been edited or deleted.
+    subscribed: isFocused,
+    staleTime: 0,
+    gcTime: RESULT_LIFETIME_MS,
     meta: { persist: false },
   });
 }
