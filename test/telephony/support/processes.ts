@@ -1,4 +1,4 @@
-import { type ChildProcess, spawn, type SpawnOptions } from "node:child_process";
+import { type ChildProcess, execFileSync, spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 import { appendFileSync, mkdirSync, openSync, readFileSync } from "node:fs";
 import path from "node:path";
@@ -65,7 +65,14 @@ export class BackgroundProcess {
     await once(child, "exit");
   }
 
-  readLog(): string {
+  readResourceUsage(): { cpuSeconds: number; residentMegabytes: number } {
+    const options = ["-o", "cputimes=,rss=", "-p", String(this.child?.pid)];
+    const output = execFileSync("ps", options, { encoding: "utf8" });
+    const [cpuSeconds = 0, residentKilobytes = 0] = output.trim().split(/\s+/).map(Number);
+    return { cpuSeconds, residentMegabytes: residentKilobytes / 1024 };
+  }
+
+  private readLog(): string {
     return readFileSync(this.logPath, "utf8");
   }
 

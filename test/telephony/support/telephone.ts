@@ -63,8 +63,11 @@ export class Telephone implements Listener {
   }
 
   async readAudio(): Promise<Float32Array> {
-    const lastRecording = this.listRecordings().at(-1);
-    return lastRecording ? decodeWav(readFileSync(lastRecording)) : new Float32Array();
+    return this.readAudioOfEveryCall().at(-1) ?? new Float32Array();
+  }
+
+  readAudioOfEveryCall(): Float32Array[] {
+    return this.listRecordings().map((file) => decodeWav(readFileSync(file)));
   }
 
   private listRecordings(): string[] {
