@@ -9,9 +9,10 @@ test("a text arrives over SMPP and its reply is submitted", async ({
   dana,
 }) => {
   await deployment.smsc.deliverText(CUSTOMER_E164, number.e164, "Are you open today?");
+  await dana.openApp("/");
   await dana.page.getByText("Are you open today?").click();
 
-  await dana.page.getByRole("textbox", { name: /message/i }).fill("Until five.");
+  await dana.page.getByRole("textbox", { name: "Write a text" }).fill("Until five.");
   await dana.press("Send");
 
   await expect

@@ -50,6 +50,26 @@ test("a call keeps its audio without run_telephony, and ends at the time of its 
   await expect(dana.getButton("Hang up")).toBeHidden();
 });
 
+test("routing resumes when the member who answered gets no audio", async ({
+  number,
+  dana,
+  marcus,
+  customer,
+}) => {
+  // Without a TURN server, this policy leaves the browser no path for its media.
+  await dana.page.evaluate(() => {
+    window.RTCPeerConnection = RTCPeerConnection.bind(null, { iceTransportPolicy: "relay" });
+  });
+  await customer.dial(number.e164);
+  await expect(marcus.getButton("Answer")).toBeVisible();
+  await dana.press("Answer");
+  await expect(marcus.getButton("Answer")).toBeHidden();
+
+  await marcus.press("Answer");
+
+  await expectConversation(customer, marcus);
+});
+
 test("a member rejoins after the SIP WebSocket breaks", async ({
   deployment,
   workspace,
@@ -78,7 +98,8 @@ test("a caller gets hold music when the member's device disappears", async ({
 }) => {
   await connectCall();
 
-  await dana.page.goto("about:blank");
+  // Leaving the app closes its connections without a hang-up.
+  await dana.page.goto("/metadata.json");
 
   await workspace.waitForCall(number, { participants: [{ state: "reconnecting" }] });
   await expectToHear(customer, "other sound");

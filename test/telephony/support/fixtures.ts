@@ -46,7 +46,7 @@ async function provideMember(member: Member, provide: Provide<Member>) {
     const isError = message.type() === "error" && !BROWSER_NETWORK_LOG.test(message.text());
     if (isError) errors.push(message.text());
   });
-  await member.openApp("/");
+  await member.openApp("/keypad");
   await provide(member);
   const testInfo = test.info();
   if (testInfo.errors.length > 0) {

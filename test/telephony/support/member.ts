@@ -18,7 +18,7 @@ export class Member implements Listener {
     mailServer: MailServer,
   ): Promise<Member> {
     const member = new Member(name, user.id, await launchPhoneBrowser(name));
-    await member.page.goto("/");
+    await member.page.goto("/sign-in");
     await member.page.getByLabel("Work email").fill(user.email);
     await member.press("Email me a code");
     await member.page.getByLabel("6-digit code").fill(await mailServer.takeSignInCode(user.email));

@@ -9,7 +9,7 @@ from websockets.exceptions import WebSocketException
 from websockets.sync.client import ClientConnection
 
 from ringfolk.gateways.asterisk.channels import ChannelDirectory, get_leg_id, is_device, is_leg
-from ringfolk.gateways.asterisk.client import APPLICATION_NAME, CHANNEL_GONE, AriClient, JsonObject
+from ringfolk.gateways.asterisk.client import APPLICATION_NAME, AriClient, JsonObject
 from ringfolk.gateways.asterisk.devices import DeviceAccounts
 from ringfolk.gateways.asterisk.events import EVENT_TYPES, translate_arrival, translate_event
 from ringfolk.gateways.voice import GatewayConnected, LegEnded, VoiceEventHandler, VoiceGatewayError
@@ -74,8 +74,6 @@ class EventListener:
 
     def _handle_arrival(self, channel: JsonObject, occurred_at: datetime) -> None:
         self._directory.add(channel)
-        if is_device(channel):
-            self._client.request("POST", f"channels/{channel['id']}/answer", ignored_statuses=CHANNEL_GONE)
         self._handle_event(translate_arrival(channel, occurred_at))
         if is_device(channel):
             self._accounts.delete(get_leg_id(channel))
