@@ -214,3 +214,25 @@ def test_address_book_entry_with_a_null_character_is_imported(member_client):
     member_client.post("/api/contacts/import/address-book", {"entries": entries})
 
     assert list_names(member_client) == ["Priya Nair"]
+
+
+def test_null_character_in_a_file_is_removed(member_client):
+    import_file(member_client, "Name,Phone\nPriya\0 Nair,718-555-0177")
+
+    assert list_names(member_client) == ["Priya Nair"]
+
+
+def test_external_id_that_a_spreadsheet_gave_a_decimal_still_matches(member_client):
+    import_file(member_client, "Record ID,Name,Phone\n12,Priya Nair,718-555-0177")
+
+    import_file(member_client, "Record ID,Name,Phone\n12.0,Priya Rao,718-555-0177")
+
+    assert list_names(member_client) == ["Priya Rao"]
+
+
+def test_external_ids_that_a_spreadsheet_shortened_do_not_merge_contacts(member_client):
+    content = "Record ID,Name,Phone\n1.5E+11,Ana,718-555-0177\n1.5E+11,Ben,212-555-0142"
+
+    report = import_file(member_client, content).json()
+
+    assert get_skip_reasons(report) == [(2, "scientific_notation"), (3, "scientific_notation")]

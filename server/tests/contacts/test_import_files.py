@@ -162,6 +162,13 @@ def test_cell_can_hold_several_numbers(member_client, separator):
     assert list_contacts(member_client)[0]["e164s"] == ["+17185550177", "+12125550143"]
 
 
+@pytest.mark.parametrize(
+    ("name", "encoding"), [("Renée™", "utf-8"), ("Иван", "utf-8"), ("王伟", "utf-16"), ("Renée™", "cp1252")]
+)
+def test_short_file_is_decoded_exactly(name, encoding):
+    assert read_table(f"Name,Phone\n{name},718-555-0177".encode(encoding)).rows[0].cells[0] == name
+
+
 CSV_FRAGMENTS = ["Name", "Phone", "Record ID", "José", "2125550142", "2.1E+09", *",;\t\"\n\r \0=+'"]
 
 

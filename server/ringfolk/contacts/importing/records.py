@@ -14,6 +14,9 @@ NUMBER_SEPARATOR = re.compile(r":::|[;,|\r\n]|\s(?:/|or|&)\s|(?<=\d{4})/(?=[+(]?
 # The forms that a spreadsheet gives to a phone number that it took for a quantity.
 SCIENTIFIC_NOTATION = re.compile(r"\+?(?P<digits>\d(?:[.,]\d+)?)[eE]\+?(?P<exponent>\d{1,2})")
 QUANTITY = re.compile(r"(?P<integer>\+?\d{7,}|\d{1,3}(?:[,.' ]\d{3}){2,})(?:[.,]0{1,2})?")
+# The same for an external id. Shortened ids of different records would be equal, and would merge them.
+SHORTENED_ID = re.compile(r"\d(?:[.,]\d+)?E\+\d+")
+DECIMAL_ID = re.compile(r"^(\d+)[.,]0$")
 TEXT_FORMULA = re.compile(r'="(?P<text>.*)"')
 
 
@@ -59,7 +62,8 @@ class RecordCollector:
     def add_row(
         self, row: int, *, name: str, company: str, phone_texts: list[str], external_id: str = ""
     ) -> None:
-        company, external_id = clean_text(company), clean_text(external_id)
+        company = clean_text(company)
+        external_id = DECIMAL_ID.sub(r"\1", clean_text(external_id))
         name = clean_text(name) or company
         e164s, failures = parse_phone_texts(phone_texts, self.country)
         long_text = next((text for text in (name, company, external_id) if len(text) > MAX_TEXT_LENGTH), "")
@@ -69,6 +73,8 @@ class RecordCollector:
             self.skip_row(row, reason, name, value)
         elif not name:
             self.skip_row(row, SkipReason.MISSING_NAME, name, e164s[0])
+        elif SHORTENED_ID.fullmatch(external_id):
+            self.skip_row(row, SkipReason.SCIENTIFIC_NOTATION, name, external_id)
         elif long_text:
             self.skip_row(row, SkipReason.TEXT_TOO_LONG, name, long_text)
         elif len(e164s) > MAX_NUMBERS_PER_CONTACT:

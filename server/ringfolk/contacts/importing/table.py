@@ -3,6 +3,7 @@
 import csv
 import io
 import itertools
+import math
 import re
 from dataclasses import dataclass
 
@@ -14,6 +15,7 @@ from ringfolk.contacts.text import clean_text
 from ringfolk.core.errors import InvalidInputError, PayloadTooLargeError
 
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+SIGNATURE_LENGTH = 8
 DELIMITERS = [",", ";", "\t", "|"]
 HEADER_SEARCH_ROW_COUNT = 30
 HEADER_SEARCH_CHARACTER_COUNT = 100_000
@@ -50,8 +52,13 @@ class Layout:
 def read_table(content: bytes) -> Table:
     if len(content) > MAX_IMPORT_BYTES:
         raise PayloadTooLargeError("file_too_large", f"file exceeds {MAX_IMPORT_BYTES} bytes")
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if decoded is None or "\0" in str(decoded):
+    # The library scores text as prose, which a list of names is not, so `ENCODINGS` ranks its results.
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
+    )
+    decoded = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
+    # A workbook or another binary file has a null character in its signature.
+    if decoded is None or "\0" in str(decoded)[:SIGNATURE_LENGTH]:
         raise InvalidInputError("unreadable_file", "file is not CSV text in UTF-8, UTF-16 or Windows-1252")
     text = str(decoded)
 
