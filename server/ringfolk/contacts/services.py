@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import TypedDict, Unpack
 from uuid import UUID
 
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils import timezone
 
 from ringfolk.accounts.models import User, Workspace
@@ -14,21 +14,20 @@ from ringfolk.contacts.models import Contact, DeletedContact, RevisionCounter
 from ringfolk.contacts.selectors import get_contact
 from ringfolk.contacts.text import build_sort_name
 from ringfolk.core.errors import ConflictError, InvalidInputError
+from ringfolk.core.json import encode_json
 from ringfolk.core.phone_numbers import find_e164
 from ringfolk.events.publisher import publish_event
 from ringfolk.search_index.services import ContactDocument, index_contacts, remove_contacts
 
-WRITE_BATCH_SIZE = 2000
-MUTABLE_FIELDS = [
-    "name",
-    "sort_name",
-    "company",
-    "e164s",
-    "external_id",
-    "external_e164s",
-    "revision",
-    "updated_at",
-]
+WRITE_BATCH_SIZE = 5000
+# `bulk_create` prepares each value in Python, which took a third of a large import's time.
+UPSERT_SQL = """
+    INSERT INTO contacts_contact SELECT * FROM json_populate_recordset(NULL::contacts_contact, %s::json)
+    ON CONFLICT (id) DO UPDATE
+    SET name = excluded.name, sort_name = excluded.sort_name, company = excluded.company,
+        e164s = excluded.e164s, external_id = excluded.external_id, external_e164s = excluded.external_e164s,
+        revision = excluded.revision, updated_at = excluded.updated_at
+"""
 
 
 class ContactFields(TypedDict, total=False):
@@ -54,9 +53,7 @@ def save_contacts(counter: RevisionCounter, contacts: Sequence[Contact]) -> None
         contact.revision = counter.last_revision
         contact.sort_name = build_sort_name(contact.name)
         contact.updated_at = now
-    Contact.objects.bulk_create(
-        contacts, WRITE_BATCH_SIZE, update_conflicts=True, update_fields=MUTABLE_FIELDS, unique_fields=["id"]
-    )
+    upsert_rows(contacts)
     index_contacts(
         counter.workspace_id,
         (
@@ -65,6 +62,15 @@ def save_contacts(counter: RevisionCounter, contacts: Sequence[Contact]) -> None
         ),
     )
     commit_revision(counter)
+
+
+def upsert_rows(contacts: Sequence[Contact]) -> None:
+    column_names = [field.attname for field in Contact._meta.fields]
+    with connection.cursor() as cursor:
+        for start in range(0, len(contacts), WRITE_BATCH_SIZE):
+            batch = contacts[start : start + WRITE_BATCH_SIZE]
+            rows = [{name: getattr(contact, name) for name in column_names} for contact in batch]
+            cursor.execute(UPSERT_SQL, [encode_json(rows).decode()])
 
 
 def remove_contact(counter: RevisionCounter, contact: Contact) -> None:

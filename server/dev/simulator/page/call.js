@@ -5,6 +5,7 @@ import { findBusinessNumber, getBusinessE164, getCustomerNumber } from "./partie
 const LONG_CALL_SECONDS = 45;
 const VOICEMAIL_SECONDS = 12;
 const SILENCE_SECONDS = 4;
+const LIVE_STATES = ["ringing", "active", "onHold", "transferring"];
 
 const PROMPT_LABELS = {
   main: "Main greeting",
@@ -24,10 +25,11 @@ const AUDIO_LABELS = {
 };
 const ENDED_LABELS = { voicemail: "Voicemail left", missed: "No answer", failed: "Call failed" };
 
-/** The customer's view of the current or last call, with `isLive` and `isCaller`. Null before the first. */
+/**
+ * The customer's view of the current or last call, with `isLive`, `isCaller` and `partyNumber`,
+ * which is undefined when the number is withheld. Null before the first call.
+ */
 let call = null;
-/** The number that this page's leg of `call` uses. Undefined when it is withheld. */
-let partyNumber;
 let actionCount = 0;
 
 function describeStatus() {
@@ -68,45 +70,44 @@ export function renderCall() {
   getElement("voicemail-options").hidden = !isLive || call.audio !== "voicemail";
 }
 
-async function listLiveCalls(e164) {
-  return e164 ? (await getJson("calls", { e164 })).results : [];
-}
+/** Returns the customer's live call, or else the latest state of the previous one. */
+async function fetchCall() {
+  const e164 = call?.isLive ? call.partyNumber : getCustomerNumber();
+  const liveViews = e164 ? (await getJson("calls", { e164 })).results : [];
+  const liveView = liveViews.find(({ id }) => !call?.isLive || id === call.id);
+  if (liveView) {
+    const isCaller = call?.isLive
+      ? call.isCaller
+      : liveView.direction === "in" && liveView.audio !== "none";
+    return { ...liveView, isLive: true, isCaller, partyNumber: e164 };
+  }
+  if (!call || !LIVE_STATES.includes(call.state)) return call;
 
-async function fetchCurrentCall() {
+  // A withheld call is in no list. Any other unlisted call has ended for this party.
+  const { partyNumber } = call;
   const view = await getJson(`calls/${call.id}`, partyNumber ? { e164: partyNumber } : {});
-  // A transfer target's leg can end while the call continues, and only the list shows that.
-  const isLive = partyNumber
-    ? (await listLiveCalls(partyNumber)).some(({ id }) => id === call.id)
-    : ["ringing", "active", "onHold", "transferring"].includes(view.state);
-  return { ...view, isLive, isCaller: call.isCaller };
-}
-
-async function fetchWaitingCall(e164) {
-  const [view] = await listLiveCalls(e164);
-  const isCaller = view?.direction === "in" && view.audio !== "none";
-  return view ? { ...view, isLive: true, isCaller } : call;
+  return { ...call, ...view, isLive: !partyNumber && LIVE_STATES.includes(view.state) };
 }
 
 export async function refreshCall() {
   const initialActionCount = actionCount;
-  const e164 = call?.isLive ? partyNumber : getCustomerNumber();
-  const refreshedCall = call?.isLive ? await fetchCurrentCall() : await fetchWaitingCall(e164);
+  const refreshedCall = await fetchCall();
   // An action that finished meanwhile has a newer result.
   if (actionCount !== initialActionCount) return;
-  [call, partyNumber] = [refreshedCall, e164];
+  call = refreshedCall;
   renderCall();
 }
 
 async function startCall() {
   const e164 = getElement("withhold").checked ? undefined : getCustomerNumber() || undefined;
   const view = await postJson("calls", { from: e164 ?? null, to: getBusinessE164() });
-  [call, partyNumber] = [{ ...view, isLive: true, isCaller: true }, e164];
+  call = { ...view, isLive: true, isCaller: true, partyNumber: e164 };
   actionCount += 1;
   await refreshCall();
 }
 
 async function performAction(action, body = {}) {
-  await postJson(`calls/${call.id}/${action}`, { e164: partyNumber, ...body });
+  await postJson(`calls/${call.id}/${action}`, { e164: call.partyNumber, ...body });
   actionCount += 1;
   await refreshCall();
 }
