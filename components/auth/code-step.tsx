@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
+import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { getErrorMessage } from "@/lib/api";
 import { useRequestCode, useVerifyCode } from "@/lib/auth/queries";
 
@@ -23,15 +24,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const verifyCode = useVerifyCode(email);
   const requestCode = useRequestCode();
-
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useHardwareBack(onBack);
 
   function showError(error: Error): void {
     setErrorMessage(getErrorMessage(error));

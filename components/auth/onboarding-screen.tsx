@@ -33,6 +33,7 @@ export function OnboardingScreen(): ReactNode {
 
   return (
     <AuthPage
+      isTopAligned
       title={t("title")}
       intro={t("intro", { email: user.email })}
       footer={

@@ -9,7 +9,7 @@ import type { Member } from "@/lib/members";
 export function MemberSummary({ member }: { member: Member }): ReactNode {
   return (
     <View className="items-center py-2">
-      <Avatar name={member.name} colorKey={member.id} size={84} presence={member.status} />
+      <Avatar name={member.name} colorKey={member.id} size={84} />
       <Text variant="title" className="mt-3 max-w-full text-center">
         {member.name}
       </Text>

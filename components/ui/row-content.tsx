@@ -36,6 +36,7 @@ export function RowContent({
           variant="rowTitle"
           color={isDestructive ? "danger-text" : "foreground"}
           numberOfLines={2}
+          className="text-left"
         >
           {label}
         </Text>

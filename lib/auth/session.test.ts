@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import { fetchJson } from "@/lib/api";
 import type { TokenStorage } from "@/lib/platform/token-storage-types";
@@ -45,6 +46,18 @@ test("a launch with an unreadable stored user starts signed out", async () => {
   await launchApp();
 
   expect(useSessionStore.getState().status).toBe("signedOut");
+  warn.mockRestore();
+});
+
+test("a token that was locked at launch is read when the app is opened", async () => {
+  const warn = jest.spyOn(console, "warn").mockImplementation();
+  jest.spyOn(tokenStorage, "readToken").mockRejectedValueOnce(new Error("Keychain is locked."));
+  await launchApp();
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]("active");
+  await restoreSession();
+
+  expect(useSessionStore.getState().status).toBe("signedIn");
   warn.mockRestore();
 });
 

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { AppState } from "react-native";
 
 import { apiClient, configureApi, isTransientError } from "@/lib/api";
 import { clearMediaCache } from "@/lib/media";
@@ -57,6 +58,16 @@ async function clearUserData(userId: string): Promise<void> {
   ]);
 }
 
+/** After a restart, a push can launch the app before the first unlock opens the keychain. */
+function reloadSessionInForeground(): void {
+  const subscription = AppState.addEventListener("change", (appState) => {
+    if (appState !== "active") return;
+    subscription.remove();
+    if (useSessionStore.getState().status === "signedIn") return;
+    restoration = loadStoredSession().catch(() => setSignedOut(false));
+  });
+}
+
 /** Points the API client at the server and begins to restore the stored session. */
 export function startSession(services: Pick<Services, "serverUrl" | "tokenStorage">): void {
   tokenStorage = services.tokenStorage;
@@ -64,6 +75,7 @@ export function startSession(services: Pick<Services, "serverUrl" | "tokenStorag
   restoration = loadStoredSession().catch((error: unknown) => {
     console.warn("The stored session is unreadable.", error);
     setSignedOut(false);
+    reloadSessionInForeground();
   });
 }
 

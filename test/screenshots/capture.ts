@@ -1,9 +1,10 @@
+import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
-import { type Account, signIn } from "../e2e/support/fixtures";
+import { type Account, restoreAccount, signIn } from "../e2e/support/workspace";
 
 type ColorScheme = "light" | "dark";
 
@@ -12,10 +13,21 @@ const WIDTHS = (process.env.SCREENSHOT_WIDTHS ?? "390,320,1280").split(",").map(
 const SCHEMES = (process.env.SCREENSHOT_SCHEMES ?? "light,dark").split(",") as ColorScheme[];
 const HEIGHTS_BY_WIDTH: Record<number, number> = { 320: 640, 1280: 800 };
 const DEFAULT_HEIGHT = 844;
+const TOKEN_DIRECTORY = "build/demo-tokens";
 
 /** Signs in as a member of the seeded workspace. Scenarios share it, so they must not change it. */
-export function signInToDemo(firstName = "alex"): Promise<Account> {
-  return signIn(`${firstName}@harborplumbing.example`);
+export async function signInToDemo(firstName = "alex"): Promise<Account> {
+  // Sign-in codes are rate limited per address, so scenarios and runs reuse one token.
+  const tokenPath = path.join(TOKEN_DIRECTORY, firstName);
+  const restoredAccount = await readFile(tokenPath, "utf8")
+    .then(restoreAccount)
+    .catch(() => null);
+  if (restoredAccount) return restoredAccount;
+
+  const account = await signIn(`${firstName}@harborplumbing.example`);
+  await mkdir(TOKEN_DIRECTORY, { recursive: true });
+  await writeFile(tokenPath, account.token);
+  return account;
 }
 
 /** Waits until fonts have loaded and the document has not changed for several frames. */
@@ -41,6 +53,7 @@ async function listAxeViolations(page: Page): Promise<string[]> {
 /** Saves the page at each width in each color scheme, and checks it with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const originalViewport = page.viewportSize();
+  await page.mouse.move(0, 0);
   for (const width of WIDTHS) {
     await page.setViewportSize({ width, height: HEIGHTS_BY_WIDTH[width] ?? DEFAULT_HEIGHT });
     for (const colorScheme of SCHEMES) {

@@ -48,6 +48,13 @@ export async function signIn(email: string): Promise<Account> {
   return { id: user.id, email, token, api: new HttpClient(API_URL, token) };
 }
 
+/** Rejects if the server no longer accepts `token`. */
+export async function restoreAccount(token: string): Promise<Account> {
+  const api = new HttpClient(API_URL, token);
+  const { id, email } = await api.get<CurrentUser>("/me");
+  return { id, email, token, api };
+}
+
 export class TestWorkspace {
   private constructor(readonly admin: Account) {}
 
