@@ -1,5 +1,8 @@
+import gc
+
 import socketio
 from django.core.asgi import get_asgi_application
+from django.urls import get_resolver
 
 django_application = get_asgi_application()
 
@@ -8,3 +11,8 @@ from ringfolk.core.body_limit import BodyLimitMiddleware  # noqa: E402
 from ringfolk.sockets.server import socket_server  # noqa: E402
 
 application = socketio.ASGIApp(socket_server, BodyLimitMiddleware(django_application))
+
+# Load every view now, then exempt the loaded modules from garbage collection. Each full collection
+# would otherwise traverse them, and pause a request for about 100 ms.
+get_resolver().check()
+gc.freeze()

@@ -2,7 +2,8 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.contrib.postgres.fields import ArrayField
+from django.db.models import CharField, QuerySet, Value
 
 from ringfolk.accounts.models import User, Workspace
 from ringfolk.accounts.selectors import get_workspace
@@ -29,7 +30,9 @@ def get_contacts_by_e164(workspace_id: UUID, e164s: Iterable[str]) -> dict[str, 
     requested_e164s = set(e164s)
     if not requested_e164s:
         return {}
-    contacts = Contact.objects.filter(workspace_id=workspace_id, e164s__overlap=list(requested_e164s))
+    # One array parameter: Django would compile an expression for each element of a plain list.
+    e164_array = Value(list(requested_e164s), ArrayField(CharField()))
+    contacts = Contact.objects.filter(workspace_id=workspace_id, e164s__overlap=e164_array)
     newest_first = sorted(contacts, key=lambda contact: (contact.created_at, contact.id), reverse=True)
     return {e164: contact for contact in newest_first for e164 in contact.e164s if e164 in requested_e164s}
 

@@ -1,8 +1,12 @@
+from collections.abc import Callable, Mapping
+from datetime import UTC
 from functools import cache
+from operator import attrgetter, itemgetter
 from typing import Any
 from zoneinfo import available_timezones
 
 from rest_framework import serializers
+from rest_framework.fields import SkipField
 from rest_framework.request import Request
 
 
@@ -24,6 +28,43 @@ class ApiSerializer(serializers.Serializer[Any]):
                 field.source = name
             fields[json_name] = field
         return fields
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        """Return what DRF would, several times faster. Output cannot depend on `self.context`."""
+        representation = {}
+        for name, field, get_value in build_output_fields(type(self), isinstance(instance, Mapping)):
+            try:
+                value = get_value(instance)
+            except (AttributeError, KeyError, TypeError):
+                # DRF decides between a default, null, omission and an error.
+                try:
+                    value = field.get_attribute(instance)
+                except SkipField:
+                    continue
+            if callable(value):
+                value = field.get_attribute(instance)
+            representation[name] = None if value is None else field.to_representation(value)
+        return representation
+
+
+@cache
+def build_output_fields(
+    serializer_class: type[ApiSerializer], is_mapping: bool
+) -> list[tuple[str, "serializers.Field[Any, Any, Any, Any]", Callable[[Any], Any]]]:
+    """Return the name, field and getter of each output field. DRF copies the fields for every response."""
+    output_fields = []
+    for name, field in serializer_class().fields.items():
+        if isinstance(field, serializers.DateTimeField):
+            field.timezone = UTC
+        get_value: Callable[[Any], Any] = field.get_attribute
+        has_plain_source = type(field).get_attribute is serializers.Field.get_attribute
+        if has_plain_source and field.source_attrs and not is_mapping:
+            get_value = attrgetter(".".join(field.source_attrs))
+        elif has_plain_source and len(field.source_attrs) == 1:
+            get_value = itemgetter(field.source_attrs[0])
+        if not field.write_only:
+            output_fields.append((name, field, get_value))
+    return output_fields
 
 
 get_timezone_names = cache(available_timezones)
