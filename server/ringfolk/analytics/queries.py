@@ -13,7 +13,8 @@ from django.db import connection
 from ringfolk.analytics.scope import Scope
 
 CALL_COUNTS_SQL = """
-    WITH counted_call AS (
+    -- Without MATERIALIZED, the planner overestimates the groups and sorts once for each grouping.
+    WITH counted_call AS MATERIALIZED (
         SELECT
             width_bucket(started_at, %(day_starts)s::timestamptz[]) - 1 AS day_index,
             date_part('hour', started_at AT TIME ZONE %(timezone)s)::integer AS hour,

@@ -1,8 +1,9 @@
 """Cuts a result's text to an excerpt and marks the words that match the query."""
 
+from collections.abc import Iterator
 from typing import NamedTuple
 
-from ringfolk.search_index.tokenizer import QueryTerm, iterate_tokens
+from ringfolk.search_index.tokenizer import QueryTerm, Token, iterate_phone_number_tokens, iterate_word_tokens
 
 MAX_EXCERPT_LENGTH = 160
 LEADING_CONTEXT_LENGTH = 30
@@ -40,7 +41,7 @@ def _find_match_spans(text: str, terms: list[QueryTerm]) -> list[Span]:
     """Return sorted spans that neither overlap nor touch."""
     prefixes = tuple(prefix for term in terms for alternative in term for prefix in alternative)
     end_by_start: dict[int, int] = {}
-    for token in iterate_tokens(text):
+    for token in _iterate_candidate_tokens(text, prefixes):
         if token.value.startswith(prefixes):
             # A word comes before its compound, so "jane" marks less than "jane@acme.com".
             end_by_start.setdefault(token.start, token.end)
@@ -51,6 +52,20 @@ def _find_match_spans(text: str, terms: list[QueryTerm]) -> list[Span]:
         else:
             spans.append((start, end))
     return spans
+
+
+def _iterate_candidate_tokens(text: str, prefixes: tuple[str, ...]) -> Iterator[Token]:
+    """Tokenize only what can match. Most words are plain ASCII, which needs no regular expression."""
+    offset = 0
+    for word in text.split(" "):
+        if not (word.isascii() and word.isalpha()):
+            for value, start, end in iterate_word_tokens(word):
+                yield Token(value, offset + start, offset + end)
+        elif word.lower().startswith(prefixes):
+            yield Token(word.lower(), offset, offset + len(word))
+        offset += len(word) + 1
+    if any(prefix.isdigit() for prefix in prefixes):
+        yield from iterate_phone_number_tokens(text)
 
 
 def _find_excerpt_start(text: str, match_start: int) -> int:

@@ -1,35 +1,21 @@
-"""Turns index entries into results, with a constant number of queries."""
+"""Turns matches into results, with a constant number of queries."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
-from typing import NamedTuple
 from uuid import UUID
-
-from django.db.models.functions import Coalesce
 
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_workspace
-from ringfolk.calls.choices import RecordingKind
-from ringfolk.calls.models import Recording
 from ringfolk.contacts.models import Contact
 from ringfolk.core.phone_numbers import format_phone_number
-from ringfolk.messaging.models import Message
-from ringfolk.notes.models import Note
 from ringfolk.search.highlighting import Segment, build_excerpt
-from ringfolk.search_index.models import EntryKind, SearchEntry
+from ringfolk.search.queries import ItemMatch
+from ringfolk.search.selectors import Match
+from ringfolk.search_index.models import EntryKind
 from ringfolk.search_index.tokenizer import QueryTerm
 from ringfolk.threads.counterparts import Counterpart, load_counterparts
-from ringfolk.threads.models import Thread
 from ringfolk.threads.selectors import filter_visible_threads
-
-CALL_KINDS = (EntryKind.TRANSCRIPT, EntryKind.VOICEMAIL, EntryKind.SUMMARY)
-
-
-class ItemFacts(NamedTuple):
-    direction: str | None = None
-    user_id: UUID | None = None
-    duration_sec: int | None = None
 
 
 @dataclass(frozen=True)
@@ -38,112 +24,77 @@ class SearchResult:
     id: UUID
     thread_id: UUID | None
     number_id: UUID | None
-    counterparts: list[Counterpart]
     excerpt: list[Segment]
     occurred_at: datetime
-    facts: ItemFacts
+    counterparts: list[Counterpart] = field(default_factory=list)
     contact_name: list[Segment] | None = None
+    direction: str | None = None
+    user_id: UUID | None = None
+    duration_sec: int | None = None
 
 
-def build_results(user: User, entries: Sequence[SearchEntry], terms: list[QueryTerm]) -> list[SearchResult]:
-    results = [*_build_contact_results(user, entries, terms), *_build_item_results(user, entries, terms)]
-    results_by_key = {(result.type, result.id): result for result in results}
-    # A source row can have been deleted since its entry was read.
-    keys = ((entry.kind, entry.object_id) for entry in entries)
-    return [results_by_key[key] for key in keys if key in results_by_key]
-
-
-def _build_item_results(
-    user: User, entries: Sequence[SearchEntry], terms: list[QueryTerm]
-) -> list[SearchResult]:
+def build_results(user: User, matches: Sequence[Match], terms: list[QueryTerm]) -> list[SearchResult]:
     workspace = get_workspace(user)
-    threads = Thread.objects.filter(id__in={entry.thread_id for entry in entries if entry.thread_id})
-    addresses_by_thread_id = dict(threads.values_list("id", "counterpart_e164s"))
-    counterparts = load_counterparts(
-        workspace.id, (address for addresses in addresses_by_thread_id.values() for address in addresses)
-    )
-    facts_by_key = _load_item_facts(entries)
+    addresses = (address for match in matches if isinstance(match, ItemMatch) for address in match.addresses)
+    counterparts = load_counterparts(workspace.id, addresses)
+    contact_ids = [match for match in matches if isinstance(match, UUID)]
+    contact_results = _build_contact_results(user, contact_ids, terms) if contact_ids else {}
     results = []
-    for entry in entries:
-        if entry.thread_id is None or entry.thread_id not in addresses_by_thread_id:
-            continue
-        addresses = addresses_by_thread_id[entry.thread_id]
-        text = entry.text
-        if entry.kind == EntryKind.THREAD:
-            text = ", ".join(format_phone_number(address, workspace.country) for address in addresses)
-        results.append(
-            SearchResult(
-                type=entry.kind,
-                id=entry.object_id,
-                thread_id=entry.thread_id,
-                number_id=entry.number_id,
-                counterparts=[counterparts[address] for address in addresses],
-                excerpt=build_excerpt(text, terms),
-                occurred_at=entry.occurred_at,
-                facts=facts_by_key.get((entry.kind, entry.object_id), ItemFacts()),
-            )
-        )
+    for match in matches:
+        if isinstance(match, ItemMatch):
+            results.append(_build_item_result(match, counterparts, terms, workspace.country))
+        # A contact can have been deleted since its entry was read.
+        elif match in contact_results:
+            results.append(contact_results[match])
     return results
 
 
-def _load_item_facts(entries: Sequence[SearchEntry]) -> dict[tuple[str, UUID], ItemFacts]:
-    facts: dict[tuple[str, UUID], ItemFacts] = {}
-    messages = Message.objects.filter(id__in=_select_object_ids(entries, EntryKind.MESSAGE))
-    for message_id, direction, sender_id in messages.values_list("id", "direction", "sender_user_id"):
-        facts[EntryKind.MESSAGE, message_id] = ItemFacts(direction, sender_id)
-    notes = Note.objects.filter(id__in=_select_object_ids(entries, EntryKind.NOTE))
-    for note_id, author_id in notes.values_list("id", "author_id"):
-        facts[EntryKind.NOTE, note_id] = ItemFacts(user_id=author_id)
-    recordings = Recording.objects.filter(call_id__in=_select_object_ids(entries, *CALL_KINDS)).values_list(
-        "kind",
-        "media__duration_ms",
-        "call_id",
-        "call__direction",
-        "call__duration_sec",
-        Coalesce("call__answered_by_id", "call__placed_by_id"),
+def _build_item_result(
+    match: ItemMatch, counterparts: dict[str, Counterpart], terms: list[QueryTerm], country: str
+) -> SearchResult:
+    text = match.text
+    if match.kind == EntryKind.THREAD:
+        text = ", ".join(format_phone_number(address, country) for address in match.addresses)
+    return SearchResult(
+        type=match.kind,
+        id=match.object_id,
+        thread_id=match.thread_id,
+        number_id=match.number_id,
+        excerpt=build_excerpt(text, terms),
+        occurred_at=match.occurred_at,
+        counterparts=[counterparts[address] for address in match.addresses],
+        direction=match.direction,
+        user_id=match.user_id,
+        duration_sec=match.duration_sec,
     )
-    for kind, media_duration_ms, call_id, direction, call_duration_sec, user_id in recordings:
-        if kind == RecordingKind.VOICEMAIL:
-            facts[EntryKind.VOICEMAIL, call_id] = ItemFacts(
-                direction, None, round((media_duration_ms or 0) / 1000)
-            )
-        else:
-            call_facts = ItemFacts(direction, user_id, call_duration_sec)
-            facts[EntryKind.TRANSCRIPT, call_id] = facts[EntryKind.SUMMARY, call_id] = call_facts
-    return facts
 
 
 def _build_contact_results(
-    user: User, entries: Sequence[SearchEntry], terms: list[QueryTerm]
-) -> list[SearchResult]:
-    contacts = list(Contact.objects.filter(id__in=_select_object_ids(entries, EntryKind.CONTACT)))
-    if not contacts:
-        return []
+    user: User, contact_ids: list[UUID], terms: list[QueryTerm]
+) -> dict[UUID, SearchResult]:
+    contacts = list(Contact.objects.filter(id__in=contact_ids))
     e164s = [e164 for contact in contacts for e164 in contact.e164s]
     threads = filter_visible_threads(user).filter(counterpart_e164s__overlap=e164s)
-    latest_threads = sorted(threads, key=lambda thread: thread.last_activity_at, reverse=True)
-    results = []
+    # Sorted here: ORDER BY would make the planner walk the time index instead of using the GIN index.
+    latest_threads = sorted(
+        threads.values_list("last_activity_at", "id", "number_id", "counterpart_e164s"), reverse=True
+    )
+    results = {}
     for contact in contacts:
         own_threads = (
-            thread for thread in latest_threads if set(thread.counterpart_e164s) <= set(contact.e164s)
+            (thread_id, number_id)
+            for _, thread_id, number_id, addresses in latest_threads
+            if len(addresses) == 1 and addresses[0] in contact.e164s
         )
-        thread = next(own_threads, None)
+        thread_id, number_id = next(own_threads, (None, None))
         numbers = [format_phone_number(e164, get_workspace(user).country) for e164 in contact.e164s]
-        results.append(
-            SearchResult(
-                type=EntryKind.CONTACT,
-                id=contact.id,
-                thread_id=thread.id if thread else None,
-                number_id=thread.number_id if thread else None,
-                counterparts=[],
-                excerpt=build_excerpt(" · ".join(filter(None, [contact.company, *numbers])), terms),
-                occurred_at=contact.updated_at,
-                facts=ItemFacts(),
-                contact_name=build_excerpt(contact.name, terms),
-            )
+        results[contact.id] = SearchResult(
+            type=EntryKind.CONTACT,
+            id=contact.id,
+            thread_id=thread_id,
+            number_id=number_id,
+            excerpt=build_excerpt(" · ".join(filter(None, [contact.company, *numbers])), terms),
+            occurred_at=contact.updated_at,
+            contact_name=build_excerpt(contact.name, terms),
         )
     return results
-
-
-def _select_object_ids(entries: Sequence[SearchEntry], *kinds: EntryKind) -> list[UUID]:
-    return [entry.object_id for entry in entries if entry.kind in kinds]

@@ -39,13 +39,12 @@ class SearchResultSerializer(ApiSerializer):
         many=True, allow_null=True, help_text="Null unless `type` is `contact`."
     )
     excerpt = TextSegmentSerializer(many=True, help_text="For a contact, its company and numbers.")
-    direction = serializers.ChoiceField(Direction.choices, source="facts.direction", allow_null=True)
+    direction = serializers.ChoiceField(Direction.choices, allow_null=True)
     user_id = serializers.UUIDField(
-        source="facts.user_id",
         allow_null=True,
         help_text="The sender, the author, or the member on the call.",
     )
-    duration_sec = serializers.IntegerField(source="facts.duration_sec", allow_null=True)
+    duration_sec = serializers.IntegerField(allow_null=True)
     occurred_at = serializers.DateTimeField()
 
 

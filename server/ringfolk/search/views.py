@@ -8,7 +8,7 @@ from ringfolk.accounts.selectors import get_workspace
 from ringfolk.core.dates import require_ordered_days
 from ringfolk.core.serializers import parse_query
 from ringfolk.search.results import build_results
-from ringfolk.search.selectors import SearchQuery, find_entries
+from ringfolk.search.selectors import SearchQuery, find_matches
 from ringfolk.search.serializers import MAX_PAGE, SearchPageSerializer, SearchQuerySerializer
 from ringfolk.search_index.tokenizer import tokenize_query
 
@@ -25,7 +25,7 @@ class SearchView(APIView):
             page=parameters["page"],
         )
         require_ordered_days(query.first_day, query.last_day)
-        entries, has_more = find_entries(user, query)
+        matches, has_more = find_matches(user, query)
         next_page = query.page + 1 if has_more and query.page < MAX_PAGE else None
-        results = build_results(user, entries, query.terms)
+        results = build_results(user, matches, query.terms)
         return Response(SearchPageSerializer({"results": results, "next": next_page}).data)

@@ -35,11 +35,16 @@ class SearchEntry(models.Model):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["object_id", "kind"], name="search_entry_object")]
-        # The planner uses a GIN index for rare words, and a time index for frequent ones.
+        # Search uses a GIN index for rare words, and a time index for frequent ones.
         # fastupdate is off because merging GIN's pending list stalls the insert that triggers it.
         indexes = [
             GinIndex(fields=["tokens"], fastupdate=False, condition=~IS_CONTACT, name="search_item_tokens"),
             GinIndex(fields=["tokens"], fastupdate=False, condition=IS_CONTACT, name="search_contact_tokens"),
-            models.Index(fields=["workspace", "occurred_at", "id"], name="search_workspace_time"),
-            models.Index(fields=["number_id", "occurred_at", "id"], name="search_number_time"),
+            models.Index(
+                fields=["workspace", "occurred_at", "id"], condition=~IS_CONTACT, name="search_workspace_time"
+            ),
+            models.Index(
+                fields=["number_id", "occurred_at", "id"], condition=~IS_CONTACT, name="search_number_time"
+            ),
+            models.Index(fields=["workspace"], condition=IS_CONTACT, name="search_contact_workspace"),
         ]

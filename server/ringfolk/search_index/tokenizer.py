@@ -60,13 +60,21 @@ def normalize_word(word: str) -> str:
 
 def iterate_tokens(text: str) -> Iterator[Token]:
     """Yield every token of `text` with its span. Spans can overlap and are not sorted."""
+    yield from iterate_word_tokens(text)
+    yield from iterate_phone_number_tokens(text)
+
+
+def iterate_word_tokens(text: str) -> Iterator[Token]:
     for chunk in CHUNK_PATTERN.finditer(text):
         if chunk["unspaced"]:
             for index in range(chunk.start(), chunk.end()):
                 end = min(index + 2, chunk.end())
                 yield Token(normalize_word(text[index:end]), index, end)
         else:
-            yield from _iterate_word_tokens(text, chunk.spans("word"))
+            yield from _iterate_compound_tokens(text, chunk.spans("word"))
+
+
+def iterate_phone_number_tokens(text: str) -> Iterator[Token]:
     for match in PHONE_NUMBER_PATTERN.finditer(text):
         for suffix in _list_number_suffixes(NON_DIGIT_PATTERN.sub("", match[0])):
             yield Token(suffix, match.start(), match.end())
@@ -106,7 +114,7 @@ def format_tsquery(terms: list[QueryTerm]) -> str:
     return " & ".join(f"({' | '.join(map(format_alternative, term))})" for term in terms)
 
 
-def _iterate_word_tokens(text: str, spans: list[tuple[int, int]]) -> Iterator[Token]:
+def _iterate_compound_tokens(text: str, spans: list[tuple[int, int]]) -> Iterator[Token]:
     """Yield each word, and each word joined with its successors: O'Brien also yields "obrien"."""
     words = [normalize_word(text[start:end]) for start, end in spans]
     for index, (start, end) in enumerate(spans):

@@ -10,6 +10,7 @@ from django.db import models
 
 from ringfolk.contacts.selectors import get_contacts_by_e164
 from ringfolk.core.phone_numbers import format_phone_number
+from ringfolk.numbers.models import PhoneNumber
 from ringfolk.threads.models import CounterpartStatus, Thread
 
 MAX_RECIPIENTS = 10
@@ -47,10 +48,11 @@ class ThreadDetails:
 
     thread: Thread
     counterparts: list[Counterpart]
+    is_number_active: bool
 
     @property
     def send_restriction(self) -> SendRestriction | None:
-        if not self.thread.number.is_active:
+        if not self.is_number_active:
             return SendRestriction.NUMBER_RELEASED
         if not self.counterparts:
             return SendRestriction.WITHHELD
@@ -96,17 +98,22 @@ def load_counterparts(workspace_id: UUID, addresses: Iterable[str]) -> dict[str,
     return counterparts
 
 
-def load_thread_details(threads: Sequence[Thread]) -> list[ThreadDetails]:
-    """Load the details of threads of one workspace."""
+def load_thread_details(threads: Sequence[Thread], numbers: Iterable[PhoneNumber]) -> list[ThreadDetails]:
+    """Load the details of threads of one workspace. `numbers` includes the number of each."""
     if not threads:
         return []
     addresses = (address for thread in threads for address in thread.counterpart_e164s)
     counterparts = load_counterparts(threads[0].workspace_id, addresses)
+    active_number_ids = {number.id for number in numbers if number.is_active}
     return [
-        ThreadDetails(thread, [counterparts[address] for address in thread.counterpart_e164s])
+        ThreadDetails(
+            thread,
+            [counterparts[address] for address in thread.counterpart_e164s],
+            thread.number_id in active_number_ids,
+        )
         for thread in threads
     ]
 
 
 def get_thread_details(thread: Thread) -> ThreadDetails:
-    return load_thread_details([thread])[0]
+    return load_thread_details([thread], [thread.number])[0]

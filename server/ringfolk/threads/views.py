@@ -19,6 +19,7 @@ from ringfolk.threads.selectors import (
     filter_blocks,
     filter_inbox_threads,
     get_visible_thread,
+    list_inbox_numbers,
 )
 from ringfolk.threads.serializers import (
     BlockAddressSerializer,
@@ -43,9 +44,10 @@ class ThreadListView(APIView):
     )
     def get(self, request: Request) -> Response:
         user, query = get_user(request), parse_query(ThreadListQuerySerializer, request)
+        numbers = list_inbox_numbers(user, query.get("number_id"))
         threads = filter_inbox_threads(
             user,
-            number_id=query.get("number_id"),
+            numbers,
             thread_filter=query.get("filter"),
             counterpart_addresses=[
                 normalize_inbound_address(text, get_workspace(user).country)
@@ -55,7 +57,7 @@ class ThreadListView(APIView):
         page = paginate_by_keyset(
             threads, ("-last_activity_at", "-id"), query.get("cursor"), THREAD_PAGE_SIZE
         )
-        results = load_thread_details(page.results)
+        results = load_thread_details(page.results, numbers)
         return Response(ThreadPageSerializer({"results": results, "next": page.next}).data)
 
     @extend_schema(operation_id="openThread", request=OpenThreadSerializer, responses=ThreadSerializer)

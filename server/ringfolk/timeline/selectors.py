@@ -38,8 +38,8 @@ def get_timeline_page(thread: Thread, cursor: str | None) -> TimelinePage:
     direction, start_key = _parse_cursor(cursor) if cursor else (OLDER, None)
     items, has_more = _list_items(thread, direction, start_key, PAGE_SIZE)
     if direction == OLDER:
-        return _build_page(items, has_older=has_more, has_newer=start_key is not None)
-    return _build_page(items[::-1], has_older=True, has_newer=has_more)
+        return _build_page(thread, items, has_older=has_more, has_newer=start_key is not None)
+    return _build_page(thread, items[::-1], has_older=True, has_newer=has_more)
 
 
 def get_timeline_page_around(thread: Thread, item_id: UUID) -> TimelinePage:
@@ -49,7 +49,9 @@ def get_timeline_page_around(thread: Thread, item_id: UUID) -> TimelinePage:
         raise NotFoundError("item_not_found", f"Thread {thread.id} has no item with id {item_id}.")
     older_items, has_older = _list_items(thread, OLDER, _get_sort_key(item), PAGE_SIZE // 2)
     newer_items, has_newer = _list_items(thread, NEWER, _get_sort_key(item), PAGE_SIZE // 2)
-    return _build_page([*newer_items[::-1], item, *older_items], has_older=has_older, has_newer=has_newer)
+    return _build_page(
+        thread, [*newer_items[::-1], item, *older_items], has_older=has_older, has_newer=has_newer
+    )
 
 
 def list_call_notes(call: Call) -> list[Note]:
@@ -78,8 +80,12 @@ def _list_items(
     items: list[Item] = []
     for table in _filter_item_tables(thread):
         rows = table if start_key is None else table.filter(build_keyset_filter(ordering, start_key))
+        if len(items) > limit:
+            # The page is full, so a row beyond its end need not be loaded.
+            bound = "created_at__gte" if direction == OLDER else "created_at__lte"
+            rows = rows.filter(**{bound: get_item_time(items[limit])})
         items += rows.order_by(*ordering)[: limit + 1]
-    items.sort(key=_get_sort_key, reverse=direction == OLDER)
+        items.sort(key=_get_sort_key, reverse=direction == OLDER)
     return items[:limit], len(items) > limit
 
 
@@ -91,8 +97,11 @@ def _get_sort_key(item: Item) -> SortKey:
     return get_item_time(item), item.id
 
 
-def _build_page(items: list[Item], *, has_older: bool, has_newer: bool) -> TimelinePage:
-    load_call_details(item for item in items if isinstance(item, Call))
+def _build_page(thread: Thread, items: list[Item], *, has_older: bool, has_newer: bool) -> TimelinePage:
+    calls = [item for item in items if isinstance(item, Call)]
+    for call in calls:
+        call.number = thread.number
+    load_call_details(calls)
     return TimelinePage(
         results=items,
         next=encode_cursor([OLDER, *_get_sort_key(items[-1])]) if items and has_older else None,

@@ -237,7 +237,23 @@ def test_search_query_count_is_constant(member_client, number, thread_count):
     for thread in ThreadFactory.create_batch(thread_count, number=number):
         index_texts(thread, "invoice", 2)
 
-    assert count_queries(lambda: member_client.get("/api/search", {"q": "invoice"})) == 8
+    assert count_queries(lambda: member_client.get("/api/search", {"q": "invoice"})) == 7
+
+
+@pytest.mark.parametrize(
+    ("query", "page", "expected_count"),
+    [("frequent", 1, 50), ("frequent", 2, 10), ("rare", 1, 3), ("frequent rare", 1, 3), ("recent", 1, 10)],
+)
+def test_both_strategies_find_every_match(monkeypatch, member_client, thread, query, page, expected_count):
+    """With a sample and a scan this short, the older entries are reachable only through the GIN index."""
+    monkeypatch.setattr("ringfolk.search.queries.SAMPLE_SIZE", 5)
+    monkeypatch.setattr("ringfolk.search.queries.MAX_SCANNED_ENTRIES", 55)
+    monkeypatch.setattr("ringfolk.search.queries.SCAN_MARGIN", 1)
+    index_texts(thread, "frequent rare recent", 3)
+    index_texts(thread, "frequent", 50)
+    index_texts(thread, "frequent recent", 7)
+
+    assert len(search(member_client, query, page=page)["results"]) == expected_count
 
 
 @settings(max_examples=150)

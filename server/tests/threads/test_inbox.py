@@ -128,4 +128,4 @@ def test_inbox_query_count_is_constant(member_client, workspace, number, thread_
     for thread in ThreadFactory.create_batch(thread_count, number=number):
         ContactFactory(workspace=workspace, e164s=thread.counterpart_e164s)
 
-    assert count_queries(lambda: member_client.get("/api/threads")) == 6
+    assert count_queries(lambda: member_client.get("/api/threads")) == 5

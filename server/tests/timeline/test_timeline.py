@@ -98,7 +98,7 @@ def test_timeline_query_count_is_constant(member_client, thread, item_count):
         MessageFactory(thread=thread)
         EndedCallFactory(thread=thread)
 
-    assert count_queries(lambda: get_page(member_client, thread)) == 9
+    assert count_queries(lambda: get_page(member_client, thread)) == 8
 
 
 def test_call_lists_only_its_own_notes(member_client, thread):
