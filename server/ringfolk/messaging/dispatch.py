@@ -122,12 +122,13 @@ def _read_attachments(message: Message) -> tuple[Attachment, ...]:
     keys = [descriptor["key"] for descriptor in message.media]
     media_by_key = Media.objects.in_bulk(keys)
     attachments = []
-    for media in (media_by_key[key] for key in keys):
+    for key in keys:
         try:
+            media = media_by_key[key]
             with media.file.open("rb") as file:
                 attachments.append(Attachment(media.mime, file.read(), media.filename))
-        except OSError as error:
-            raise PermanentSendError(f"The file of media {media.key} is unreadable.") from error
+        except (KeyError, OSError) as error:
+            raise PermanentSendError(f"The file of media {key} is missing or unreadable.") from error
     return tuple(attachments)
 
 

@@ -68,8 +68,10 @@ def retry_message(user: User, message_id: UUID) -> Message:
     message = messages.get()
     if message.status == MessageStatus.FAILED:
         _require_sendable(get_thread_details(thread))
-        # Late receipts for the failed attempt must not affect the new one.
-        MessagePart.objects.filter(message=message).delete()
+        # A group message that stopped partway resumes with the recipients who do not have it. Any other
+        # starts over, and late receipts for the failed attempt must not affect it.
+        if message.provider_id is not None or len(thread.counterpart_e164s) == 1:
+            MessagePart.objects.filter(message=message).delete()
         message.provider_id = None
         set_message_status(thread, message, MessageStatus.QUEUED)
         enqueue_message(thread, message)

@@ -15,14 +15,18 @@ from ringfolk.gateways.messaging import (
     RetryableSendError,
     UnconfirmedSendError,
 )
+from ringfolk.media.models import Media
 from ringfolk.messaging.dispatch import SEND_TIMEOUT
 from ringfolk.messaging.receipts import apply_pending_receipts, receive_receipt
 from tests.helpers import run_concurrently
 from tests.messaging.helpers import (
+    CUSTOMER_E164,
+    OTHER_CUSTOMER_E164,
     dispatch_messages,
     get_latest_item,
     get_thread,
     list_accepted_bodies,
+    list_items,
     post_receipt,
     send_text,
     upload_file,
@@ -39,10 +43,18 @@ class WordSegmentGateway(FakeMessagingGateway):
 
     def send_sms(self, message):
         for word in message.body.split()[message.accepted_part_count :]:
-            if word in self.errors_by_word:
-                raise self.errors_by_word.pop(word)
-            self.accepted_words.append(word)
-            yield AcceptedPart(word, (message.to_address,))
+            yield self.accept_word(word, message.to_address)
+
+    def send_mms(self, message):
+        """Submits once for each recipient, whose address takes the role of a word."""
+        for address in message.to_addresses[message.accepted_part_count :]:
+            yield self.accept_word(address, address)
+
+    def accept_word(self, word, to_address):
+        if word in self.errors_by_word:
+            raise self.errors_by_word.pop(word)
+        self.accepted_words.append(word)
+        return AcceptedPart(word, (to_address,))
 
 
 @contextmanager
@@ -130,6 +142,28 @@ def test_final_error_fails_the_message_with_its_reason(member_client, thread, er
     dispatch_messages(WordSegmentGateway(first=error))
 
     assert get_outcome(member_client, thread) == ("failed", expected_reason)
+
+
+def test_retry_of_a_partly_sent_group_message_skips_its_recipients_so_far(member_client, number):
+    recipients = [CUSTOMER_E164, OTHER_CUSTOMER_E164]
+    gateway = WordSegmentGateway(**{OTHER_CUSTOMER_E164: PermanentSendError("Refused")})
+    message = send_text(member_client, ThreadFactory(number=number, counterpart_e164s=recipients).id)
+    dispatch_messages(gateway)
+
+    member_client.post(f"/api/messages/{message['id']}/retry")
+    dispatch_messages(gateway)
+
+    assert gateway.accepted_words == recipients
+
+
+def test_missing_attachment_fails_only_its_own_message(member_client, thread):
+    send_text(member_client, thread.id, "Picture", mediaKeys=[upload_file(member_client)["key"]])
+    send_text(member_client, thread.id, "Text")
+    Media.objects.all().delete()
+
+    dispatch_messages()
+
+    assert [item["status"] for item in list_items(member_client, thread.id)] == ["sent", "failed"]
 
 
 def test_failure_shows_in_the_snippet(member_client, thread):
