@@ -94,6 +94,27 @@ RATE_LIMITS = {
 NUMBER_INVENTORY = "ringfolk.numbers.inventory.DatabaseInventory"
 BADGE_COUNTER = "ringfolk.threads.selectors.count_unread_threads"
 
+# The real adapters read these settings, whose values `production` assigns.
+APNS_CREDENTIALS: dict[str, str] | None
+APNS_URL: str
+ASTERISK_ARI_PASSWORD: str
+ASTERISK_ARI_URL: str
+ASTERISK_SIP_WEBSOCKET_URL: str
+FCM_SERVICE_ACCOUNT: dict[str, str] | None
+FCM_URL: str
+STUN_URLS: list[str]
+SUMMARY_API_KEY: str
+SUMMARY_MAX_INPUT_LENGTH: int
+SUMMARY_MODEL: str
+SUMMARY_TIMEOUT_SECONDS: int
+SUMMARY_URL: str
+TRANSCRIPTION_API_KEY: str
+TRANSCRIPTION_MODEL: str
+TRANSCRIPTION_TIMEOUT_SECONDS: int
+TRANSCRIPTION_URL: str
+TURN_SECRET: str
+TURN_URLS: list[str]
+
 CORS_EXPOSE_HEADERS = ["Content-Disposition", "Content-Range", "Retry-After"]
 
 REST_FRAMEWORK = {

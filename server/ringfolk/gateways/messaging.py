@@ -177,9 +177,7 @@ class MessagingGateway(Protocol):
         Runs in `manage.py run_telephony`, beside the threads that call the send methods.
         """
 
-    def handle_http_request(
-        self, request: CarrierRequest, handler: InboundHandler
-    ) -> CarrierResponse:
+    def handle_http_request(self, request: CarrierRequest, handler: InboundHandler) -> CarrierResponse:
         """Authenticate and parse a carrier's request, and pass its content to `handler`.
 
         Runs in a web worker, without `run_connection`. Invalid input yields an error response.
