@@ -1,10 +1,11 @@
+import logging
 from collections.abc import Callable
 from typing import ParamSpec, TypeVar
 
 import socketio
 from asgiref.sync import sync_to_async
 from django.conf import settings
-from django.db import close_old_connections
+from django.db import DatabaseError, close_old_connections
 from rest_framework.exceptions import ValidationError
 
 from ringfolk.accounts.models import User
@@ -12,6 +13,8 @@ from ringfolk.core.error_responses import build_error_body, build_validation_bod
 from ringfolk.core.errors import ApiError
 from ringfolk.events.publisher import get_user_room
 from ringfolk.sockets import handlers
+
+logger = logging.getLogger(__name__)
 
 MAX_CLIENT_EVENT_BYTES = 4096
 
@@ -43,7 +46,13 @@ async def run_in_thread(
 
 
 async def handle_connect(socket_id: str, environ: object, auth: object = None) -> None:
-    user = await run_in_thread(handlers.register_connection, socket_id, auth)
+    try:
+        user = await run_in_thread(handlers.register_connection, socket_id, auth)
+    except DatabaseError as error:
+        # Socket.IO sends no reply for any other exception, and the client waits without a timeout.
+        logger.error("Cannot register socket %s: %s", socket_id, error)
+        body = build_error_body("unavailable", "The database is unavailable.")
+        raise socketio.exceptions.ConnectionRefusedError("unavailable", body) from error
     if user is None:
         body = build_error_body("unauthenticated", "auth.token is missing, unknown or revoked.")
         raise socketio.exceptions.ConnectionRefusedError("unauthenticated", body)

@@ -1,8 +1,11 @@
 """Real sockets against the ASGI application, with events that travel through Redis."""
 
+from unittest.mock import Mock
+
 import httpx
 import pytest
 import socketio
+from django.db import OperationalError
 
 from ringfolk.accounts.sign_in import create_session
 from ringfolk.config.asgi import application
@@ -45,6 +48,20 @@ def connect_device(server_url):
 def test_handshake_without_valid_token_is_refused(connect_device, token):
     with pytest.raises(socketio.exceptions.ConnectionError):
         connect_device(token)
+
+
+def test_handshake_during_database_outage_is_refused(server_url, member, monkeypatch):
+    monkeypatch.setattr("ringfolk.sockets.handlers.find_session", Mock(side_effect=OperationalError))
+    refusals = []
+    device = socketio.Client(reconnection=False)
+    device.on("connect_error", refusals.append)
+
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        device.connect(
+            server_url, auth={"token": create_session(member)}, transports=["websocket"], wait_timeout=30
+        )
+
+    assert [refusal["data"]["code"] for refusal in refusals] == ["unavailable"]
 
 
 def test_presence_reaches_teammate(connect_device, member, teammate):
