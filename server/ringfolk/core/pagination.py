@@ -7,6 +7,7 @@ from typing import Any, Generic, TypeVar
 
 import orjson
 from django.core.exceptions import ValidationError
+from django.db import DataError
 from django.db.models import Model, QuerySet
 from django.db.models.query_utils import Q
 from django.utils.http import urlsafe_base64_decode, urlsafe_base64_encode
@@ -81,7 +82,13 @@ def paginate_by_keyset(
             queryset = queryset.filter(build_keyset_filter(ordering, decode_cursor(cursor)))
         except (AttributeError, IndexError, TypeError, ValueError, ValidationError) as error:
             raise build_cursor_error() from error
-    rows = list(queryset.order_by(*ordering)[: page_size + 1])
+    try:
+        rows = list(queryset.order_by(*ordering)[: page_size + 1])
+    except DataError as error:
+        if cursor is None:
+            raise
+        # PostgreSQL rejects some values that Django accepts, such as a UTC offset of 16 hours or more.
+        raise build_cursor_error() from error
     if len(rows) <= page_size:
         return Page(rows)
     last_row = rows[page_size - 1]

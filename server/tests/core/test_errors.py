@@ -1,4 +1,5 @@
 from unittest.mock import patch
+from uuid import UUID
 
 import pytest
 from django.db import OperationalError
@@ -30,7 +31,14 @@ def test_unsupported_method_uses_error_format(anonymous_client):
 
 @pytest.mark.parametrize(
     "cursor",
-    ["!", encode_cursor([]), encode_cursor(["a", "b"]), encode_cursor([1, {}]), encode_cursor([None, None])],
+    [
+        "!",
+        encode_cursor([]),
+        encode_cursor(["a", "b"]),
+        encode_cursor([1, {}]),
+        encode_cursor([None, None]),
+        encode_cursor(["2027-01-01T00:00:00+23:59", UUID(int=0)]),
+    ],
 )
 def test_invalid_cursor_returns_422(admin_client, number, cursor):
     assert_error(admin_client.get("/api/threads", {"cursor": cursor}), 422, "invalid_cursor")
