@@ -70,7 +70,7 @@ export function TranscriptCard({
   const { transcript, transcriptState, transcriptSegments: segments } = transcribed;
   if (transcriptState === "none") return null;
 
-  const isLong = (transcript ?? "").length > MAX_UNCOLLAPSED_LENGTH;
+  const isLong = transcriptState === "ready" && (transcript ?? "").length > MAX_UNCOLLAPSED_LENGTH;
   const isCollapsed = isLong && !isExpanded;
   const toggle = {
     label: t(isExpanded ? "transcript.showLess" : "transcript.showAll"),

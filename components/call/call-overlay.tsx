@@ -33,6 +33,7 @@ function FullScreenLayer({
   label: string;
   children: ReactNode;
 }): ReactElement {
+  const hasSheet = useCallStore((state) => Boolean(state.transferSheetCallId ?? state.dialog));
   useEffect(() => Keyboard.dismiss(), []);
 
   // iOS refuses a modal while a sheet is open, and CallKit rings above that sheet anyway.
@@ -49,6 +50,8 @@ function FullScreenLayer({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // In a browser, a sheet is a sibling of this modal and not its descendant.
+      aria-hidden={Platform.OS === "web" && hasSheet}
       onRequestClose={() => setMinimized(true)}
     >
       {children}

@@ -10,6 +10,9 @@ import { joinClassNames } from "@/lib/class-names";
 
 const MIN_REGULAR_HEIGHT = 720;
 
+/** A longer name gets a smaller type size, so that it fits in two lines. */
+export const MAX_HERO_NAME_LENGTH = 24;
+
 /** Whether the call screens need smaller avatars and controls to fit without scrolling. */
 export function useIsCompactStage(): boolean {
   const insets = useSafeAreaInsets();
@@ -34,7 +37,9 @@ export function CallStage({ className, header, footer, children }: CallStageProp
     <ColorSchemeScope
       scheme="dark"
       className={joinClassNames("flex-1 items-center justify-center", className)}
-      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      // Takes the initial focus, so that a key meant for a text field cannot press Decline.
+      tabIndex={-1}
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom, outlineWidth: 0 }}
     >
       <StatusBar style="light" />
       <View className="max-h-[860px] w-full max-w-[430px] flex-1">

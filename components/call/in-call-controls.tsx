@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -6,7 +6,7 @@ import type { IconName } from "@/components/ui/icon";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { buildToggleStateProps } from "@/components/ui/selection-props";
 import { selectAudioRoute, setHeld, setMuted, setRecording } from "@/lib/calls/call-controls";
-import { type DeviceCall, useCallStore } from "@/lib/calls/call-store";
+import { type DeviceCall, setTransferSheetCall, useCallStore } from "@/lib/calls/call-store";
 import { joinClassNames } from "@/lib/class-names";
 import type { AudioRoute } from "@/lib/platform/call-audio-types";
 
@@ -73,11 +73,13 @@ export function InCallControls({ deviceCall, onOpenKeypad }: InCallControlsProps
   const { t } = useTranslation("calls");
   const { call, phase, isMuted, isHeld } = deviceCall;
   const isCompact = useIsCompactStage();
-  const [isTransferOpen, setIsTransferOpen] = useState(false);
+  const isTransferOpen = useCallStore((state) => state.transferSheetCallId === call.id);
   const [isRecordingPending, setIsRecordingPending] = useState(false);
 
   const layout: ControlLayout = { size: isCompact ? 56 : 68, className: "w-1/3" };
   const isInConversation = phase === "connected" && call.answeredAt !== null;
+
+  useEffect(() => () => setTransferSheetCall(null), []);
 
   async function toggleRecording(): Promise<void> {
     setIsRecordingPending(true);
@@ -127,11 +129,11 @@ export function InCallControls({ deviceCall, onOpenKeypad }: InCallControlsProps
           icon="call-forward"
           label={t("actions.transfer")}
           disabled={!isInConversation}
-          onPress={() => setIsTransferOpen(true)}
+          onPress={() => setTransferSheetCall(call.id)}
           {...layout}
         />
       )}
-      {isTransferOpen && <TransferSheet call={call} onClose={() => setIsTransferOpen(false)} />}
+      {isTransferOpen && <TransferSheet call={call} onClose={() => setTransferSheetCall(null)} />}
     </View>
   );
 }

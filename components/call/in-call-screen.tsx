@@ -18,7 +18,7 @@ import {
 import { describeCounterpart } from "@/lib/calls/call-summary";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
 
-import { CallStage, useIsCompactStage } from "./call-stage";
+import { CallStage, MAX_HERO_NAME_LENGTH, useIsCompactStage } from "./call-stage";
 import { CallStatus } from "./call-status";
 import { InCallControls } from "./in-call-controls";
 import { InCallKeypad } from "./in-call-keypad";
@@ -52,6 +52,7 @@ export function InCallScreen({ deviceCall }: { deviceCall: DeviceCall }): ReactE
   const counterpart = describeCounterpart(call, country);
   const warmTransfer = call.transfer?.kind === "warm" ? call.transfer : null;
   const isCrowded = isCompact && (secondCall !== undefined || warmTransfer !== null);
+  const isNameLong = counterpart.title.length > MAX_HERO_NAME_LENGTH;
 
   function openThread(): void {
     setMinimized(true);
@@ -122,7 +123,7 @@ export function InCallScreen({ deviceCall }: { deviceCall: DeviceCall }): ReactE
         <Text
           role="heading"
           aria-level={1}
-          variant={isKeypadOpen || isCrowded ? "title" : "hero"}
+          variant={isKeypadOpen || isCrowded || isNameLong ? "title" : "hero"}
           weight="semibold"
           numberOfLines={isKeypadOpen ? 1 : 2}
           maxFontSizeMultiplier={1.3}

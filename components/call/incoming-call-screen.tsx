@@ -21,7 +21,7 @@ import { formatList, getFirstName, getInitials } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
 import { useMemberName } from "@/lib/members";
 
-import { CallStage, useIsCompactStage } from "./call-stage";
+import { CallStage, MAX_HERO_NAME_LENGTH, useIsCompactStage } from "./call-stage";
 import { RoundButton } from "./round-button";
 
 const PULSE_DURATION_MS = 1_000;
@@ -135,10 +135,10 @@ export function IncomingCallScreen({ call }: { call: Call }): ReactElement {
         <Text
           role="heading"
           aria-level={1}
-          variant="hero"
-          numberOfLines={2}
+          variant={counterpart.title.length > MAX_HERO_NAME_LENGTH ? "title" : "hero"}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.3}
-          className="mt-2 text-center text-[30px] leading-9"
+          className="mt-2 text-center"
         >
           {counterpart.title}
         </Text>

@@ -32,6 +32,7 @@ export function SecondCallRow({ deviceCall }: { deviceCall: DeviceCall }): React
         variant="secondary"
         size="small"
         icon="swap"
+        className="bg-fill"
         label={t("actions.swap")}
         onPress={() => setHeld(deviceCall.call.id, false)}
       />

@@ -34,7 +34,6 @@ export function TransferPanel({ callId, transfer, callerName }: TransferPanelPro
   function buildActionProps(action: TransferAction) {
     return {
       size: "small",
-      className: "min-h-11 grow",
       isLoading: pendingAction === action,
       onPress: async () => {
         setPendingAction(() => action);
@@ -60,11 +59,13 @@ export function TransferPanel({ callId, transfer, callerName }: TransferPanelPro
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
+          className="min-h-11 grow bg-fill"
           label={t(isInitiator ? "transfer.cancel" : "transfer.decline")}
           {...buildActionProps(isInitiator ? cancelTransfer : declineTransfer)}
         />
         {isConsulting && (
           <Button
+            className="min-h-11 grow"
             label={t(isInitiator ? "transfer.complete" : "transfer.accept")}
             {...buildActionProps(completeTransfer)}
           />

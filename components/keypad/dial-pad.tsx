@@ -74,7 +74,10 @@ export function DialPad({
                   variant="hero"
                   weight="light"
                   allowFontScaling={false}
-                  className={joinClassNames("leading-8", key === "*" && "pt-2.5")}
+                  className={joinClassNames(
+                    "leading-8",
+                    key === "*" && "pt-4 text-[40px] leading-10",
+                  )}
                 >
                   {key}
                 </Text>

@@ -24,8 +24,8 @@ import { DialHint } from "./dial-hint";
 import { COLUMN_GAP, computeKeySize, DialPad } from "./dial-pad";
 import { FromNumberPicker } from "./from-number-picker";
 
-/** The height of the picker, the number and its hint. */
-const DISPLAY_HEIGHT = 120;
+/** The height of the number and its hint. */
+const DISPLAY_HEIGHT = 88;
 const ROW_COUNT = 5;
 const CALL_BUTTON_SIZE = 72;
 const MAX_LARGE_TEXT_LENGTH = 16;
@@ -35,6 +35,7 @@ export function KeypadScreen(): ReactElement {
   const { country } = useWorkspace();
   const [digits, setDigits] = useState("");
   const [height, setHeight] = useState(Infinity);
+  const [pickerHeight, setPickerHeight] = useState(0);
   const fromNumber = useFromNumber();
   const isOnline = useIsOnline();
   const isStarting = useCallStore((state) => state.isStarting);
@@ -44,8 +45,9 @@ export function KeypadScreen(): ReactElement {
   const input = classifyDialInput(digits, country);
   const canCall =
     input.kind === "emergency" || (input.kind === "valid" && isOnline && !!fromNumber);
-  const displayedNumber = formatPartialPhoneNumber(digits, country);
-  const keySize = computeKeySize(height - DISPLAY_HEIGHT, ROW_COUNT);
+  const displayedNumber =
+    input.kind === "emergency" ? digits : formatPartialPhoneNumber(digits, country);
+  const keySize = computeKeySize(height - pickerHeight - DISPLAY_HEIGHT, ROW_COUNT);
 
   function appendKey(key: string): void {
     setDigits((previous) => appendDialKey(previous, key));
@@ -118,7 +120,12 @@ export function KeypadScreen(): ReactElement {
         contentContainerClassName="grow justify-center px-4"
       >
         <View className="max-h-[720px] grow items-center pb-2">
-          <FromNumberPicker />
+          <View
+            onLayout={({ nativeEvent }) => setPickerHeight(nativeEvent.layout.height)}
+            className="w-full items-center pt-1.5"
+          >
+            <FromNumberPicker />
+          </View>
           <View className="w-full grow items-center justify-center py-1">
             <View className="min-h-10 justify-center">
               <Text

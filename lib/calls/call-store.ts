@@ -32,6 +32,8 @@ interface CallStoreState {
   isMinimized: boolean;
   /** True while the request for an outbound call is in flight. */
   isStarting: boolean;
+  /** The call whose transfer sheet is open. */
+  transferSheetCallId: string | null;
   routeState: AudioRouteState;
   notice: CallNotice | null;
   dialog: CallDialog | null;
@@ -44,6 +46,7 @@ export const useCallStore = create<CallStoreState>(() => ({
   selectedCallId: null,
   isMinimized: false,
   isStarting: false,
+  transferSheetCallId: null,
   routeState: { current: "earpiece", available: [] },
   notice: null,
   dialog: null,
@@ -115,6 +118,10 @@ export function clearNotice(): void {
 
 export function closeCallDialog(): void {
   useCallStore.setState({ dialog: null });
+}
+
+export function setTransferSheetCall(callId: string | null): void {
+  useCallStore.setState({ transferSheetCallId: callId });
 }
 
 export function setMinimized(isMinimized: boolean): void {

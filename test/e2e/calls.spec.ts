@@ -123,3 +123,61 @@ test("a reloaded page rejoins its call", async ({ workspace, openApp }) => {
   await expect(page.getByRole("timer")).toBeVisible();
   await expectCustomerAudio(callId, "bridge");
 });
+
+test("a key pressed as a call arrives does not decline it", async ({ workspace, openApp }) => {
+  const number = await workspace.buyNumber();
+  const page = await openApp(workspace.admin, "/keypad");
+  await simulator.startCall({ to: number.e164 });
+  await expect(getButton(page, "Answer")).toBeVisible();
+
+  await page.keyboard.press("Enter");
+  await getButton(page, "Answer").click();
+  await expect(page.getByRole("timer")).toBeVisible();
+});
+
+test("a tab without focus rings and notifies until the caller hangs up", async ({
+  workspace,
+  openApp,
+}) => {
+  const number = await workspace.buyNumber();
+  const page = await openApp(workspace.admin, "/keypad");
+  await getButton(page, "1").click();
+  const alerts = await page.evaluateHandle(() => {
+    const log: string[] = [];
+    document.hasFocus = () => false;
+    window.AudioContext = class extends AudioContext {
+      constructor() {
+        super();
+        log.push("ringtone started");
+      }
+      override close(): Promise<void> {
+        log.push("ringtone stopped");
+        return super.close();
+      }
+    };
+    Object.assign(window, {
+      Notification: class {
+        static permission = "granted";
+        constructor(title: string) {
+          log.push(title);
+        }
+        close(): void {
+          log.push("notification closed");
+        }
+      },
+    });
+    return log;
+  });
+
+  const callId = await simulator.startCall({ to: number.e164 });
+  await expect(getButton(page, "Answer")).toBeVisible();
+  await simulator.hangUpCall(callId);
+  await expect
+    .poll(async () => (await alerts.jsonValue()).slice(0, 4))
+    .toEqual([
+      "ringtone started",
+      "(718)\u00A0555-0242",
+      "ringtone stopped",
+      "notification closed",
+    ]);
+});
