@@ -76,7 +76,7 @@ export function InboxRow({
           <View className="flex-row items-center gap-2">
             <Text
               variant="rowTitle"
-              weight={isUnread ? "bold" : "medium"}
+              weight={isUnread ? "bold" : "semibold"}
               numberOfLines={1}
               className="flex-1 text-left"
             >

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 import Swipeable, {
   SwipeDirection,
@@ -16,7 +16,8 @@ interface SwipeActionsProps {
   /** Revealed at the left edge by a swipe to the right. */
   leftAction: ThreadAction;
   rightAction: ThreadAction;
-  children: ReactNode;
+  /** A browser reports the end of a mouse drag as a click, which the row must ignore. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 function ActionPanel({ action }: { action: ThreadAction }): ReactElement {
@@ -37,6 +38,7 @@ export function SwipeActions({
   children,
 }: SwipeActionsProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function runAction(direction: SwipeDirection): void {
     swipeableRef.current?.close();
@@ -53,9 +55,11 @@ export function SwipeActions({
       overshootRight={false}
       renderLeftActions={() => <ActionPanel action={leftAction} />}
       renderRightActions={() => <ActionPanel action={rightAction} />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={runAction}
+      onSwipeableClose={() => setIsSwiping(false)}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

@@ -5,6 +5,7 @@ import { RefreshControl } from "react-native";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useThemeColors } from "@/hooks/use-theme-colors";
+import { loadPage } from "@/lib/query";
 import type { useThreads } from "@/lib/threads/queries";
 import type { Thread } from "@/lib/threads/types";
 import { useOpenThread } from "@/lib/threads/use-open-thread";
@@ -40,9 +41,7 @@ export function ThreadList({ query, selectedThreadId, header }: ThreadListProps)
       maintainVisibleContentPosition={MAINTAIN_POSITION}
       ListHeaderComponent={header}
       ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows rowCount={1} /> : null}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-      }}
+      onEndReached={() => void loadPage(query, "next")}
       onEndReachedThreshold={1}
       refreshControl={
         <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.muted} />

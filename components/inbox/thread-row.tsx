@@ -30,10 +30,12 @@ interface ThreadRowProps {
 function useSnippetLine(thread: Thread, isUnread: boolean, isSelected: boolean): SnippetLine {
   const { t } = useTranslation("inbox");
   const { getMemberLabel, formatAddress } = useThreadLabels();
+  const user = useCurrentUser();
   const draft = useDraft(thread.id);
   const entry = useOutboxEntries((other) => isEntryOfThread(other, thread)).at(-1);
 
-  function getAuthorName({ userId, fromAddress }: Snippet): string | null {
+  function getAuthorName({ type, userId, fromAddress }: Snippet): string | null {
+    if (type === "transfer" && userId === user.id) return t("snippet.toYou");
     if (userId) return getMemberLabel(userId);
     if (!fromAddress || thread.counterparts.length < 2) return null;
     const name = thread.counterparts.find(({ address }) => address === fromAddress)?.name;
@@ -62,24 +64,26 @@ export const ThreadRow = memo(function ThreadRow({
   return (
     <>
       <SwipeActions leftAction={toggleRead} rightAction={toggleDone}>
-        <InboxRow
-          counterparts={thread.counterparts}
-          numberId={thread.numberId}
-          assigneeId={thread.assigneeId}
-          time={thread.lastActivityAt}
-          snippet={snippet}
-          isUnread={isUnread}
-          isSelected={isSelected}
-          onPress={() => onOpen(thread.id)}
-          onLongPress={() => setMenuThreadId(thread.id)}
-          accessibilityActions={[
-            { name: "toggleRead", label: toggleRead.label },
-            { name: "toggleDone", label: toggleDone.label },
-          ]}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            (actionName === "toggleRead" ? toggleRead : toggleDone).onPress()
-          }
-        />
+        {(isSwiping) => (
+          <InboxRow
+            counterparts={thread.counterparts}
+            numberId={thread.numberId}
+            assigneeId={thread.assigneeId}
+            time={thread.lastActivityAt}
+            snippet={snippet}
+            isUnread={isUnread}
+            isSelected={isSelected}
+            onPress={isSwiping ? undefined : () => onOpen(thread.id)}
+            onLongPress={isSwiping ? undefined : () => setMenuThreadId(thread.id)}
+            accessibilityActions={[
+              { name: "toggleRead", label: toggleRead.label },
+              { name: "toggleDone", label: toggleDone.label },
+            ]}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+              (actionName === "toggleRead" ? toggleRead : toggleDone).onPress()
+            }
+          />
+        )}
       </SwipeActions>
       {menuThreadId === thread.id && (
         <OptionSheet

@@ -17,7 +17,8 @@ interface NoteCardProps {
 export function NoteCard({ body, byline, onOpenMenu }: NoteCardProps): ReactElement {
   const { t } = useTranslation("thread");
   return (
-    <View className="w-full gap-0.5 rounded-card bg-warning-tint px-3.5 pb-3 pt-2">
+    <View className="w-full gap-0.5 rounded-card bg-surface px-3.5 pb-3 pt-2">
+      <View className="absolute inset-0 rounded-card bg-warning-tint" />
       <View className="min-h-6 flex-row items-center gap-1">
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
           <View className="shrink flex-row items-center gap-1">

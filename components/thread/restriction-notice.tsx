@@ -37,9 +37,7 @@ export function RestrictionNotice({
       message={t(`restriction.${restriction}`, {
         names: formatList(causes.map(getCounterpartName)),
       })}
-      action={
-        isBlocked ? { label: t("details.unblockShort"), onPress: unblockCounterparts } : undefined
-      }
+      action={isBlocked ? { label: t("details.unblock"), onPress: unblockCounterparts } : undefined}
     />
   );
 }

@@ -92,7 +92,8 @@ function CounterpartDetails({
           variant="secondary"
           size="small"
           icon="copy"
-          label={t("details.copyNumber")}
+          label={t("details.copy")}
+          aria-label={t("details.copyNumber")}
           onPress={() => closeAndRun(() => copyText(address))}
         />
         <Button
@@ -100,6 +101,7 @@ function CounterpartDetails({
           size="small"
           icon="block"
           label={t(isBlocked ? "details.unblock" : "details.block")}
+          aria-label={t(isBlocked ? "details.unblockNumber" : "details.blockNumber")}
           onPress={onToggleBlock}
         />
       </View>
@@ -129,7 +131,7 @@ export function ThreadDetailsSheet({ thread, onClose }: ThreadDetailsSheetProps)
         isDestructive
         title={t("details.blockTitle", { name: getCounterpartName(counterpartToBlock) })}
         message={t("details.blockMessage")}
-        confirmLabel={t("details.blockConfirm")}
+        confirmLabel={t("details.block")}
         isLoading={blocking.isPending}
         errorMessage={errorMessage}
         onConfirm={() => blocking.mutate({ address, isBlocked: true }, { onSuccess: onClose })}

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryState } from "@/components/ui/query-state";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useOutboxEntries } from "@/lib/outbox";
+import { loadPage } from "@/lib/query";
 import { useThreadItems } from "@/lib/threads/queries";
 import { isEntryOfThread } from "@/lib/threads/thread-address";
 import { buildTimelineRows } from "@/lib/threads/timeline-rows";
@@ -41,20 +42,20 @@ export function Timeline({
   const { t } = useTranslation("thread");
   const query = useThreadItems(thread.id, anchorItemId);
   const entries = useOutboxEntries((entry) => isEntryOfThread(entry, thread));
-  const { data: items, hasPreviousPage: hasNewerItems, isFetchingNextPage } = query;
-  const isPaging = isFetchingNextPage || query.isFetchingPreviousPage;
+  const { data: items, hasPreviousPage: hasNewerItems } = query;
   const rows = useMemo(
     () => buildTimelineRows(items ?? [], hasNewerItems ? [] : entries),
     [entries, hasNewerItems, items],
   );
 
-  function loadOlderItems(): void {
-    if (query.hasNextPage && !isPaging) void query.fetchNextPage();
-  }
+  // The anchor was deleted, or the device is offline. The newest items may still be available.
+  const isAnchorUnavailable = anchorItemId !== null && query.isLoadingError;
+  useEffect(() => {
+    if (isAnchorUnavailable) onJumpToLatest();
+  }, [isAnchorUnavailable, onJumpToLatest]);
 
-  function loadNewerItems(): void {
-    if (!isPaging) void query.fetchPreviousPage();
-  }
+  const loadOlderItems = (): void => void loadPage(query, "next");
+  const loadNewerItems = (): void => void loadPage(query, "previous");
 
   // Queued texts are shown even when the history cannot be loaded.
   const hasRows = items !== undefined || (query.isError && rows.length > 0);

@@ -1,6 +1,6 @@
 export { getIsOnline, subscribeToConnectivity, useIsForeground, useIsOnline } from "./connectivity";
+export { loadPage } from "./load-page";
 export {
-  compareTimes,
   cursorPagination,
   findListItem,
   flattenPages,

@@ -87,7 +87,7 @@ function parsePreciseTime(time: string): number {
 }
 
 /** Negative if `first` is earlier. The server's times have microseconds, which `Date` drops. */
-export function compareTimes(first: string, second: string): number {
+function compareTimes(first: string, second: string): number {
   return parsePreciseTime(first) - parsePreciseTime(second);
 }
 

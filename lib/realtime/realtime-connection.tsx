@@ -1,8 +1,12 @@
-import { type QueryClient, useQueryClient } from "@tanstack/react-query";
+import { onlineManager, type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
+
+import { useReachabilityStore } from "@/lib/api";
 
 import { applyServerEvent } from "./event-table";
 import { retainSocket, subscribeToAllServerEvents, subscribeToConnection } from "./socket";
+
+const UNREACHABLE_RETRY_INTERVAL_MS = 10_000;
 
 interface RealtimeConnectionProps {
   userId: string;
@@ -36,6 +40,17 @@ export function RealtimeConnection({ userId, token }: RealtimeConnectionProps): 
     ];
     return () => cleanups.forEach((cleanup) => cleanup());
   }, [queryClient, token, userId]);
+
+  // One failed request can report "No connection" while the socket stays open.
+  const isServerReachable = useReachabilityStore((state) => state.isServerReachable);
+  useEffect(() => {
+    if (isServerReachable) return undefined;
+    const timer = setInterval(() => {
+      if (onlineManager.isOnline())
+        void queryClient.invalidateQueries({}, { cancelRefetch: false });
+    }, UNREACHABLE_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isServerReachable, queryClient]);
 
   return null;
 }

@@ -1,0 +1,17 @@
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+
+const JOIN_RUNNING_FETCH = { cancelRefetch: false };
+
+/**
+ * Loads one more page after any running refetch. By default a page request cancels the refetch,
+ * and with it the changes that the refetch was about to bring.
+ */
+export async function loadPage(
+  query: UseInfiniteQueryResult<unknown>,
+  direction: "next" | "previous",
+): Promise<void> {
+  const isNext = direction === "next";
+  if (!(isNext ? query.hasNextPage : query.hasPreviousPage)) return;
+  if (query.isRefetching) await query.refetch(JOIN_RUNNING_FETCH);
+  await (isNext ? query.fetchNextPage : query.fetchPreviousPage)(JOIN_RUNNING_FETCH);
+}
