@@ -6,7 +6,7 @@ import { OptionSheet } from "@/components/ui/option-sheet";
 import { joinClassNames } from "@/lib/class-names";
 import { playHaptic } from "@/lib/platform/haptics";
 
-import { copyText } from "./copy-text";
+import { copyWithToast } from "./copy-with-toast";
 import { LinkedText } from "./linked-text";
 
 const VARIANT_CLASS_NAMES = {
@@ -48,14 +48,14 @@ export function Bubble({ text, variant, onPress }: BubbleProps): ReactElement {
           text={text}
           color={variant === "outbound" ? "on-primary" : "foreground"}
           accessibilityActions={[{ name: "copy", label: t("message.copy") }]}
-          onAccessibilityAction={() => copyText(text)}
+          onAccessibilityAction={() => copyWithToast(text)}
         />
       </Pressable>
       {isMenuOpen && (
         <OptionSheet
           isOpen
           title={t("message.options")}
-          options={[{ label: t("message.copy"), icon: "copy", onPress: () => copyText(text) }]}
+          options={[{ label: t("message.copy"), icon: "copy", onPress: () => copyWithToast(text) }]}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

@@ -14,7 +14,7 @@ import { useDeleteNote, useEditNote } from "@/lib/threads/mutations";
 import type { Note } from "@/lib/threads/types";
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
 
-import { copyText } from "./copy-text";
+import { copyWithToast } from "./copy-with-toast";
 import { NoteCard } from "./note-card";
 
 interface NoteDialogProps {
@@ -102,7 +102,7 @@ export function NoteItem({ note }: { note: Note }): ReactElement {
           isOpen
           title={t("note.options")}
           options={[
-            { label: t("message.copy"), icon: "copy", onPress: () => copyText(note.body) },
+            { label: t("message.copy"), icon: "copy", onPress: () => copyWithToast(note.body) },
             ...(isAuthor ? authorOptions : []),
           ]}
           onClose={closeDialog}

@@ -18,7 +18,7 @@ import type { Counterpart, Thread } from "@/lib/threads/types";
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
 
 import { CounterpartAvatar } from "./counterpart-avatar";
-import { copyText } from "./copy-text";
+import { copyWithToast } from "./copy-with-toast";
 import { useThreadActions } from "./use-thread-actions";
 
 interface ThreadDetailsSheetProps {
@@ -94,7 +94,7 @@ function CounterpartDetails({
           icon="copy"
           label={t("details.copy")}
           aria-label={t("details.copyNumber")}
-          onPress={() => closeAndRun(() => copyText(address))}
+          onPress={() => closeAndRun(() => copyWithToast(address))}
         />
         <Button
           variant="secondary"
