@@ -119,7 +119,7 @@ export function ComposerField({
           />
         ) : (
           <IconButton
-            icon={isNote ? "lock" : "send"}
+            icon="send"
             variant={isEmpty ? "tinted" : "primary"}
             tone="neutral"
             size={BUTTON_SIZE}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PrivateNoteLabel } from "@/components/thread/note-card";
 import { RestrictionNotice } from "@/components/thread/restriction-notice";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Select } from "@/components/ui/select";
@@ -71,7 +72,10 @@ export function Composer({
     <View className="gap-1.5 px-4 pb-3 pt-2">
       <View className="min-h-8 flex-row items-center justify-between gap-3">
         <View className="shrink flex-row">
-          {!restriction && <FromNumberPicker numberId={numberId} onChangeNumber={onChangeNumber} />}
+          {draftType === "note" && <PrivateNoteLabel />}
+          {draftType === "message" && !restriction && (
+            <FromNumberPicker numberId={numberId} onChangeNumber={onChangeNumber} />
+          )}
         </View>
         {thread && (
           <SegmentedControl

@@ -63,7 +63,11 @@ export function MessagesTab({ numberId, selectedThreadId }: MessagesTabProps): R
         <QueryState
           query={hasNoOpenThreads && doneQuery.isPending ? doneQuery : query}
           isEmpty={() => isEmpty}
-          empty={<EmptyFilterState filter={filter} />}
+          empty={
+            <ScrollView contentContainerClassName="grow">
+              <EmptyFilterState filter={filter} />
+            </ScrollView>
+          }
         >
           {() => (
             <ThreadList

@@ -34,18 +34,27 @@ function MessageFooter({ message, authorName }: Omit<MessageItemProps, "hasFoote
   const senderName = isAutoReply ? t("message.autoReply") : getMemberLabel(senderUserId);
   const name = direction === "out" ? senderName : authorName;
   const hasStatus = status !== "received" && status !== "failed";
+  const details = [formatTime(message.createdAt), hasStatus && t(STATUS_KEYS[status])];
 
+  // In one text, a right-to-left name would reverse the time as well.
   return (
-    <Text variant="caption" color="muted" className="px-1">
+    <View className="max-w-full flex-row px-1">
       {name ? (
-        <>
-          <Text weight="semibold">{name}</Text>
-          {" · "}
-        </>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="muted"
+          numberOfLines={1}
+          className="shrink"
+        >
+          {name}
+        </Text>
       ) : null}
-      {formatTime(message.createdAt)}
-      {hasStatus && ` · ${t(STATUS_KEYS[status])}`}
-    </Text>
+      <Text variant="caption" color="muted">
+        {name ? " · " : null}
+        {details.filter(Boolean).join(" · ")}
+      </Text>
+    </View>
   );
 }
 

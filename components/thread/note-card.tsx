@@ -14,6 +14,18 @@ interface NoteCardProps {
   onOpenMenu?: () => void;
 }
 
+export function PrivateNoteLabel(): ReactElement {
+  const { t } = useTranslation("thread");
+  return (
+    <View className="shrink flex-row items-center gap-1">
+      <Icon name="lock" size={14} color="warning-text" />
+      <Text variant="caption" weight="semibold" color="warning-text" className="shrink">
+        {t("note.private")}
+      </Text>
+    </View>
+  );
+}
+
 export function NoteCard({ body, byline, onOpenMenu }: NoteCardProps): ReactElement {
   const { t } = useTranslation("thread");
   return (
@@ -21,12 +33,7 @@ export function NoteCard({ body, byline, onOpenMenu }: NoteCardProps): ReactElem
       <View className="absolute inset-0 rounded-card bg-warning-tint" />
       <View className="min-h-6 flex-row items-center gap-1">
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-          <View className="shrink flex-row items-center gap-1">
-            <Icon name="lock" size={14} color="warning-text" />
-            <Text variant="caption" weight="semibold" color="warning-text" className="shrink">
-              {t("note.private")}
-            </Text>
-          </View>
+          <PrivateNoteLabel />
           <Text variant="caption" color="warning-text">
             {byline}
           </Text>

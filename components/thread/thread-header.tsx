@@ -1,67 +1,20 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { DetailHeader } from "@/components/ui/detail-header";
-import { IconButton } from "@/components/ui/icon-button";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { useStartCall } from "@/lib/calls/use-start-call";
 import { useNumber } from "@/lib/numbers";
-import { useIsOnline } from "@/lib/query";
 import { canCallCounterpart } from "@/lib/threads/thread-address";
 import type { Counterpart, Thread } from "@/lib/threads/types";
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
 
 import { CounterpartAvatar } from "./counterpart-avatar";
+import { type HeaderAction, HeaderActions } from "./header-actions";
 import { AssignSheet, TransferSheet } from "./member-sheets";
 import { ThreadDetailsSheet } from "./thread-details-sheet";
-import { type ThreadAction, useThreadActions } from "./use-thread-actions";
-
-const MIN_WIDTH_FOR_BUTTON_LABELS = 1_260;
-const MIN_WIDTH_FOR_FULL_SIZE_ICONS = 360;
-
-type HeaderAction = ThreadAction & { shortLabel?: string };
-
-function HeaderActions({ actions }: { actions: HeaderAction[] }): ReactElement {
-  const { width } = useWindowDimensions();
-  const isOnline = useIsOnline();
-
-  if (width >= MIN_WIDTH_FOR_BUTTON_LABELS) {
-    return (
-      <>
-        {actions.map(({ label, shortLabel, icon, onPress }) => (
-          <Button
-            key={icon}
-            variant="secondary"
-            size="small"
-            icon={icon}
-            label={shortLabel ?? label}
-            aria-label={label}
-            onPress={onPress}
-            className="px-3"
-          />
-        ))}
-      </>
-    );
-  }
-  return (
-    <View className="-mr-2 flex-row">
-      {actions.map(({ label, icon, onPress }) => (
-        <IconButton
-          key={icon}
-          icon={icon}
-          label={label}
-          tone={isOnline ? "primary" : "neutral"}
-          size={width >= MIN_WIDTH_FOR_FULL_SIZE_ICONS ? 42 : 32}
-          iconSize={23}
-          onPress={onPress}
-        />
-      ))}
-    </View>
-  );
-}
+import { useThreadActions } from "./use-thread-actions";
 
 function useSubtitle({ counterparts, numberId, assigneeId, state }: Thread): string {
   const { t } = useTranslation("thread");

@@ -91,7 +91,7 @@ export function TimelineList({
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.content.type}
         renderItem={renderRow}
-        initialScrollIndex={anchorIndex >= 0 ? Math.max(0, anchorIndex - 2) : undefined}
+        initialScrollIndex={anchorIndex >= 0 ? anchorIndex : undefined}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: newerItems ? undefined : FOLLOW_THRESHOLD,

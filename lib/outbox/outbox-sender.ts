@@ -9,8 +9,8 @@ import type { OutboxEntry } from "./types";
 
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
-/** An entry that keeps causing a 500 must not hold up the queue for ever. */
-const MAX_SERVER_FAULT_COUNT = 3;
+/** An entry that keeps causing a 500 or a file error must not block the queue. */
+const MAX_UNEXPECTED_ERROR_COUNT = 3;
 
 /** Runs before the entry leaves the outbox, so that its bubble never disappears in between. */
 type AcceptedHandler = (item: AcceptedItem, entry: OutboxEntry) => Promise<void> | void;
@@ -28,11 +28,11 @@ export function startOutboxSender(onAccepted: AcceptedHandler): () => void {
   let isFlushing = false;
   let retryTimer: ReturnType<typeof setTimeout> | null = null;
   let retryCount = 0;
-  let serverFaultCount = 0;
+  let unexpectedErrorCount = 0;
 
   function shouldRetry(error: unknown): boolean {
-    if (!(error instanceof ApiError)) return false;
-    if (error.status === 500) return ++serverFaultCount < MAX_SERVER_FAULT_COUNT;
+    const isUnexpected = !(error instanceof ApiError) || error.status === 500;
+    if (isUnexpected) return ++unexpectedErrorCount < MAX_UNEXPECTED_ERROR_COUNT;
     // After a 401 the entry stays queued for the same user's next session.
     return error.status === 401 || isTransientError(error);
   }
@@ -54,7 +54,7 @@ export function startOutboxSender(onAccepted: AcceptedHandler): () => void {
       await updateEntry(entry.clientId, { failureCode });
     }
     retryCount = 0;
-    serverFaultCount = 0;
+    unexpectedErrorCount = 0;
   }
 
   async function flushOutbox(): Promise<void> {

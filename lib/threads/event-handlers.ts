@@ -2,6 +2,7 @@ import { type Call, CALL_EVENT_NAMES } from "@/lib/calls/types";
 import { findEntry, removeEntry } from "@/lib/outbox";
 import type { EventContext, ServerEventHandlers } from "@/lib/realtime";
 
+import { threadKeys } from "./keys";
 import { upsertThread } from "./thread-cache";
 import { removeTimelineItem, upsertTimelineItem } from "./timeline-cache";
 import type { Message, Note, Thread, TimelineItem } from "./types";
@@ -30,6 +31,10 @@ export const threadEventHandlers: ServerEventHandlers = {
   ...Object.fromEntries(CALL_EVENT_NAMES.map((name) => [name, handleCall])),
   "thread:updated": handleThread,
   "thread:assigned": handleThread,
+  "number:updated": ({ status }, { queryClient }) => {
+    // A release changes the send restriction of every thread on that number.
+    if (status !== "active") void queryClient.invalidateQueries({ queryKey: threadKeys.all });
+  },
   "message:new": handleWrittenItem,
   "message:status": handleItem,
   "note:new": handleWrittenItem,
