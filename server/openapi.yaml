@@ -2583,6 +2583,7 @@ paths:
   /api/voicemails/unheard-count:
     get:
       operationId: countUnheardVoicemails
+      description: Counts among the newest 200 voicemails.
       parameters:
       - in: query
         name: numberId

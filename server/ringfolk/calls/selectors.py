@@ -16,6 +16,8 @@ MAX_CALLS_PER_MEMBER = 2
 CALL_PAGE_SIZE = 30
 # A device reads every live call from one page.
 LIVE_CALL_PAGE_SIZE = 500
+# The unheard count covers only the newest voicemails, so that its cost does not grow with the history.
+MAX_COUNTED_VOICEMAILS = 200
 
 
 def filter_live_calls() -> QuerySet[Call]:
@@ -68,7 +70,8 @@ def load_call_details(calls: Iterable[Call]) -> list[Call]:
 
 def count_unheard_voicemails(user: User, number_id: UUID | None = None) -> int:
     calls = filter_visible_calls(user, number_id).filter(state=CallState.VOICEMAIL)
-    voicemails = Recording.objects.filter(kind=RecordingKind.VOICEMAIL, call__in=calls)
+    newest_calls = calls.order_by("-started_at", "-id")[:MAX_COUNTED_VOICEMAILS]
+    voicemails = Recording.objects.filter(kind=RecordingKind.VOICEMAIL, call__in=newest_calls)
     return voicemails.exclude(heard_by__contains=[user.id]).count()
 
 

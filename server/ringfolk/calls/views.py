@@ -148,6 +148,7 @@ class UnheardVoicemailCountView(APIView):
         responses=serializers.VoicemailCountSerializer,
     )
     def get(self, request: Request) -> Response:
+        """Counts among the newest 200 voicemails."""
         query = parse_query(serializers.VoicemailCountQuerySerializer, request)
         return Response({"count": selectors.count_unheard_voicemails(get_user(request), **query)})
 

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
-from django.db.models import CharField, QuerySet, Value
+from django.db.models import CharField, OuterRef, QuerySet, Subquery, Value
 
 from ringfolk.accounts.models import User, Workspace
 from ringfolk.accounts.selectors import get_workspace
@@ -14,6 +14,7 @@ from ringfolk.search_index.models import EntryKind, SearchEntry
 from ringfolk.search_index.tokenizer import tokenize_query
 
 CONTACT_ORDERING = ("sort_name", "id")
+MAX_SORTED_MATCHES = 2000
 
 
 @dataclass(frozen=True)
@@ -54,7 +55,12 @@ def filter_contacts(workspace: Workspace, query: str) -> QuerySet[Contact]:
     entries = SearchEntry.objects.filter(
         build_match_condition(terms), workspace=workspace, kind=EntryKind.CONTACT
     )
-    return workspace.contacts.filter(id__in=entries.values("object_id"))
+    if entries[: MAX_SORTED_MATCHES + 1].count() <= MAX_SORTED_MATCHES:
+        return workspace.contacts.filter(id__in=entries.values("object_id"))
+    # A frequent prefix, such as the local area code. PostgreSQL underestimates it and would sort every
+    # match; a scalar subquery makes it read contacts in order and stop at a full page.
+    entry_id = Subquery(entries.filter(object_id=OuterRef("id")).values("id"))
+    return workspace.contacts.alias(entry_id=entry_id).filter(entry_id__isnull=False)
 
 
 def list_changes(workspace_id: UUID, after_revision: int, limit: int) -> list[ContactChange]:

@@ -151,6 +151,16 @@ def test_index_follows_a_contact_edit(member_client):
     assert (list_types(member_client, "santos"), list_types(member_client, "lopez")) == ([], ["contact"])
 
 
+def test_contact_list_finds_a_frequent_prefix(monkeypatch, member_client):
+    monkeypatch.setattr("ringfolk.contacts.selectors.MAX_SORTED_MATCHES", 1)
+    for index, name in enumerate(["Mark", "Ben", "Maria"]):
+        create_contact(member_client, name, [f"+1718555011{index}"])
+
+    contacts = member_client.get("/api/contacts", {"q": "mar"}).json()["results"]
+
+    assert [contact["name"] for contact in contacts] == ["Maria", "Mark"]
+
+
 def test_index_follows_a_contact_deletion(member_client):
     member_client.delete(f"/api/contacts/{create_contact(member_client, 'Maria Santos')['id']}")
 
