@@ -1,13 +1,23 @@
-import { createContext, useContext } from "react";
-import { useColorScheme } from "react-native";
+import { createContext, useContext, useSyncExternalStore } from "react";
+import { Appearance } from "react-native";
 
 import { COLORS, type ColorScheme, type ThemeColors } from "@/constants/colors";
 
 /** The scheme set by the nearest `ColorSchemeScope`; null follows the system. */
 export const ColorSchemeContext = createContext<ColorScheme | null>(null);
 
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+function getSystemColorScheme(): ColorScheme {
+  return Appearance.getColorScheme() === "dark" ? "dark" : "light";
+}
+
+/** react-native-web's `useColorScheme` resubscribes on every render, and so can miss a change. */
 export function useSystemColorScheme(): ColorScheme {
-  return useColorScheme() === "dark" ? "dark" : "light";
+  return useSyncExternalStore(subscribeToAppearance, getSystemColorScheme);
 }
 
 /** Returns color values for props that take no class name, such as SVG fills and chart colors. */

@@ -12,7 +12,7 @@ const MAX_BAR_WIDTH = 28;
 const BAR_WIDTH_RATIO = 0.66;
 const Y_AXIS_WIDTH = 36;
 const SECTION_COUNT = 2;
-const LABEL_WIDTH = 56;
+const LABEL_WIDTH = 52;
 /** Intervals that fall on round hours or on the same weekday. */
 const LABEL_INTERVALS = [1, 2, 3, 6, 7, 14];
 /** With more columns, totals do not fit above the bars and a y axis replaces them. */

@@ -3,6 +3,10 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 
+const VALUE_CLASS_NAME = "w-[17%] max-w-28 text-right";
+/** A generous estimate, which keeps each heading on one line at a width of 320. */
+const HEADING_CHARACTER_WIDTH = 7.5;
+
 type DataTableProps = {
   label: string;
   /** The first heading is that of the row labels. */
@@ -15,20 +19,24 @@ export function DataTable({
   headings: [labelHeading, ...valueHeadings],
   rows,
 }: DataTableProps): ReactElement {
-  const valueClassName = "w-[21%] max-w-28 text-right";
+  const columnStyles = valueHeadings.map((heading) => ({
+    minWidth: heading.length * HEADING_CHARACTER_WIDTH,
+  }));
   return (
     <View role="table" aria-label={label}>
       <View role="row" className="flex-row items-end pb-1.5">
         <Text role="columnheader" variant="caption" color="muted" className="flex-1">
           {labelHeading}
         </Text>
-        {valueHeadings.map((heading) => (
+        {valueHeadings.map((heading, index) => (
           <Text
             key={heading}
             role="columnheader"
             variant="caption"
             color="muted"
-            className={valueClassName}
+            maxFontSizeMultiplier={1.1}
+            className={VALUE_CLASS_NAME}
+            style={columnStyles[index]}
           >
             {heading}
           </Text>
@@ -54,7 +62,9 @@ export function DataTable({
               variant="secondary"
               weight="semibold"
               isTabular
-              className={valueClassName}
+              maxFontSizeMultiplier={1.1}
+              className={VALUE_CLASS_NAME}
+              style={columnStyles[index]}
             >
               {value}
             </Text>

@@ -39,7 +39,7 @@ export function Banner({
         className,
       )}
     >
-      <View className="shrink grow basis-44 flex-row items-center gap-3">
+      <View className="shrink grow basis-40 flex-row items-center gap-3">
         <Icon name={icon} size={22} color={color} />
         <View className="flex-1">
           {title ? (

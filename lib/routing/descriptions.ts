@@ -16,12 +16,18 @@ import { findStep, isRingStep, listReachableSteps } from "./graph";
 import type { Position } from "./layout";
 import type { FlowGraph, Step, StepOfType } from "./types";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** What is needed to describe a step in the user's words. */
 export interface DescriptionContext {
   country: string;
   timeZone: string;
   greetings: Greeting[];
   getMemberName: (userId: string | null) => string;
+}
+
+function formatTimeout(timeoutSec: number): string {
+  return formatShortDuration(timeoutSec).replace(" ", NO_BREAK_SPACE);
 }
 
 export function getStepTitle(step: Step): string {
@@ -61,7 +67,7 @@ function describeTraversal(
   const [timeoutSec, ...otherTimeouts] = new Set(config.targets.map((target) => target.timeoutSec));
   if (timeoutSec === undefined) return t("routing:summary.noTargets");
   if (otherTimeouts.length > 0) return names.join(", ");
-  return `${names.join(", ")} · ${t("routing:summary.each", { duration: formatShortDuration(timeoutSec) })}`;
+  return `${names.join(", ")} · ${t("routing:summary.each", { duration: formatTimeout(timeoutSec) })}`;
 }
 
 /** The second line of a step's card. */
@@ -84,11 +90,11 @@ export function summarizeStep(graph: FlowGraph, step: Step, context: Description
         getFirstName(context.getMemberName(userId)),
       );
       if (names.length === 0) return t("routing:summary.noTargets");
-      return `${names.join(", ")} · ${formatShortDuration(step.config.timeoutSec)}`;
+      return `${names.join(", ")} · ${formatTimeout(step.config.timeoutSec)}`;
     }
     case "forward":
       if (step.config.e164.trim() === "") return t("routing:summary.noNumber");
-      return `${formatPhoneNumber(step.config.e164, context.country)} · ${formatShortDuration(step.config.timeoutSec)}`;
+      return `${formatPhoneNumber(step.config.e164, context.country)} · ${formatTimeout(step.config.timeoutSec)}`;
   }
 }
 

@@ -26,6 +26,9 @@ test("analytics", async ({ openApp }) => {
   await expect(page.getByText("Call volume")).toBeVisible();
   await captureScreen(page, "analytics");
 
+  await page.getByRole("group", { name: "Answered and missed" }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "analytics-members");
+
   await getButton(page, "Export CSV").scrollIntoViewIfNeeded();
   await captureScreen(page, "analytics-scrolled");
 
