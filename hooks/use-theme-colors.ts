@@ -15,7 +15,7 @@ function getSystemColorScheme(): ColorScheme {
   return Appearance.getColorScheme() === "dark" ? "dark" : "light";
 }
 
-/** react-native-web's `useColorScheme` resubscribes on every render, and so can miss a change. */
+/** Unlike the web's `useColorScheme`, this corrects a missed change event on the next render. */
 export function useSystemColorScheme(): ColorScheme {
   return useSyncExternalStore(subscribeToAppearance, getSystemColorScheme);
 }

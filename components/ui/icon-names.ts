@@ -6,7 +6,6 @@ type IconGlyphs = { ios: SFSymbol; material: keyof typeof MaterialIcons.glyphMap
 /** Every icon of the app: an SF Symbol on iOS, a Material icon elsewhere. Keep the keys sorted. */
 export const ICON_GLYPHS = {
   add: { ios: "plus", material: "add" },
-  "add-call": { ios: "phone.badge.plus", material: "add-call" },
   analytics: { ios: "chart.bar.fill", material: "bar-chart" },
   "arrow-down": { ios: "arrow.down", material: "arrow-downward" },
   "arrow-up": { ios: "arrow.up", material: "arrow-upward" },
@@ -34,7 +33,6 @@ export const ICON_GLYPHS = {
   "chevron-down": { ios: "chevron.down", material: "expand-more" },
   "chevron-left": { ios: "chevron.left", material: "chevron-left" },
   "chevron-right": { ios: "chevron.right", material: "chevron-right" },
-  "chevron-up": { ios: "chevron.up", material: "expand-less" },
   clear: { ios: "xmark.circle.fill", material: "cancel" },
   clock: { ios: "clock", material: "schedule" },
   close: { ios: "xmark", material: "close" },
@@ -68,7 +66,6 @@ export const ICON_GLYPHS = {
   note: { ios: "note.text", material: "sticky-note-2" },
   number: { ios: "number", material: "tag" },
   offline: { ios: "icloud.slash", material: "cloud-off" },
-  "open-external": { ios: "arrow.up.right.square", material: "open-in-new" },
   "ordered-list": { ios: "list.number", material: "format-list-numbered" },
   paste: { ios: "doc.on.clipboard", material: "content-paste" },
   pause: { ios: "pause.fill", material: "pause" },
@@ -95,7 +92,6 @@ export const ICON_GLYPHS = {
   summary: { ios: "sparkles", material: "auto-awesome" },
   swap: { ios: "arrow.triangle.swap", material: "swap-calls" },
   sync: { ios: "arrow.triangle.2.circlepath", material: "sync" },
-  tag: { ios: "tag.fill", material: "local-offer" },
   team: { ios: "person.3.fill", material: "groups" },
   transcript: { ios: "text.alignleft", material: "notes" },
   transfer: { ios: "arrow.left.arrow.right", material: "swap-horiz" },

@@ -1,1 +1,0 @@
-export { useReducedMotion as useIsReducedMotion } from "react-native-reanimated";
