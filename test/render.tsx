@@ -63,10 +63,12 @@ export async function renderRoutes(
     );
   }
 
-  const router = renderRouter(
-    { _layout: Layout, "[...unmatched]": () => null, ...routes } as Record<string, typeof Layout>,
-    { initialUrl: options.url ?? "/" },
-  );
+  const routeModules = Object.entries({
+    _layout: Layout,
+    "[...unmatched]": () => null,
+    ...routes,
+  }).map(([fileName, Route]) => [fileName, () => <Route />]);
+  const router = renderRouter(Object.fromEntries(routeModules), { initialUrl: options.url ?? "/" });
   await act(async () => {});
   return { services, queryClient, getUrl: router.getPathnameWithParams };
 }

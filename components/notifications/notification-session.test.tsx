@@ -30,7 +30,7 @@ jest.mock("expo-notifications", () => ({
 }));
 
 const nativeModule = jest.mocked(Notifications);
-const ALERT_KIND = Platform.OS === "ios" ? "apns_alert" : "fcm";
+const ALERT_KIND = Platform.OS === "ios" ? "apnsAlert" : "fcm";
 
 function buildResponse(data: object): Notifications.NotificationResponse {
   return { notification: { request: { content: { data } } } } as Notifications.NotificationResponse;
@@ -70,7 +70,7 @@ describe("push tokens", () => {
 
     await renderSession();
 
-    expect(listRegisteredTokens()).toContainEqual({ kind: "apns_voip", token: "voip-token" });
+    expect(listRegisteredTokens()).toContainEqual({ kind: "apnsVoip", token: "voip-token" });
   });
 
   test("a replaced token is registered", async () => {

@@ -64,11 +64,11 @@ export function createSystemNotifications(): SystemNotifications {
     subscribeToPushTokens(listener) {
       let isSubscribed = true;
       function reportAlertToken({ data }: Notifications.DevicePushToken): void {
-        const kind = Platform.OS === "ios" ? "apns_alert" : "fcm";
+        const kind = Platform.OS === "ios" ? "apnsAlert" : "fcm";
         if (isSubscribed) listener({ kind, token: data });
       }
       function reportVoipToken(token: string | null): void {
-        if (isSubscribed && token) listener({ kind: "apns_voip", token });
+        if (isSubscribed && token) listener({ kind: "apnsVoip", token });
       }
 
       const alertSubscription = Notifications.addPushTokenListener(reportAlertToken);

@@ -47,6 +47,19 @@ test("numbers", async ({ openApp }) => {
   await captureScreen(page, "number-routing");
 });
 
+test("numbers while loading and after a failure", async ({ workspace, openApp }) => {
+  const page = await openApp(workspace.admin, "/no-such-page");
+  await page.route("**/api/numbers", () => {});
+  await page.goto("/settings/numbers");
+  await expect(page.getByRole("heading", { name: "Numbers" })).toBeVisible();
+  await captureScreen(page, "numbers-loading");
+
+  await page.route("**/api/numbers", (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await captureScreen(page, "numbers-error");
+});
+
 test("first run", async ({ workspace, openApp }) => {
   const page = await openApp(workspace.admin, "/settings/numbers");
   await expect(page.getByText("No numbers yet")).toBeVisible();
