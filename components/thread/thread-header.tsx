@@ -42,7 +42,7 @@ export function ThreadHeader({ thread }: { thread: Thread }): ReactElement {
   const callees = thread.counterparts.filter((other) => canCallCounterpart(thread, other));
   const [firstCallee] = callees;
   const callCounterpart = ({ address }: Counterpart): void =>
-    startCall({ numberId: thread.numberId, toE164: address });
+    void startCall({ numberId: thread.numberId, toE164: address });
   const assigneeName = thread.assigneeId ? getMemberLabel(thread.assigneeId) : undefined;
 
   const actions: HeaderAction[] = [];

@@ -9,8 +9,8 @@ import type { ReactElement } from "react";
 import { Text } from "react-native";
 
 import { type SocketServer, startSocketServer } from "@/dev/socket-server";
-import { configureApi } from "@/lib/api";
-import { createQueryClient } from "@/lib/query";
+import { configureApi, setServerReachable } from "@/lib/api";
+import { createQueryClient, getIsOnline } from "@/lib/query";
 import { getThreadOptions } from "@/lib/threads/queries";
 import { apiMock, buildErrorBody } from "@/test/api-mock";
 import { ALEX } from "@/test/factories/accounts";
@@ -83,6 +83,12 @@ it("learns from a request that the server revoked its token", async () => {
   server.validTokens.clear();
   server.disconnectClients();
   await waitFor(() => expect(onUnauthorized).toHaveBeenCalled());
+});
+
+it("finds the server again after one failed request, with the socket still open", async () => {
+  await renderConnected();
+  act(() => setServerReachable(false));
+  await waitFor(() => expect(getIsOnline()).toBe(true), { timeout: 30_000 });
 });
 
 it("sends a client event", async () => {

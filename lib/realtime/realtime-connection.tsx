@@ -6,7 +6,7 @@ import { useReachabilityStore } from "@/lib/api";
 import { applyServerEvent } from "./event-table";
 import { retainSocket, subscribeToAllServerEvents, subscribeToConnection } from "./socket";
 
-const UNREACHABLE_RETRY_INTERVAL_MS = 10_000;
+const UNREACHABLE_RETRY_INTERVAL_MS = 4_000;
 
 interface RealtimeConnectionProps {
   userId: string;

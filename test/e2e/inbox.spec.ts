@@ -128,6 +128,7 @@ test("a long thread opens at its end, and at an old item on request", async ({
     await getTimeline(page).evaluate((element) => element.scrollBy(0, -2_000));
     await expect(page.getByText("Text number 0.")).toBeInViewport({ timeout: 200 });
   }).toPass();
+  expect(await page.getByText(/^Text number/).count()).toBeLessThan(texts.length);
 });
 
 test("a swipe marks a thread done", async ({ workspace, openApp }) => {
