@@ -50,7 +50,7 @@ export function ContactsScreen(): ReactElement {
         </TabHeader>
       }
     >
-      <View className="px-5 pb-3 pt-1">
+      <View className="px-5 pb-3 pt-2">
         <SearchField
           label={t("search")}
           value={typedText}
