@@ -7,10 +7,12 @@ import { OptionSheet } from "@/components/ui/option-sheet";
 import { SectionLabel } from "@/components/ui/section-label";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { joinClassNames } from "@/lib/class-names";
 import type { Contact, useContacts } from "@/lib/contacts";
 import { buildContactListItems } from "@/lib/contacts/sections";
 
 import { ContactRow } from "./contact-row";
+import { ListFrame } from "./list-frame";
 import { useContactActions } from "./use-contact-actions";
 
 interface ContactListProps {
@@ -38,14 +40,14 @@ export function ContactList({ contacts, query, hasHeadings }: ContactListProps):
   );
 
   return (
-    <>
+    <ListFrame>
       <FlashList
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={({ item, index }) =>
           item.type === "heading" ? (
-            <View className="border-t border-border bg-surface px-4 pt-2">
+            <View className={joinClassNames("border-border px-4 pt-2", index > 0 && "border-t")}>
               <SectionLabel label={item.letter} />
             </View>
           ) : (
@@ -69,6 +71,6 @@ export function ContactList({ contacts, query, hasHeadings }: ContactListProps):
         keyboardShouldPersistTaps="handled"
       />
       <OptionSheet {...numberSheetProps} />
-    </>
+    </ListFrame>
   );
 }

@@ -6,6 +6,7 @@ import type { BusinessNumber } from "@/lib/numbers";
 
 import { SERVER_URL } from "./support/environment";
 import { expect, pickAreaCode, test } from "./support/fixtures";
+import { PICTURE_BYTES } from "./support/messaging";
 
 const SIMULATOR_URL = `${SERVER_URL}/dev/`;
 
@@ -73,6 +74,42 @@ test("the customer answers a call from the app", async ({ workspace, openApp }) 
   await phone.getByRole("button", { name: "Answer" }).click();
 
   await expect(app.getByRole("timer")).toBeVisible();
+});
+
+test("the customer's picture reaches the app", async ({ workspace, openApp }) => {
+  const number = await workspace.buyNumber();
+  const phone = await openApp(null, SIMULATOR_URL);
+  await chooseParties(phone, number);
+  const app = await openApp(workspace.admin);
+
+  const picture = { name: "leak.png", mimeType: "image/png", buffer: PICTURE_BYTES };
+  await phone.locator("input[type=file]").setInputFiles(picture);
+  await phone.getByRole("button", { name: "Send" }).click();
+
+  await expect(phone.getByRole("img", { name: "Picture" })).toBeVisible();
+  await expect(app.getByRole("button", { name: /picture/i })).toBeVisible();
+});
+
+test("a key press selects a phone menu option", async ({ workspace, openApp }) => {
+  const flow = await workspace.admin.api.post<{ id: string }>("/flows", {
+    name: "Menu",
+    steps: [
+      {
+        id: "menu",
+        order: 0,
+        type: "ivr",
+        config: { options: [{ digit: "1", targetStep: "end" }] },
+      },
+      { id: "end", order: 1, type: "voicemail", config: {} },
+    ],
+  });
+  const phone = await openApp(null, SIMULATOR_URL);
+  await chooseParties(phone, await workspace.buyNumber({ routingFlowId: flow.id }));
+
+  await phone.getByRole("button", { name: "Call", exact: true }).click();
+  await phone.getByRole("button", { name: "1", exact: true }).click();
+
+  await expect(phone.getByRole("listitem")).toHaveText(["Phone menu", "Voicemail greeting"]);
 });
 
 test("sent mail is listed", async ({ workspace, openApp }) => {

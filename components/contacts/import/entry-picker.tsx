@@ -13,6 +13,8 @@ import { Text } from "@/components/ui/text";
 import { filterEntries } from "@/lib/contacts/address-book";
 import type { AddressBookEntry } from "@/lib/platform/address-book-types";
 
+import { ListFrame } from "../list-frame";
+
 interface EntryPickerProps {
   entries: AddressBookEntry[];
   skippedCount: number;
@@ -53,7 +55,7 @@ export function EntryPicker({
 
   return (
     <>
-      <View className="gap-2.5 px-4 pb-2 pt-3">
+      <View className="gap-2.5 px-5 pb-2 pt-3">
         <SearchField label={t("search")} value={typedText} onChangeText={setTypedText} />
         {skippedCount > 0 && (
           <Text variant="caption" color="muted" className="px-1">
@@ -75,7 +77,7 @@ export function EntryPicker({
           message={t("noMatch.message", { searchText })}
         />
       ) : (
-        <View className="flex-1 border-t border-border bg-surface">
+        <ListFrame>
           <FlashList
             data={shownEntries}
             extraData={selectedIds}
@@ -98,7 +100,7 @@ export function EntryPicker({
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
           />
-        </View>
+        </ListFrame>
       )}
     </>
   );

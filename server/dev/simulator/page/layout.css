@@ -35,7 +35,10 @@ body {
   background: var(--background);
   color: var(--foreground);
   font:
-    15px/1.4 system-ui,
+    15px/1.4 -apple-system,
+    "Segoe UI",
+    Roboto,
+    Arial,
     sans-serif;
 }
 
