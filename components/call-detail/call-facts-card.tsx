@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useCallBack } from "@/components/call/use-call-back";
 import { Avatar } from "@/components/ui/avatar";
@@ -19,6 +19,9 @@ import { formatDuration, formatShortDuration } from "@/lib/format/duration";
 import { getFirstName } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
 import { useMemberName } from "@/lib/members";
+
+/** Below this width, a phone number does not fit between the avatar and the buttons. */
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 type FactProps = { label: string; value?: string; children?: ReactNode };
 
@@ -45,12 +48,17 @@ function CounterpartRow({ call }: { call: Call }): ReactElement {
   const router = useRouter();
   const { country } = useWorkspace();
   const callBack = useCallBack(call);
+  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
   const { title, name, colorKey } = describeCounterpart(call, country);
 
   return (
     <View className="flex-row items-center gap-2">
-      <Avatar name={name} colorKey={colorKey} size={48} />
-      <View className="ml-1 flex-1">
+      {hasAvatar && (
+        <View className="mr-1">
+          <Avatar name={name} colorKey={colorKey} size={48} />
+        </View>
+      )}
+      <View className="flex-1">
         <Text variant="heading" numberOfLines={2} className="text-left">
           {title}
         </Text>
