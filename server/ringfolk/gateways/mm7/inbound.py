@@ -1,6 +1,7 @@
 """Handles the requests that the carrier's MMSC sends: messages and delivery reports."""
 
 import base64
+import codecs
 import hashlib
 import hmac
 import logging
@@ -59,6 +60,7 @@ FAILURE_REASONS_BY_STATUS = {
 # Phones insert these when the sender wrote no subject.
 PLACEHOLDER_SUBJECTS = {"nosubject", "no subject"}
 LAYOUT_MIME = "application/smil"
+UTF_16_CHARSETS = {"iso-10646-ucs-2", "ucs-2", "utf-16"}
 
 
 def handle_mm7_request(
@@ -142,8 +144,13 @@ def decode_text_part(part: Message) -> str | None:
     """Return None for any part that is not readable text, which is then kept as an attachment."""
     if part.get_content_type() != "text/plain":
         return None
+    content, charset = get_part_content(part), part.get_content_charset("utf-8")
+    if charset in UTF_16_CHARSETS:
+        # RFC 2781: text without a byte order mark is big-endian.
+        has_byte_order_mark = content.startswith((codecs.BOM_UTF16_BE, codecs.BOM_UTF16_LE))
+        charset = "utf-16" if has_byte_order_mark else "utf-16-be"
     try:
-        return get_part_content(part).decode(part.get_content_charset("utf-8"), errors="replace")
+        return content.decode(charset, errors="replace")
     except (LookupError, ValueError):
         return None
 

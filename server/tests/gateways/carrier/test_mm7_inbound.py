@@ -77,6 +77,15 @@ def test_text_is_decoded_with_its_charset():
     assert message.body == "Café"
 
 
+@pytest.mark.parametrize("codec", ["utf-16", "utf-16-be"])
+def test_ucs2_text_is_decoded_with_or_without_a_byte_order_mark(codec):
+    _, [message] = handle_request(
+        build_deliver_request([("text/plain; charset=iso-10646-ucs-2", "Café".encode(codec))])
+    )
+
+    assert message.body == "Café"
+
+
 @pytest.mark.parametrize("content_type", ["text/plain; charset=unknown", "text/x-vcard", "message/rfc822"])
 def test_other_part_is_kept_as_an_attachment(content_type):
     _, [message] = handle_request(build_deliver_request([(content_type, b"Subject: Hi\r\n\r\nHello")]))
