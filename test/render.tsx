@@ -43,6 +43,10 @@ async function startTestSession(options: RenderOptions): Promise<Services> {
   return services;
 }
 
+function EmptyRoute(): null {
+  return null;
+}
+
 /** Renders routes by file name (`"threads/[id]"`) in the real router, with Jest's fake timers. */
 export async function renderRoutes(
   routes: Record<string, () => ReactNode>,
@@ -63,12 +67,12 @@ export async function renderRoutes(
     );
   }
 
-  const routeModules = Object.entries({
-    _layout: Layout,
-    "[...unmatched]": () => null,
-    ...routes,
-  }).map(([fileName, Route]) => [fileName, () => <Route />]);
-  const router = renderRouter(Object.fromEntries(routeModules), { initialUrl: options.url ?? "/" });
+  const components = { _layout: Layout, "[...unmatched]": EmptyRoute, ...routes };
+  // `renderRouter` accepts only components that return an element.
+  const routeModules = Object.fromEntries(
+    Object.entries(components).map(([fileName, Route]) => [fileName, () => <Route />]),
+  );
+  const router = renderRouter(routeModules, { initialUrl: options.url ?? "/" });
   await act(async () => {});
   return { services, queryClient, getUrl: router.getPathnameWithParams };
 }

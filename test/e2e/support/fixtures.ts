@@ -39,6 +39,7 @@ async function buildStorageState(account: Account): Promise<BrowserContextOption
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   workspace: async ({}, provide) => provide(await TestWorkspace.create()),
 
   openApp: async ({ browser }, provide) => {
