@@ -68,6 +68,12 @@ def _decode_telephone_frames(source: IO[bytes]) -> Iterator[av.AudioFrame]:
     with av.open(source, "r", container_options=options) as container:
         if not container.streams.audio:
             return
-        for frame in container.decode(container.streams.audio[0]):
-            yield from resampler.resample(frame)
+        for packet in container.demux(container.streams.audio[0]):
+            try:
+                frames = packet.decode()
+            except av.InvalidDataError:
+                # MP3 files contain padding and tags between their frames, which players skip too.
+                continue
+            for frame in frames:
+                yield from resampler.resample(frame)
     yield from resampler.resample(None)

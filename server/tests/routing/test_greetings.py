@@ -28,6 +28,13 @@ def test_upload_is_transcoded_for_the_telephone_network(admin_client, container_
     assert (spectrum.argmax(), greeting["durationSec"], max(greeting["peaks"])) == (440, 2, 100)
 
 
+@pytest.mark.parametrize("trailer", [bytes(2000), b"LYRICSBEGIN" + b"x" * 900], ids=["padding", "lyrics tag"])
+def test_mp3_with_trailing_data_is_accepted(admin_client, trailer):
+    response = post_greeting(admin_client, content=encode_tone("mp3", "libmp3lame", seconds=2) + trailer)
+
+    assert (response.status_code, response.json().get("durationSec")) == (201, 2)
+
+
 @pytest.mark.parametrize(
     "content",
     [b"not audio" * 100, encode_tone()[:30], b"ffconcat version 1.0\nfile greeting.wav\n"],
