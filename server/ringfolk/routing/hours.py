@@ -34,8 +34,8 @@ def is_open_at(schedule: Schedule, instant: datetime) -> bool:
     local = instant.astimezone(ZoneInfo(schedule.timezone)).replace(tzinfo=None)
     if local.date() in schedule.holidays:
         return False
-    # An interval that opened yesterday may still be open.
-    days = (local.date() - timedelta(days=1), local.date())
+    # An interval that opened yesterday may still be open, unless yesterday was a holiday.
+    days = {local.date() - timedelta(days=1), local.date()}.difference(schedule.holidays)
     return any(start <= local < end for day in days for start, end in _list_intervals(schedule, day))
 
 

@@ -42,6 +42,12 @@ def test_holiday_is_closed_for_its_whole_local_day():
     assert not is_open_at(schedule, datetime.fromisoformat("2027-01-16T00:00:00-05:00"))
 
 
+def test_overnight_interval_that_opens_on_a_holiday_stays_closed_after_midnight():
+    schedule = build_schedule((FRIDAY, 21, 2), holidays=(date(2027, 1, 15),))
+
+    assert not is_open_at(schedule, datetime.fromisoformat("2027-01-16T01:30:00-05:00"))
+
+
 def test_next_change_skips_adjacent_intervals():
     schedule = build_schedule((MONDAY, 8, 12), (MONDAY, 12, 17))
 
