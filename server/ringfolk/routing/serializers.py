@@ -1,3 +1,6 @@
+from datetime import UTC, datetime
+
+from django.core.validators import MaxValueValidator, MinValueValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -8,6 +11,9 @@ from ringfolk.routing.step_serializers import StepField
 MAX_STEP_COUNT = 50
 MAX_INTERVAL_COUNT = 70
 MAX_HOLIDAY_COUNT = 500
+# Time zone conversion overflows on the first and last days that `datetime` can represent.
+MIN_TEST_TIME = datetime(1, 1, 4, tzinfo=UTC)
+MAX_TEST_TIME = datetime(9999, 12, 28, tzinfo=UTC)
 
 
 class FlowSerializer(ApiSerializer):
@@ -37,7 +43,11 @@ class FlowUpdateRequestSerializer(FlowRequestSerializer):
 
 class FlowTestRequestSerializer(ApiSerializer):
     steps = serializers.ListField(child=StepField(), allow_empty=False, max_length=MAX_STEP_COUNT)
-    at = serializers.DateTimeField(required=False, help_text="The call's start; now if omitted.")
+    at = serializers.DateTimeField(
+        required=False,
+        validators=[MinValueValidator(MIN_TEST_TIME), MaxValueValidator(MAX_TEST_TIME)],
+        help_text="The call's start; now if omitted.",
+    )
     digits = serializers.RegexField(r"^[0-9*#]*$", allow_blank=True, max_length=50, required=False)
     number_id = serializers.UUIDField(required=False, help_text="Skips members without access to it.")
 

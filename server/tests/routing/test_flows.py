@@ -243,3 +243,10 @@ class TestRoutingTest:
         member.save()
 
         assert [entry["type"] for entry in trace(digits="1")][3:] == ["skipped", "voicemail"]
+
+
+@pytest.mark.parametrize("at", ["0001-01-01T00:00:00Z", "9999-12-31T23:00:00Z"])
+def test_routing_test_rejects_a_time_at_the_limit_of_the_calendar(admin_client, at):
+    response = admin_client.post("/api/flows/test", {"steps": build_steps(("hours", "hours", {})), "at": at})
+
+    assert_error(response, 422, "invalid_input")
