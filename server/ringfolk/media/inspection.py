@@ -41,10 +41,18 @@ def inspect_picture(file: "File[bytes]") -> Picture | None:
             width, height = image.size
             # getexif() decodes a whole PNG, and only JPEG cameras write an orientation.
             is_jpeg = image.format in ("JPEG", "MPO")
-            if is_jpeg and image.getexif().get(ExifTags.Base.Orientation) in TRANSPOSED_EXIF_ORIENTATIONS:
+            if is_jpeg and _is_transposed(image):
                 width, height = height, width
             return Picture("image/jpeg" if is_jpeg else f"image/{image.format}".lower(), width, height)
     except (OSError, ValueError, SyntaxError, Image.DecompressionBombError):
         return None
     finally:
         file.seek(0)
+
+
+def _is_transposed(image: Image.Image) -> bool:
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation) in TRANSPOSED_EXIF_ORIENTATIONS
+    # Pillow raises many exception types for malformed EXIF data, and the pixels remain readable.
+    except Exception:
+        return False

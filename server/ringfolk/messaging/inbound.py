@@ -1,8 +1,10 @@
 """Stores inbound messages. No limit applies and no sender is refused."""
 
 import logging
+import mimetypes
 import re
 from collections.abc import Sequence
+from pathlib import PurePath
 
 from django.core.files.base import ContentFile
 from django.db import transaction
@@ -132,9 +134,16 @@ def _store_attachment(number: PhoneNumber, attachment: Attachment) -> MediaDescr
         number_id=number.id,
         kind=MediaKind.ATTACHMENT,
         mime=attachment.mime,
-        filename=attachment.filename,
+        filename=_build_filename(attachment),
     )
     return describe_media(media)
+
+
+def _build_filename(attachment: Attachment) -> str:
+    """Add a missing extension, from which iOS chooses the apps that can open the file."""
+    if PurePath(attachment.filename).suffix:
+        return attachment.filename
+    return (attachment.filename or "attachment") + (mimetypes.guess_extension(attachment.mime) or "")
 
 
 def _notify_members(change: ThreadChange, message: Message, country: str) -> None:

@@ -1,5 +1,8 @@
+import io
+
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
+from PIL import Image
 
 from ringfolk.messaging.models import Message
 from tests.contacts.factories import ContactFactory
@@ -69,6 +72,22 @@ def test_three_pictures_are_stored_in_order(member_client, thread):
     receive_text(files=[build_picture(name) for name in names])
 
     assert [media["filename"] for media in get_latest_item(member_client, thread.id)["media"]] == names
+
+
+@pytest.mark.parametrize("exif", [b"Exif\0\0II*\0", b"Exif\0\0not a TIFF header"])
+def test_photo_with_malformed_exif_is_stored_as_a_picture(member_client, thread, exif):
+    content = io.BytesIO()
+    Image.new("RGB", (8, 4)).save(content, "JPEG", exif=exif, dpi=(72, 72))
+
+    receive_text(files=[SimpleUploadedFile("photo.jpg", content.getvalue(), "image/jpeg")])
+
+    assert get_latest_item(member_client, thread.id)["media"][0]["width"] == 8
+
+
+def test_attachment_name_gets_a_missing_extension(member_client, thread):
+    receive_text(files=[SimpleUploadedFile("estimate", b"%PDF", "application/pdf")])
+
+    assert get_latest_item(member_client, thread.id)["media"][0]["filename"] == "estimate.pdf"
 
 
 def test_attachment_beyond_the_outbound_limit_can_be_downloaded(member_client, thread):
