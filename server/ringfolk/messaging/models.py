@@ -146,6 +146,8 @@ class MultipartText(UuidModel):
     deadline_at = models.DateTimeField(db_index=True)
     # The row outlives the message until deadline_at, to recognize segments that are delivered again.
     is_published = models.BooleanField(default=False)
+    # The segments that arrived again after publication. They can also be the start of another text.
+    repeated_segments = models.JSONField(default=dict)
 
     class Meta:
         constraints = [

@@ -31,12 +31,17 @@ def receive_segment(segment: InboundSegment) -> None:
     number, content = str(segment.segment_number), _encode_text(segment.text)
     text = MultipartText.objects.filter(**key).first()
     if text is not None and text.segments.get(number) == content:
+        if text.is_published:
+            text.repeated_segments[number] = content
+            text.save(update_fields=["repeated_segments"])
         return
+    leading_segments = {}
     if text is not None and (text.is_published or number in text.segments):
         # The segment is late, or the sender has reused the reference for another text.
+        leading_segments = _select_repeated_segments_before(text, segment.segment_number)
         _close(text)
         text = None
-    text = text or MultipartText(**key, received_at=segment.received_at)
+    text = text or MultipartText(**key, segments=leading_segments, received_at=segment.received_at)
     text.segments[number] = content
     text.deadline_at = timezone.now() + REASSEMBLY_TIMEOUT
     if all(str(index) in text.segments for index in range(1, text.segment_count + 1)):
@@ -52,6 +57,13 @@ def publish_expired_texts() -> None:
             acquire_transaction_lock(REASSEMBLY_LOCK)
             if text := expired_texts.filter(id=text_id).first():
                 _close(text)
+
+
+def _select_repeated_segments_before(text: MultipartText, segment_number: int) -> dict[str, str]:
+    """Texts from one template start alike, so a new text's first segments look like repeats."""
+    return {
+        number: content for number, content in text.repeated_segments.items() if int(number) < segment_number
+    }
 
 
 def _close(text: MultipartText) -> None:

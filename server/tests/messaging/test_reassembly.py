@@ -92,6 +92,20 @@ def test_reused_reference_starts_another_text():
     assert list_bodies() == ["ab", "xy"]
 
 
+def test_reused_reference_with_an_equal_first_segment_gives_two_whole_texts():
+    for segment_number, text in [(1, "Code: "), (2, "111"), (1, "Code: "), (2, "222")]:
+        deliver_segment(segment_number, text, segment_count=2)
+
+    assert list_bodies() == ["Code: 111", "Code: 222"]
+
+
+def test_repeated_last_segment_does_not_join_the_next_text():
+    for segment_number, text in [(1, "a"), (2, "b"), (2, "b"), (1, "x"), (2, "y")]:
+        deliver_segment(segment_number, text, segment_count=2)
+
+    assert list_bodies() == ["ab", "xy"]
+
+
 def test_surrogate_pair_split_across_segments_is_joined():
     deliver_segment(1, "Hi \ud83d", segment_count=2)
     deliver_segment(2, "\ude00\0", segment_count=2)
