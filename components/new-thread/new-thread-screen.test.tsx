@@ -79,6 +79,16 @@ it("opens the existing thread of a linked number", async () => {
   await waitFor(() => expect(getUrl()).toBe(`/threads/${THREAD_ID}`));
 });
 
+it("does not open a newer group that includes a linked number", async () => {
+  const group = buildThread({
+    id: "thread-group",
+    counterpartE164s: [CUSTOMER_E164, ...BEN.e164s],
+  });
+  apiMock.onGet("/threads").reply(200, buildPage([group, buildThread()]));
+  const { getUrl } = await renderMessaging(`/threads/new?to=${encodeURIComponent(CUSTOMER_E164)}`);
+  await waitFor(() => expect(getUrl()).toBe(`/threads/${THREAD_ID}`));
+});
+
 it("lists a first text that is queued offline in the Inbox", async () => {
   await renderMessaging("/");
   await pressButton("New conversation");

@@ -55,7 +55,8 @@ async function fetchThreadByAddress(address: ThreadAddress): Promise<Thread | nu
     numberId: address.numberId,
     counterpartE164: address.counterpartE164s,
   });
-  return results[0] ?? null;
+  // The server lists every thread that shares a counterpart with the address, groups included.
+  return results.find((thread) => getAddressKey(thread) === getAddressKey(address)) ?? null;
 }
 
 /** The existing thread with this address, if there is one. It creates nothing. */
