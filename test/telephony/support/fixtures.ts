@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its pattern. */
 import { expect, test as baseTest } from "@playwright/test";
 
 import { expectConversation } from "./audio";
