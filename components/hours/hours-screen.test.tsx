@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { useSessionStore } from "@/lib/auth";
 import type { Hours, Schedule } from "@/lib/hours";
@@ -30,6 +30,15 @@ it("says whether the business is open", async () => {
   await renderHours(buildHours({ isOpen: false }));
 
   expect(screen.getByText("Closed now")).toBeOnTheScreen();
+});
+
+it("changes the status when the business closes while the screen is open", async () => {
+  await renderHours();
+  apiMock.onGet("/hours").reply(200, buildHours({ isOpen: false }));
+
+  await act(async () => jest.advanceTimersByTime(60_000));
+
+  expect(await screen.findByText("Closed now")).toBeOnTheScreen();
 });
 
 it("opens a closed day with the first open day's hours", async () => {

@@ -12,10 +12,17 @@ import { updateCurrentUser, useCurrentUser, useWorkspace } from "@/lib/auth";
 export type Hours = Schemas["Hours"];
 export type Schedule = Schemas["HoursRequest"];
 
+/** `isOpen` changes with the clock, and no event announces that. */
+const REFETCH_INTERVAL_MS = 60_000;
+
 export const hoursKeys = { all: ["hours"] as const };
 
 export function useHours(): UseQueryResult<Hours> {
-  return useQuery({ queryKey: hoursKeys.all, queryFn: () => fetchJson<Hours>("/hours") });
+  return useQuery({
+    queryKey: hoursKeys.all,
+    queryFn: () => fetchJson<Hours>("/hours"),
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
 }
 
 export function useSaveHours(): UseMutationResult<Hours, Error, Schedule> {
