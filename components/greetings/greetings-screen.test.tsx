@@ -3,6 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { openSettings } from "expo-linking";
 
 import type { Greeting } from "@/lib/greetings";
+import { setPlaybackSuspended } from "@/lib/playback/playback-store";
 import { apiMock, buildErrorBody, buildPage, getRequestBodies } from "@/test/api-mock";
 import { buildGreeting } from "@/test/factories/routing";
 import { createAudioPlayer, requestRecordingPermissionsAsync } from "@/test/fakes/expo-audio";
@@ -34,6 +35,8 @@ async function startRecording(): Promise<void> {
   await screen.findByRole("button", { name: "Stop recording" });
 }
 
+beforeEach(() => setPlaybackSuspended(false));
+
 it("plays a built-in greeting with the session's token", async () => {
   await renderGreetings();
 
@@ -64,6 +67,15 @@ it("stops a recording at the length limit", async () => {
   await startRecording();
 
   await act(async () => jest.advanceTimersByTime(119_000));
+
+  expect(await screen.findByRole("button", { name: "Save greeting" })).toBeOnTheScreen();
+});
+
+it("stops a recording when a call starts", async () => {
+  await renderGreetings();
+  await startRecording();
+
+  await act(async () => setPlaybackSuspended(true));
 
   expect(await screen.findByRole("button", { name: "Save greeting" })).toBeOnTheScreen();
 });

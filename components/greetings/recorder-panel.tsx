@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -44,14 +44,19 @@ type RecorderPanelProps = { recorder: VoiceRecorder; script: string; onUpload: (
 export function RecorderPanel({ recorder, script, onUpload }: RecorderPanelProps): ReactElement {
   const { t } = useTranslation(["greetings", "common"]);
   const isOnCall = usePlaybackStore((state) => state.isSuspended);
-  const { status } = recorder;
+  const { status, stop: stopRecording } = recorder;
   const isRecording = status === "recording";
   const isBusy = status === "starting" || status === "stopping";
+
+  // A recording that continued would hold the microphone and capture the call.
+  useEffect(() => {
+    if (isOnCall && isRecording) void stopRecording();
+  }, [isOnCall, isRecording, stopRecording]);
 
   function toggleRecording(): void {
     playHaptic("impact");
     stopPlayback();
-    void (isRecording ? recorder.stop() : recorder.start());
+    void (isRecording ? stopRecording() : recorder.start());
   }
 
   return (
@@ -77,7 +82,7 @@ export function RecorderPanel({ recorder, script, onUpload }: RecorderPanelProps
         />
       )}
       {status === "failed" && <Banner tone="danger" message={t("recorder.failed")} />}
-      {isOnCall && !isRecording && <Banner icon="call" message={t("recorder.onCall")} />}
+      {isOnCall && <Banner icon="call" message={t("recorder.onCall")} />}
       <View className="items-center gap-3">
         <LevelMeter peaks={isRecording ? recorder.peaks : []} />
         <Text variant="title" isTabular color={isRecording ? "foreground" : "muted"}>
@@ -88,7 +93,7 @@ export function RecorderPanel({ recorder, script, onUpload }: RecorderPanelProps
           variant="danger"
           size={72}
           label={isRecording ? t("recorder.stop") : t("recorder.start")}
-          disabled={isBusy || (isOnCall && !isRecording)}
+          disabled={isBusy || isOnCall}
           onPress={toggleRecording}
         />
         <Text variant="secondary" color="muted">
