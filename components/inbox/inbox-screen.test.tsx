@@ -1,9 +1,16 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { writeEntry } from "@/lib/outbox/entry-storage";
 import type { Snippet, Thread } from "@/lib/threads/types";
 import { apiMock, buildErrorBody, buildPage, getRequestBodies } from "@/test/api-mock";
 import { ALEX, buildCurrentUser, buildNumber, DANA, MAIN_NUMBER } from "@/test/factories/accounts";
-import { buildCounterpart, buildSnippet, buildThread, THREAD_ID } from "@/test/factories/threads";
+import {
+  buildCounterpart,
+  buildOutboxEntry,
+  buildSnippet,
+  buildThread,
+  THREAD_ID,
+} from "@/test/factories/threads";
 import { chooseSelectValue } from "@/test/pickers";
 import { mockThread, pressButton, renderMessaging } from "@/test/render-messaging";
 
@@ -67,6 +74,19 @@ describe("without threads", () => {
     expect(await findRow(/^Maria Santos/)).toBeOnTheScreen();
   });
 });
+
+it.each([THREAD_ID, null])(
+  "leads to a failed text on an unshared number, with threadId %s",
+  async (threadId) => {
+    const failure = { threadId, numberId: "number-unshared", failureCode: "permission_denied" };
+    await writeEntry(ALEX.id, buildOutboxEntry(failure));
+    mockThreads({});
+    apiMock.onGet(`/threads/${THREAD_ID}`).reply(403, buildErrorBody("permission_denied"));
+    await renderMessaging("/");
+    await pressButton(/Not sent: On my way\./);
+    expect(await screen.findByRole("button", { name: "Delete" })).toBeOnTheScreen();
+  },
+);
 
 describe("a row", () => {
   it("names the contact, unread state, snippet, number and assignee", async () => {

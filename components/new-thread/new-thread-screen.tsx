@@ -6,6 +6,7 @@ import { Composer } from "@/components/composer/composer";
 import { ConversationLayout } from "@/components/thread/conversation-layout";
 import { Timeline } from "@/components/thread/timeline";
 import { TimelineList } from "@/components/thread/timeline-list";
+import { UnavailableThread } from "@/components/thread/unavailable-thread";
 import { DetailHeader } from "@/components/ui/detail-header";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryState } from "@/components/ui/query-state";
@@ -122,8 +123,14 @@ export function NewThreadScreen({
   const filteredNumberId = useInboxFilterStore((state) => state.numberId);
   const [numberId, setNumberId] = useState(initialNumberId ?? filteredNumberId);
   const number = numbersQuery.data?.find(({ id }) => id === numberId) ?? numbersQuery.data?.[0];
+  // A first text whose business number was unshared or released before it could be sent.
+  const initialAddress = { numberId: initialNumberId ?? "", counterpartE164s: initialAddresses };
+  const isInitialNumberActive = numbersQuery.data?.some(({ id }) => id === initialNumberId);
+  const undeliverableEntries = useOutboxEntries(
+    (entry) => !isInitialNumberActive && getAddressKey(entry) === getAddressKey(initialAddress),
+  );
 
-  if (number) {
+  if (number && undeliverableEntries.length === 0) {
     return (
       <NewThreadForm
         number={number}
@@ -134,7 +141,15 @@ export function NewThreadScreen({
   }
   return (
     <Screen header={<DetailHeader title={t("new.title")} />}>
-      <QueryState query={numbersQuery}>{() => <NoNumberState />}</QueryState>
+      <QueryState query={numbersQuery}>
+        {() =>
+          undeliverableEntries.length > 0 ? (
+            <UnavailableThread entries={undeliverableEntries} />
+          ) : (
+            <NoNumberState />
+          )
+        }
+      </QueryState>
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import {
   buildNote,
   buildOutboundMessage,
   buildPicture,
+  buildSnippet,
   buildThread,
   buildThreadTransfer,
   buildTimelinePage,
@@ -140,6 +141,17 @@ describe("teamwork", () => {
   it("marks an unread thread read, once", async () => {
     apiMock.onPatch(THREAD_PATH).reply(200, buildThread({ version: 2 }));
     await renderThread(undefined, { unreadBy: [ALEX.id] });
+    await waitFor(() =>
+      expect(getRequestBodies("patch", THREAD_PATH)).toEqual([{ isUnread: false }]),
+    );
+  });
+
+  it("marks a visible thread read when its ringing call is missed", async () => {
+    apiMock.onPatch(THREAD_PATH).reply(200, buildThread({ version: 3 }));
+    const ringing = buildSnippet({ type: "call", callState: "ringing" });
+    const { emitEvent } = await renderThread(undefined, { snippet: ringing });
+    const snippet = { ...ringing, callState: "missed" };
+    await emitEvent("thread:updated", buildThread({ snippet, unreadBy: [ALEX.id], version: 2 }));
     await waitFor(() =>
       expect(getRequestBodies("patch", THREAD_PATH)).toEqual([{ isUnread: false }]),
     );

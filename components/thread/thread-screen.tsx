@@ -7,13 +7,13 @@ import { View } from "react-native";
 import { Composer } from "@/components/composer/composer";
 import { Button } from "@/components/ui/button";
 import { DetailHeader } from "@/components/ui/detail-header";
-import { EmptyState } from "@/components/ui/empty-state";
 import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { showErrorToast } from "@/components/ui/toast";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { ApiError, isTransientError } from "@/lib/api";
+import { useOutboxEntries } from "@/lib/outbox";
 import { getNewThreadDraftKey, moveDraft } from "@/lib/threads/drafts";
 import { useEnsureThread } from "@/lib/threads/mutations";
 import { findThreadByAddress, useThread } from "@/lib/threads/queries";
@@ -27,6 +27,7 @@ import { getContactHref } from "./thread-details-sheet";
 import { ThreadHeader } from "./thread-header";
 import { Timeline, TimelineSkeleton } from "./timeline";
 import { TypingIndicator } from "./typing-indicator";
+import { UnavailableThread } from "./unavailable-thread";
 
 interface ThreadScreenProps {
   threadId: string;
@@ -114,9 +115,9 @@ function LoadedThread({ thread, itemId }: { thread: Thread; itemId?: string }): 
 
 export function ThreadScreen({ threadId, itemId }: ThreadScreenProps): ReactElement {
   const { t } = useTranslation("thread");
-  const router = useRouter();
   const isWideLayout = useIsWideLayout();
   const query = useThread(threadId);
+  const entries = useOutboxEntries((entry) => entry.threadId === threadId);
   // A refusal overrides the cache: the number is no longer shared with this user.
   const isRefused = query.error instanceof ApiError && [403, 404].includes(query.error.status ?? 0);
 
@@ -124,13 +125,7 @@ export function ThreadScreen({ threadId, itemId }: ThreadScreenProps): ReactElem
   return (
     <Screen header={<DetailHeader title={t("title")} hasBackButton={!isWideLayout} />} isFullWidth>
       {isRefused ? (
-        <EmptyState
-          icon="lock"
-          tone="neutral"
-          title={t("unavailable.title")}
-          message={t("unavailable.message")}
-          action={{ label: t("unavailable.action"), onPress: () => router.dismissTo("/") }}
-        />
+        <UnavailableThread entries={entries} />
       ) : (
         <QueryState query={query} skeleton={<TimelineSkeleton />}>
           {() => null}

@@ -91,7 +91,14 @@ export async function updateEntry(clientId: string, changes: Partial<OutboxEntry
 }
 
 export async function retryEntry(clientId: string): Promise<void> {
-  await updateEntry(clientId, { failureCode: null });
+  const entry = findEntry(clientId);
+  if (!entry) return;
+  // The server no longer accepts these media keys, so the files are uploaded again.
+  const attachments =
+    entry.failureCode === "invalid_media"
+      ? entry.attachments.map((attachment) => ({ ...attachment, mediaKey: null }))
+      : entry.attachments;
+  await updateEntry(clientId, { failureCode: null, attachments });
 }
 
 export async function removeEntry(clientId: string): Promise<void> {

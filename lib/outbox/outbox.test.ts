@@ -174,6 +174,19 @@ it("uploads only the remaining pictures on a retry", async () => {
   expect(getSentRequests()).toMatchObject([{ mediaKeys: ["media-1", "media-2"] }]);
 });
 
+it("uploads a picture again after the server refused its media key", async () => {
+  apiMock.onPost("/media").replyOnce(201, { key: "media-1" });
+  apiMock.onPost("/media").replyOnce(201, { key: "media-2" });
+  apiMock.onPost(SEND_PATH).replyOnce(422, buildErrorBody("invalid_media"));
+  acceptTexts();
+  await enqueueText("first", { pictures: [PICTURE] });
+  await advanceOneMinute();
+
+  await retryEntry(getEntries()[0]?.clientId ?? "");
+  await advanceOneMinute();
+  expect(getSentRequests()).toMatchObject([{ mediaKeys: ["media-1"] }, { mediaKeys: ["media-2"] }]);
+});
+
 it("addresses a first text by number and counterparts", async () => {
   apiMock.onPost("/messages").reply(201, buildOutboundMessage());
   await enqueueText("first", { threadId: null });

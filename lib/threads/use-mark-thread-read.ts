@@ -13,13 +13,19 @@ export function useMarkThreadRead(thread: Thread): void {
   const { mutate: updateThread } = useUpdateThread();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const seenActivityAt = useRef<string | null>(null);
+  const seenActivityKey = useRef<string | null>(null);
+  // A call keeps its time when it becomes a missed call or a voicemail.
+  const activityKey = [
+    thread.lastActivityAt,
+    thread.snippet?.itemId,
+    thread.snippet?.callState,
+  ].join();
 
   useFocusEffect(
     useCallback(() => {
-      if (!isOnline || !isForeground || seenActivityAt.current === thread.lastActivityAt) return;
-      seenActivityAt.current = thread.lastActivityAt;
+      if (!isOnline || !isForeground || seenActivityKey.current === activityKey) return;
+      seenActivityKey.current = activityKey;
       if (thread.unreadBy.includes(userId)) updateThread({ thread, changes: { isUnread: false } });
-    }, [isForeground, isOnline, thread, updateThread, userId]),
+    }, [activityKey, isForeground, isOnline, thread, updateThread, userId]),
   );
 }
