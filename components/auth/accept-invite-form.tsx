@@ -1,9 +1,6 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -15,20 +12,15 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { getErrorMessage } from "@/lib/api";
 import { useCurrentUser } from "@/lib/auth";
+import type { OnboardingForm } from "@/lib/auth/onboarding-form";
 import { useAcceptInvite, useReceivedInvites } from "@/lib/auth/queries";
-import { buildRequiredTextRule, MAX_LENGTHS } from "@/lib/forms/rules";
 
-const formSchema = z.object({ userName: buildRequiredTextRule(MAX_LENGTHS.userName) });
-
-export function AcceptInviteForm(): ReactNode {
+export function AcceptInviteForm({ form }: { form: OnboardingForm }): ReactNode {
   const { t } = useTranslation("auth", { keyPrefix: "onboarding" });
   const user = useCurrentUser();
   const invitesQuery = useReceivedInvites();
   const acceptInvite = useAcceptInvite();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { userName: user.name },
-  });
+  const { control, handleSubmit } = form;
 
   return (
     <QueryState

@@ -1,9 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { z } from "zod";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -13,25 +11,16 @@ import { Select } from "@/components/ui/select";
 import { Text } from "@/components/ui/text";
 import { getErrorMessage } from "@/lib/api";
 import { useCurrentUser } from "@/lib/auth";
-import { getDeviceCountry, getDeviceTimeZone, listCountryOptions } from "@/lib/auth/onboarding";
+import { getDeviceTimeZone, listCountryOptions } from "@/lib/auth/onboarding";
+import type { OnboardingForm } from "@/lib/auth/onboarding-form";
 import { useCreateWorkspace } from "@/lib/auth/queries";
-import { buildRequiredTextRule, MAX_LENGTHS } from "@/lib/forms/rules";
 
-const formSchema = z.object({
-  userName: buildRequiredTextRule(MAX_LENGTHS.userName),
-  name: buildRequiredTextRule(MAX_LENGTHS.workspaceName),
-  country: z.string(),
-});
-
-export function CreateWorkspaceForm(): ReactNode {
+export function CreateWorkspaceForm({ form }: { form: OnboardingForm }): ReactNode {
   const { t } = useTranslation("auth", { keyPrefix: "onboarding" });
   const user = useCurrentUser();
   const [countryOptions] = useState(listCountryOptions);
   const createWorkspace = useCreateWorkspace();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { userName: user.name, name: "", country: getDeviceCountry() },
-  });
+  const { control, handleSubmit, setFocus } = form;
 
   if (!user.canCreateWorkspace) {
     return <Banner icon="lock" title={t("creationDeniedTitle")} message={t("creationDenied")} />;

@@ -27,6 +27,10 @@ async function createWorkspace(name: string): Promise<void> {
   await userEvent.press(screen.getByRole("button", { name: "Create workspace" }));
 }
 
+async function selectSegment(name: RegExp): Promise<void> {
+  await userEvent.press(screen.getByRole("tab", { name }));
+}
+
 function waitForWorkspace(): Promise<void> {
   return waitFor(() => expect(useSessionStore.getState().user?.workspace).toEqual(WORKSPACE));
 }
@@ -70,6 +74,25 @@ test("an invite is offered first and can be accepted", async () => {
 
   await waitForWorkspace();
   expect(getRequestBodies("post", "/invites/accept")).toEqual([{ inviteId: "invite-1" }]);
+});
+
+test("the business name persists across a change of segment", async () => {
+  await renderOnboarding([]);
+  await userEvent.paste(await screen.findByLabelText("Business name"), "Harbor Plumbing");
+
+  await selectSegment(/Join a team/);
+  await selectSegment(/New workspace/);
+
+  expect(screen.getByLabelText("Business name")).toHaveDisplayValue("Harbor Plumbing");
+});
+
+test("both segments share the typed user name", async () => {
+  await renderOnboarding([buildInvite()]);
+  await userEvent.paste(await screen.findByLabelText("Your name"), "Sam Ortiz");
+
+  await selectSegment(/New workspace/);
+
+  expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Sam Ortiz");
 });
 
 test("a user who may not create a workspace is told to ask for an invite", async () => {

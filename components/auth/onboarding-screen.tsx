@@ -8,6 +8,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { signOut, useCurrentUser } from "@/lib/auth";
 import { setOnboardingIntent, useOnboardingStore } from "@/lib/auth/onboarding";
+import { useOnboardingForm } from "@/lib/auth/onboarding-form";
 import { useCurrentUserRefresh, useReceivedInvites } from "@/lib/auth/queries";
 
 import { AcceptInviteForm } from "./accept-invite-form";
@@ -18,6 +19,7 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation("auth", { keyPrefix: "onboarding" });
   const user = useCurrentUser();
   const intent = useOnboardingStore((state) => state.intent);
+  const form = useOnboardingForm(intent, user.name);
   const invitesQuery = useReceivedInvites();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   useCurrentUserRefresh();
@@ -60,8 +62,8 @@ export function OnboardingScreen(): ReactNode {
       ) : (
         <SkeletonRows rowCount={3} />
       )}
-      {intent === "create" && <CreateWorkspaceForm />}
-      {intent === "join" && <AcceptInviteForm />}
+      {intent === "create" && <CreateWorkspaceForm form={form} />}
+      {intent === "join" && <AcceptInviteForm form={form} />}
       {isDeleteOpen && <DeleteAccountDialog onClose={() => setIsDeleteOpen(false)} />}
     </AuthPage>
   );
