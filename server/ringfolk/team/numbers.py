@@ -12,7 +12,7 @@ from ringfolk.events.publisher import publish_event
 from ringfolk.numbers.inventory import list_unowned_numbers
 from ringfolk.numbers.models import NumberStatus, PhoneNumber
 from ringfolk.numbers.selectors import filter_number_audience, get_number_audience_ids, require_active_number
-from ringfolk.routing.services import assign_flow
+from ringfolk.routing.services import assign_flow, lock_routing
 from ringfolk.team.events import ACCESS_CHANGED, NUMBER_UPDATED
 from ringfolk.threads.services import unassign_threads
 
@@ -22,6 +22,8 @@ def publish_number(number: PhoneNumber) -> None:
 
 
 def lock_number(number: PhoneNumber) -> None:
+    """Lock the workspace before `number`. `remove_member` uses this order; the reverse deadlocks."""
+    lock_routing(number.workspace_id)
     number.refresh_from_db(from_queryset=PhoneNumber.objects.select_for_update(no_key=True))
 
 
