@@ -1,4 +1,5 @@
 import pytest
+from django.utils import timezone
 
 from ringfolk.contacts.models import SyncKey
 from ringfolk.core.pagination import encode_cursor
@@ -52,6 +53,13 @@ def test_admin_of_another_workspace_cannot_revoke_a_key(created_key, foreign_adm
 
 def test_revoked_key_is_rejected(admin_client, created_key, key_client):
     admin_client.delete(f"/api/sync-keys/{created_key['key']['id']}")
+
+    assert_error(key_client.get("/api/sync/changes"), 401, "unauthenticated")
+
+
+def test_key_of_a_deleted_workspace_is_rejected_before_the_purge(workspace, key_client):
+    workspace.deleted_at = timezone.now()
+    workspace.save()
 
     assert_error(key_client.get("/api/sync/changes"), 401, "unauthenticated")
 

@@ -42,7 +42,8 @@ def revoke_sync_key(workspace: Workspace, key_id: UUID) -> None:
 
 
 def authenticate_sync_key(secret: str) -> SyncKey | None:
-    key = SyncKey.objects.select_related("workspace").filter(secret_hash=hash_token(secret)).first()
+    active_keys = SyncKey.objects.select_related("workspace").filter(workspace__deleted_at=None)
+    key = active_keys.filter(secret_hash=hash_token(secret)).first()
     now = timezone.now()
     if key is not None and (key.last_used_at is None or now - key.last_used_at > LAST_USE_RESOLUTION):
         SyncKey.objects.filter(id=key.id).update(last_used_at=now)
