@@ -27,6 +27,19 @@ EXPECTED_CONTACTS = {
     "bad-rows.csv": [("José Muñoz", ["+12125550142"], None), PRIYA],
 }
 ENCODINGS = {"google-old-utf16.csv": "utf-16", "outlook-windows-1252.csv": "cp1252"}
+VARIANTS = [
+    {"delimiter": ";"},
+    {"delimiter": "\t"},
+    {"delimiter": "|"},
+    {"line_end": "\n"},
+    {"line_end": "\r"},
+    {"change_case": str.upper},
+    {"change_case": str.lower},
+    {"blank_row": []},
+    {"blank_row": ["", " ", ""]},
+    {"title_rows": [["Phone"], ["Exported by Dana, March 2027"]]},
+    {"title_rows": [["Harbor Plumbing", "(212) 555-0100"]], "delimiter": ";"},
+]
 
 
 def read_fixture(name):
@@ -53,23 +66,7 @@ def test_file_gives_its_contacts(member_client, name):
 
 
 @pytest.mark.parametrize("name", EXPECTED_CONTACTS)
-@pytest.mark.parametrize(
-    "variant",
-    [
-        {"delimiter": ";"},
-        {"delimiter": "\t"},
-        {"delimiter": "|"},
-        {"line_end": "\n"},
-        {"line_end": "\r"},
-        {"change_case": str.upper},
-        {"change_case": str.lower},
-        {"blank_row": []},
-        {"blank_row": ["", " ", ""]},
-        {"title_rows": [["Phone"], ["Exported by Dana, March 2027"]]},
-        {"title_rows": [["Harbor Plumbing", "(212) 555-0100"]], "delimiter": ";"},
-    ],
-    ids=str,
-)
+@pytest.mark.parametrize("variant", VARIANTS, ids=str)
 def test_variant_gives_the_same_contacts(member_client, name, variant):
     import_file(member_client, rewrite_fixture(name, **variant))
 
@@ -106,6 +103,13 @@ def test_file_without_a_phone_column_imports_nothing(member_client):
     assert_error(response, 422, "missing_phone_column")
     assert "no phone column" in response.json()["message"]
     assert list_contacts(member_client) == []
+
+
+@pytest.mark.parametrize("variant", VARIANTS, ids=str)
+def test_variant_without_a_phone_column_names_the_missing_column(member_client, variant):
+    response = import_file(member_client, rewrite_fixture("no-phone-column.csv", **variant))
+
+    assert_error(response, 422, "missing_phone_column")
 
 
 @pytest.mark.parametrize(

@@ -52,11 +52,10 @@ class Layout:
 def read_table(content: bytes) -> Table:
     if len(content) > MAX_IMPORT_BYTES:
         raise PayloadTooLargeError("file_too_large", f"file exceeds {MAX_IMPORT_BYTES} bytes")
-    # The library scores text as prose, which a list of names is not, so `ENCODINGS` ranks its results.
-    matches = charset_normalizer.from_bytes(
-        content, cp_isolation=ENCODINGS, threshold=math.inf, preemptive_behaviour=False
-    )
-    decoded = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
+    # The library scores its sample as prose, which a list of names is not, so the sample is minimal.
+    decoded = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, steps=1, chunk_size=1, threshold=math.inf, preemptive_behaviour=False
+    ).best()
     # A workbook or another binary file has a null character in its signature.
     if decoded is None or "\0" in str(decoded)[:SIGNATURE_LENGTH]:
         raise InvalidInputError("unreadable_file", "file is not CSV text in UTF-8, UTF-16 or Windows-1252")
