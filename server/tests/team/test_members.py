@@ -1,9 +1,11 @@
 import pytest
+from django.core.files.uploadedfile import SimpleUploadedFile
 
 from ringfolk.accounts.models import Role, User
 from tests.accounts.factories import UserFactory
 from tests.accounts.helpers import sign_in
 from tests.helpers import assert_error, create_client, run_concurrently
+from tests.messaging.helpers import send_text, upload_file
 from tests.team.helpers import create_assigned_thread, create_ring_group_flow, get_assignee_id
 
 
@@ -63,6 +65,15 @@ def test_removal_revokes_tokens(admin_client, member, member_client):
     admin_client.delete(f"/api/members/{member.id}")
 
     assert_error(member_client.get("/api/me"), 401, "unauthenticated")
+
+
+def test_removal_revokes_media_access(admin_client, member, member_client, thread):
+    media_key = upload_file(member_client, SimpleUploadedFile("quote.wav", b"0123", "audio/wav"))["key"]
+    send_text(member_client, thread.id, mediaKeys=[media_key])
+
+    admin_client.delete(f"/api/members/{member.id}")
+
+    assert_error(member_client.get(f"/api/media/{media_key}"), 401, "unauthenticated")
 
 
 def test_removal_unshares_numbers(admin_client, member, teammate, number):
