@@ -10,8 +10,9 @@ from django.db import transaction
 from django.utils import timezone
 from pydantic import TypeAdapter
 
-from ringfolk.calls.machine.commands import Command
+from ringfolk.calls.machine.commands import Command, Dial
 from ringfolk.calls.models import GatewayCommand
+from ringfolk.calls.selectors import filter_live_calls
 from ringfolk.core.loops import notify_channel
 from ringfolk.gateways.voice import VoiceGateway, VoiceGatewayError
 
@@ -57,11 +58,20 @@ def _execute_row(gateway: VoiceGateway, row_id: int) -> bool:
         with transaction.atomic():
             ADAPTERS_BY_NAME[row.name].validate_python(row.arguments).execute(gateway)
     except Exception as error:
-        is_expired = timezone.now() - row.created_at > RETRY_DURATION
-        outcome = "dropped" if is_expired else "will be retried"
+        should_retry = _should_retry(row)
+        outcome = "will be retried" if should_retry else "dropped"
         is_unexpected = not isinstance(error, VoiceGatewayError)
         logger.warning("%s of call %s %s: %s", row.name, row.call_id, outcome, error, exc_info=is_unexpected)
-        if not is_expired:
+        if should_retry:
             return False
     row.delete()
+    return True
+
+
+def _should_retry(row: GatewayCommand) -> bool:
+    """Return False for an expired command, and for the dial of a leg that has left its call."""
+    if timezone.now() - row.created_at > RETRY_DURATION:
+        return False
+    if row.name == Dial.__name__:
+        return filter_live_calls().filter(leg_ids__contains=[row.arguments["leg_id"]]).exists()
     return True

@@ -2,9 +2,11 @@
 
 import pytest
 
-from dev.voice.gateway import filter_live_legs
+from dev.voice.gateway import FakeVoiceGateway, filter_live_legs
+from ringfolk.calls.models import GatewayCommand
+from ringfolk.gateways.voice import VoiceGatewayError
 from ringfolk.threads.models import Thread, Transfer
-from tests.calls.driver import CUSTOMER_E164, SECOND_CUSTOMER_E164, PushInbox, get_ids
+from tests.calls.driver import CUSTOMER_E164, SECOND_CUSTOMER_E164, PushInbox, get_ids, raise_error
 from tests.helpers import assert_error
 from tests.routing.helpers import EXTERNAL_E164
 
@@ -279,3 +281,55 @@ def test_second_transfer_returns_409(call, enter_state, member_client):
     enter_state("warm-member-ringing")
 
     assert_error(call.transfer(member_client, "warm", toE164=EXTERNAL_E164), 409, "transfer_in_progress")
+
+
+@pytest.mark.parametrize("name", WARM_STATES)
+def test_initiators_hangup_that_races_a_refusal_leaves_the_customer_to_voicemail(
+    call, enter_state, refuse_transfer, member_client, name
+):
+    enter_state(name)
+    refuse_transfer(name, "hangup")
+
+    call.perform(member_client, "hangup")
+
+    assert call.get_party()["audio"] == "voicemail"
+
+
+@pytest.mark.parametrize("name", CONSULTING_STATES)
+def test_targets_hangup_that_races_the_completion_leaves_the_customer_to_voicemail(
+    call, enter_state, refuse_transfer, member_client, name
+):
+    enter_state(name)
+    call.perform(member_client, "hangup")
+
+    refuse_transfer(name, "hangup")
+
+    assert call.get_party()["audio"] == "voicemail"
+
+
+def test_later_hangup_ends_a_returned_call(call, clock, enter_state, member_client, teammate_client):
+    enter_state("warm-member-ringing")
+    call.perform(teammate_client, "decline")
+    clock.advance(2)
+
+    assert call.perform(member_client, "hangup")["state"] == "completed"
+
+
+def test_customer_is_held_although_the_dial_fails(call, enter_state, monkeypatch):
+    monkeypatch.setattr(FakeVoiceGateway, "dial", raise_error(VoiceGatewayError))
+
+    enter_state("warm-external-ringing")
+
+    assert call.get_party()["audio"] == "holdMusic"
+
+
+def test_failing_dial_does_not_delay_a_canceled_transfer(
+    call, enter_state, member, member_client, monkeypatch
+):
+    monkeypatch.setattr(FakeVoiceGateway, "dial", raise_error(VoiceGatewayError))
+    enter_state("warm-external-ringing")
+
+    call.perform(member_client, "transfer/cancel")
+
+    assert call.can_talk(member, CUSTOMER_E164)
+    assert not GatewayCommand.objects.exists()

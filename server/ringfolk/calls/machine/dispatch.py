@@ -37,6 +37,8 @@ def apply_event(machine: CallMachine, event: events.CallEvent, context: Context)
     elif isinstance(event, events.DeadlineReached):
         _handle_deadline(transition)
     update_audio(transition)
+    # A dial fails while the trunk is unreachable, and its retries delay the commands after it.
+    transition.gateway_commands.sort(key=lambda command: isinstance(command, commands.Dial))
     return transition
 
 

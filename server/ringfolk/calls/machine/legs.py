@@ -98,6 +98,9 @@ def hang_up_leg(transition: Transition, leg: Leg) -> None:
         _remove_candidate(transition, leg)
     elif machine.transfer:
         transfers.release_initiator(transition, machine.transfer)
+    elif transfers.is_hangup_race(transition, leg):
+        transition.remove_leg(leg)
+        send_to_voicemail(transition)
     else:
         transition.end_call(CallEndReason.MEMBER_HANGUP)
 
@@ -127,6 +130,7 @@ def end_ring(transition: Transition) -> None:
     machine.ring = None
     if machine.transfer:
         transfers.abort_transfer(transition, machine.transfer)
+        transfers.mark_peer_left(transition)
     else:
         continue_routing(transition)
 

@@ -45,6 +45,8 @@ class Leg:
     deadline_at: datetime | None = None
     audio: Audio = Audio.NONE
     has_heard_notice: bool = False
+    # When the other party of a warm transfer left this leg alone with the customer, on this server's clock.
+    peer_left_at: datetime | None = None
 
 
 @dataclass(kw_only=True)

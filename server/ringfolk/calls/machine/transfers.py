@@ -7,17 +7,20 @@ A warm transfer whose target fails returns the call; a cold one goes to voicemai
 whose initiator leaves becomes cold, or completes if the two were consulting.
 """
 
+from datetime import timedelta
+
 from ringfolk.calls.choices import LegState, LiveTransferState
 from ringfolk.calls.machine import commands
 from ringfolk.calls.machine.events import TransferRequested
 from ringfolk.calls.machine.routing import send_to_voicemail
-from ringfolk.calls.machine.state import Audio, LiveTransfer
+from ringfolk.calls.machine.state import Audio, Leg, LiveTransfer
 from ringfolk.calls.machine.transition import Transition
 from ringfolk.core.errors import ConflictError
 from ringfolk.routing.choices import PathEntryType
 
 TRANSFER_RING_SECONDS = 20
 MAX_CONSULTATION_SECONDS = 600
+HANGUP_RACE_WINDOW = timedelta(seconds=2)
 
 
 def start_transfer(transition: Transition, request: TransferRequested) -> None:
@@ -44,10 +47,22 @@ def release_initiator(transition: Transition, transfer: LiveTransfer) -> None:
     """Let the member who started the transfer leave the call to the target."""
     if transfer.state == LiveTransferState.CONSULTING:
         complete_transfer(transition, transfer)
+        mark_peer_left(transition)
         return
     transition.remove_leg(transition.machine.handler)
     transfer.kind = "cold"
     transition.committed_transfer = transfer
+
+
+def mark_peer_left(transition: Transition) -> None:
+    """Record that the handler has the call because the other party of the transfer left."""
+    if handler := transition.machine.handler:
+        handler.peer_left_at = transition.context.now
+
+
+def is_hangup_race(transition: Transition, leg: Leg) -> bool:
+    """Return whether `leg` hung up too soon after the other party of a transfer to know that it had left."""
+    return leg.peer_left_at is not None and transition.context.now - leg.peer_left_at < HANGUP_RACE_WINDOW
 
 
 def connect_target(transition: Transition, transfer: LiveTransfer) -> None:
