@@ -175,6 +175,25 @@ describe("In-call", () => {
     expect(queryButton("Hold")).toBeOnTheScreen();
   });
 
+  it("hides the recording indicator during a hold, which is not recorded", async () => {
+    await renderInCall({ isRecording: true });
+    expect(screen.getByText("Recording")).toBeOnTheScreen();
+    await pressButton("Hold");
+    expect(screen.queryByText("Recording")).toBeNull();
+  });
+
+  it("disables Swap during a transfer", async () => {
+    await renderInCall();
+    const id = SECOND_CALL_ID;
+    mockAnswerableCall(buildActiveCall({ id }));
+    await emitCall(buildRingingCall({ id }));
+    await pressButton("Hold and answer");
+    await emitCall(
+      buildActiveCall({ id, version: 3, state: "transferring", transfer: buildLiveTransfer() }),
+    );
+    expect(queryButton("Swap")).toBeDisabled();
+  });
+
   it("swaps to the held call", async () => {
     await renderInCall();
     mockAnswerableCall(buildActiveCall({ id: SECOND_CALL_ID, counterpart: UNKNOWN_CALLER }));

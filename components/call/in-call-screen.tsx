@@ -109,7 +109,7 @@ export function InCallScreen({ deviceCall }: { deviceCall: DeviceCall }): ReactE
 
   return (
     <CallStage className="bg-background" header={header} footer={footer}>
-      {secondCall && <SecondCallRow deviceCall={secondCall} />}
+      {secondCall && <SecondCallRow deviceCall={secondCall} canSwap={!call.transfer} />}
       <View className="grow items-center justify-center gap-1.5 py-2">
         {!isKeypadOpen && !isCrowded && (
           <View className={isCompact ? "mb-1" : "mb-3"}>
@@ -132,7 +132,7 @@ export function InCallScreen({ deviceCall }: { deviceCall: DeviceCall }): ReactE
           {counterpart.title}
         </Text>
         <CallStatus deviceCall={deviceCall} variant="heading" weight="medium" />
-        {call.isRecording && !isKeypadOpen && !warmTransfer && (
+        {call.isRecording && !deviceCall.isHeld && !isKeypadOpen && !warmTransfer && (
           <View className="mt-1.5 min-h-7 flex-row items-center gap-2 rounded-full bg-danger-tint px-3">
             <View className="size-2 rounded-full bg-danger-text" />
             <Text variant="secondary" weight="medium" color="danger-text">

@@ -13,8 +13,10 @@ import { describeCounterpart } from "@/lib/calls/call-summary";
 
 import { CallStatus } from "./call-status";
 
+type SecondCallRowProps = { deviceCall: DeviceCall; canSwap: boolean };
+
 /** The held one of two calls. */
-export function SecondCallRow({ deviceCall }: { deviceCall: DeviceCall }): ReactElement {
+export function SecondCallRow({ deviceCall, canSwap }: SecondCallRowProps): ReactElement {
   const { t } = useTranslation("calls");
   const { country } = useWorkspace();
   const { title, name, colorKey } = describeCounterpart(deviceCall.call, country);
@@ -34,6 +36,7 @@ export function SecondCallRow({ deviceCall }: { deviceCall: DeviceCall }): React
         icon="swap"
         className="bg-fill"
         label={t("actions.swap")}
+        disabled={!canSwap}
         onPress={() => setHeld(deviceCall.call.id, false)}
       />
     </Card>

@@ -170,6 +170,17 @@ describe("answering", () => {
     expect([listCallActions(CALL_ID), audio.connections.size]).toEqual([["answer", "hangup"], 0]);
   });
 
+  it("does not hang up the call that the user's other device won", async () => {
+    apiMock.onPost(`${CALL_PATH}/answer`).reply(async () => {
+      await endCall(CALL_ID);
+      return [409, buildErrorBody("call_already_answered")];
+    });
+    apiMock.onPost(`${CALL_PATH}/decline`).reply(200, buildActiveCall());
+    receiveCall(buildRingingCall());
+    await answerCall(CALL_ID);
+    expect(listCallActions(CALL_ID)).toEqual(["answer", "decline"]);
+  });
+
   it("returns the caller to routing when the audio never connects", async () => {
     audio.joinResult = "failed";
     await joinCall();
@@ -215,6 +226,21 @@ describe("two calls", () => {
 });
 
 describe("hold", () => {
+  it("stays on hold when the user takes a call on another device", async () => {
+    await joinCall();
+    receiveCall(buildActiveCall({ version: 3, state: "onHold" }));
+    await flushRequests();
+    expect([listCallActions(CALL_ID), findDeviceCall(CALL_ID)?.isHeld]).toEqual([["answer"], true]);
+  });
+
+  it("resumes when Resume is tapped before the hold's response", async () => {
+    await joinCall();
+    setHeld(CALL_ID, true);
+    setHeld(CALL_ID, false);
+    await flushRequests();
+    expect(findDeviceCall(CALL_ID)).toMatchObject({ isHeld: false, call: { state: "active" } });
+  });
+
   it("repeats a failed resume when the server is reachable again", async () => {
     await joinCall();
     setHeld(CALL_ID, true);

@@ -72,6 +72,16 @@ function applyHold(callId: string, isHeld: boolean): void {
   void synchronizeHold(callId);
 }
 
+/**
+ * Adopts a hold that this device did not request, which the server applies when the user takes
+ * another call. Resuming instead would hold that call, whose device would resume it in turn.
+ */
+export function adoptServerHold(callId: string): void {
+  const deviceCall = findDeviceCall(callId);
+  const isRequestInFlight = getRuntime().holdingCallIds.has(callId);
+  if (deviceCall?.legId && !deviceCall.isHeld && !isRequestInFlight) applyHold(callId, true);
+}
+
 /** Makes `callId` the call on screen and holds every other one. */
 export function selectCall(callId: string): void {
   for (const { call, isHeld } of getJoinedCalls()) {

@@ -81,7 +81,11 @@ async function joinCall(callId: string, requestLeg: () => Promise<JoinedCall>): 
   joiningCallIds.delete(callId);
 
   if (getUserId() !== userId) return;
-  if (leavingCallIds.has(callId)) await reportDeparture(callId, "hangup");
+  // A hang-up would end the call on the user's other device, if that one answered first.
+  const isAnsweredElsewhere =
+    result.status === "rejected" && hasErrorCode(result.reason, "call_already_answered");
+  const departure = isAnsweredElsewhere ? "decline" : "hangup";
+  if (leavingCallIds.has(callId)) await reportDeparture(callId, departure);
   else if (result.status === "fulfilled") connectLeg(result.value);
   else throw result.reason;
 }

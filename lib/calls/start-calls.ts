@@ -4,7 +4,14 @@ import type { SystemCallEvent } from "@/lib/platform/system-call-screen-types";
 import { setPlaybackSuspended } from "@/lib/playback/playback-store";
 import { retainSocket, subscribeToConnection, subscribeToServerEvent } from "@/lib/realtime";
 
-import { endCall, sendDigits, setHeld, setMuted, synchronizeHold } from "./call-controls";
+import {
+  adoptServerHold,
+  endCall,
+  sendDigits,
+  setHeld,
+  setMuted,
+  synchronizeHold,
+} from "./call-controls";
 import {
   answerCall,
   handleAudioState,
@@ -92,6 +99,7 @@ function reconcileCall(deviceCall: DeviceCall, previous: DeviceCall | undefined)
     getRuntime().systemCallScreen.reportConnected(call.id);
   }
   if (call === previous?.call) return;
+  if (call.state === "onHold" && previous?.call.state !== "onHold") adoptServerHold(call.id);
   void synchronizeHold(call.id);
   if (call.participants.some((leg) => leg.legId === legId && leg.state === "reconnecting")) {
     markReconnecting(call.id);
