@@ -20,7 +20,8 @@ ENDPOINT_FIELDS = {
     "context": "from-device",
     "identify_by": "username",
     "webrtc": "yes",
-    "allow": "!all,opus",
+    # The trunk carries G.711, so Opus would add a transcoder per call and no audio quality.
+    "allow": "!all,ulaw",
     "direct_media": "no",
     "allow_transfer": "no",
     "allow_subscribe": "no",
