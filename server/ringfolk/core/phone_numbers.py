@@ -1,12 +1,20 @@
+import re
 import unicodedata
 
 import phonenumbers
-from phonenumbers import PhoneNumber, PhoneNumberFormat, PhoneNumberType
+from phonenumbers import PhoneMetadata, PhoneNumber, PhoneNumberFormat, PhoneNumberType
 
 from ringfolk.core.errors import InvalidInputError
 
-# libphonenumber does not classify these crisis lines as emergency numbers.
-CRISIS_NUMBERS_BY_COUNTRY = {"US": {"988"}, "CA": {"988"}}
+# Mobile networks route these to emergency services in every country.
+UNIVERSAL_EMERGENCY_NUMBERS = ["112", "911"]
+# Crisis lines and rescue services that libphonenumber does not classify as emergency numbers.
+EXTRA_EMERGENCY_NUMBERS_BY_COUNTRY = {
+    "CA": ["988"],
+    "ES": ["061", "080", "091"],
+    "JP": ["118"],
+    "US": ["988"],
+}
 
 
 def remove_invisible_characters(text: str) -> str:
@@ -36,10 +44,19 @@ def parse_phone_number(text: str, country: str) -> str:
     return e164
 
 
+def build_emergency_pattern(country: str) -> str:
+    """Return the regular expression that fully matches the digits of `country`'s emergency numbers."""
+    alternatives = [*UNIVERSAL_EMERGENCY_NUMBERS, *EXTRA_EMERGENCY_NUMBERS_BY_COUNTRY.get(country, [])]
+    metadata = PhoneMetadata.short_metadata_for_region(country)
+    if metadata and metadata.emergency and metadata.emergency.national_number_pattern:
+        alternatives.append(metadata.emergency.national_number_pattern)
+    return "|".join(alternatives)
+
+
 def is_emergency_number(text: str, country: str) -> bool:
-    digits = phonenumbers.normalize_digits_only(text)
-    is_crisis_number = digits in CRISIS_NUMBERS_BY_COUNTRY.get(country, ())
-    return is_crisis_number or phonenumbers.is_emergency_number(digits, country)
+    return (
+        re.fullmatch(build_emergency_pattern(country), phonenumbers.normalize_digits_only(text)) is not None
+    )
 
 
 def parse_dial_target(text: str, country: str) -> str:

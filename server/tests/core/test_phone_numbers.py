@@ -31,6 +31,9 @@ def test_written_formats_give_one_e164(text):
         ("988", "US", "emergency_number"),
         ("999", "GB", "emergency_number"),
         ("112", "DE", "emergency_number"),
+        ("061", "ES", "emergency_number"),
+        ("911", "GB", "emergency_number"),
+        ("9115", "US", "invalid_phone_number"),
         ("900-555-0142", "US", "premium_rate_number"),
     ],
 )
