@@ -1,16 +1,22 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
+import { router } from "expo-router";
 import { Platform } from "react-native";
 
 import { signOut } from "@/lib/auth";
 import { createSystemNotifications } from "@/lib/platform/notifications";
+import { retainSocket } from "@/lib/realtime";
 import { getVoipToken } from "@/modules/voip-push";
 import { apiMock, getRequestBodies } from "@/test/api-mock";
-import { renderScreen } from "@/test/render";
+import { buildCurrentUser } from "@/test/factories/accounts";
+import { buildThread } from "@/test/factories/threads";
+import { fakeSocket } from "@/test/fakes/socket-client";
+import { renderScreen, TEST_TOKEN } from "@/test/render";
 
 import { NotificationSession } from "./notification-session";
 
 jest.mock("@/lib/media");
+jest.mock("socket.io-client", () => jest.requireActual("@/test/fakes/socket-client"));
 jest.mock("@/modules/voip-push", () => ({
   getVoipToken: jest.fn(),
   addVoipTokenListener: () => () => {},
@@ -21,9 +27,11 @@ jest.mock("expo-notifications", () => ({
   addPushTokenListener: jest.fn(() => ({ remove() {} })),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: async () => ({ data: "alert-token" }),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -54,6 +62,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(getVoipToken).mockResolvedValue(null);
   nativeModule.getLastNotificationResponse.mockReturnValue(null);
+  nativeModule.getPresentedNotificationsAsync.mockResolvedValue([]);
   apiMock.onPost("/device-tokens").reply(204);
   apiMock.onGet("/threads/unread-counts").reply(200, { total: 4, numbers: [] });
 });
@@ -126,13 +135,70 @@ test("the badge shows the unread count", async () => {
   await waitFor(() => expect(nativeModule.setBadgeCountAsync).toHaveBeenLastCalledWith(4));
 });
 
+test("a count of 0 clears the badge on iOS, and is not sent on Android", () => {
+  createSystemNotifications().setBadgeCount(0);
+
+  expect(nativeModule.setBadgeCountAsync.mock.calls).toEqual(Platform.OS === "ios" ? [[0]] : []);
+});
+
+describe("delivered notifications", () => {
+  const DATA_BY_IDENTIFIER = {
+    text: { type: "message", threadId: "t1" },
+    assignment: { type: "assignment", threadId: "t1" },
+    otherText: { type: "message", threadId: "t2" },
+    ring: {},
+  };
+  let releaseSocket: () => void;
+
+  function listDismissedIdentifiers(): string[] {
+    return nativeModule.dismissNotificationAsync.mock.calls.map(([identifier]) => identifier);
+  }
+
+  function receiveThread(unreadBy: string[]): Promise<void> {
+    const thread = buildThread({ id: "t1", unreadBy });
+    return act(async () => fakeSocket.receiveEvent("thread:updated", thread));
+  }
+
+  beforeEach(async () => {
+    nativeModule.getPresentedNotificationsAsync.mockResolvedValue(
+      Object.entries(DATA_BY_IDENTIFIER).map(
+        ([identifier, data]) =>
+          ({ request: { identifier, content: { data } } }) as Notifications.Notification,
+      ),
+    );
+    await renderSession();
+    releaseSocket = retainSocket(TEST_TOKEN);
+  });
+
+  afterEach(() => releaseSocket());
+
+  test("opening a thread dismisses all of its notifications", async () => {
+    await act(async () => router.navigate("/threads/t1"));
+
+    expect(listDismissedIdentifiers()).toEqual(["text", "assignment"]);
+  });
+
+  test("a thread that is read elsewhere keeps only its assignment", async () => {
+    await receiveThread([]);
+
+    expect(listDismissedIdentifiers()).toEqual(["text"]);
+  });
+
+  test("an unread thread keeps its notifications", async () => {
+    await receiveThread([buildCurrentUser().id]);
+
+    expect(listDismissedIdentifiers()).toEqual([]);
+  });
+});
+
 test("sign-out clears the badge and the notifications", async () => {
-  await renderSession();
+  const { services } = await renderSession();
+  const setBadgeCount = jest.spyOn(services.notifications, "setBadgeCount");
 
   await act(signOut);
   screen.unmount();
 
-  expect(nativeModule.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
+  expect(setBadgeCount).toHaveBeenLastCalledWith(0);
   expect(nativeModule.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 

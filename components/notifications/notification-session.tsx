@@ -5,7 +5,13 @@ import { useTranslation } from "react-i18next";
 import { showToast } from "@/components/ui/toast";
 import { useSessionStore } from "@/lib/auth";
 import { startPushRegistration } from "@/lib/notifications/push-registration";
-import { getNotificationHref, isNotificationRedundant } from "@/lib/notifications/targets";
+import {
+  getNotificationHref,
+  isActivityNotification,
+  isNotificationRedundant,
+  isThreadOpen,
+} from "@/lib/notifications/targets";
+import { useIsForeground } from "@/lib/query";
 import { subscribeToServerEvent } from "@/lib/realtime";
 import { useServices } from "@/lib/services";
 import { useUnreadCounts } from "@/lib/threads";
@@ -15,6 +21,8 @@ export function NotificationSession(): null {
   const { t } = useTranslation("notifications");
   const { notifications } = useServices();
   const pathname = usePathname();
+  const isForeground = useIsForeground();
+  const userId = useSessionStore(({ user }) => user?.id);
   const unreadCount = useUnreadCounts().total;
 
   useEffect(() => startPushRegistration(notifications), [notifications]);
@@ -40,6 +48,22 @@ export function NotificationSession(): null {
         });
       }),
     [notifications, pathname, t],
+  );
+
+  useEffect(() => {
+    if (isForeground) notifications.dismissMatching((target) => isThreadOpen(target, pathname));
+  }, [isForeground, notifications, pathname]);
+
+  // A thread also becomes read on another device, and by a teammate's reply.
+  useEffect(
+    () =>
+      subscribeToServerEvent("thread:updated", ({ id, unreadBy }) => {
+        if (unreadBy.some((unreadUserId) => unreadUserId === userId)) return;
+        notifications.dismissMatching(
+          (target) => target.threadId === id && isActivityNotification(target),
+        );
+      }),
+    [notifications, userId],
   );
 
   useEffect(

@@ -16,5 +16,7 @@ export interface SystemNotifications {
   /** Presents a notification from the socket, on a platform that receives no pushes. */
   showNotification(notification: AppNotification): void;
   setBadgeCount(count: number): void;
+  /** Removes the delivered notifications that match `predicate`. A ring is never one of them. */
+  dismissMatching(predicate: (target: NotificationTarget) => boolean): void;
   dismissAll(): void;
 }

@@ -21,8 +21,8 @@ const pushDataSchema = z.object({
 });
 
 /** Returns null for another kind of notification, such as a ringing call. */
-function parseTarget(response: Notifications.NotificationResponse): NotificationTarget | null {
-  const { data } = pushDataSchema.safeParse(response.notification.request.content.data);
+function parseTarget({ request }: Notifications.Notification): NotificationTarget | null {
+  const { data } = pushDataSchema.safeParse(request.content.data);
   return data ? { kind: data.type, threadId: data.threadId, callId: data.callId ?? null } : null;
 }
 
@@ -40,6 +40,15 @@ async function createChannel(): Promise<void> {
     name: i18next.t("channelName", { ns: "notifications" }),
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+async function dismissMatching(predicate: (target: NotificationTarget) => boolean): Promise<void> {
+  for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+    const target = parseTarget(notification);
+    if (target && predicate(target)) {
+      await Notifications.dismissNotificationAsync(notification.request.identifier);
+    }
+  }
 }
 
 export function createSystemNotifications(): SystemNotifications {
@@ -88,7 +97,7 @@ export function createSystemNotifications(): SystemNotifications {
 
     subscribeToTaps(listener) {
       function reportTap(response: Notifications.NotificationResponse | null): void {
-        const target = response && parseTarget(response);
+        const target = response && parseTarget(response.notification);
         if (!target) return;
         Notifications.clearLastNotificationResponse();
         listener(target);
@@ -101,7 +110,12 @@ export function createSystemNotifications(): SystemNotifications {
     // A phone in the background receives the notification as a push.
     showNotification() {},
 
-    setBadgeCount: (count) => void Notifications.setBadgeCountAsync(count),
+    setBadgeCount(count) {
+      // On Android, a count of 0 cancels every notification of the app, a ringing call's too.
+      if (count > 0 || Platform.OS === "ios") void Notifications.setBadgeCountAsync(count);
+    },
+
+    dismissMatching: (predicate) => void dismissMatching(predicate),
     dismissAll: () => void Notifications.dismissAllNotificationsAsync(),
   };
 }

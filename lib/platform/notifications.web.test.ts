@@ -48,3 +48,16 @@ test("a click reports the notification's target", () => {
 
   expect(onTap).toHaveBeenCalledWith(TARGET);
 });
+
+test.each([
+  ["thread-1", 1],
+  ["thread-2", 0],
+])("dismissing %s closes %i notifications of thread-1", (dismissedThreadId, expectedCount) => {
+  installBrowserGlobals("granted", false);
+  const notifications = createSystemNotifications();
+  notifications.showNotification(NOTIFICATION);
+
+  notifications.dismissMatching(({ threadId }) => threadId === dismissedThreadId);
+
+  expect(BrowserNotification.mock.results[0]?.value.close).toHaveBeenCalledTimes(expectedCount);
+});

@@ -6,6 +6,11 @@ import type {
   SystemNotifications,
 } from "./notifications-types";
 
+interface Delivery {
+  notification: Notification;
+  target: NotificationTarget;
+}
+
 function getPermission(): NotificationPermission {
   if (!("Notification" in window)) return "unsupported";
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
@@ -14,7 +19,15 @@ function getPermission(): NotificationPermission {
 /** A browser notifies only while the page is open, and shows the badge count in the title. */
 export function createSystemNotifications(): SystemNotifications {
   const tapListeners = new Set<(target: NotificationTarget) => void>();
-  const notificationsByThreadId = new Map<string, Notification>();
+  const deliveriesByThreadId = new Map<string, Delivery>();
+
+  function dismissMatching(predicate: (target: NotificationTarget) => boolean): void {
+    for (const { notification, target } of deliveriesByThreadId.values()) {
+      if (!predicate(target)) continue;
+      notification.close();
+      deliveriesByThreadId.delete(target.threadId);
+    }
+  }
 
   return {
     getPermission: async () => getPermission(),
@@ -33,7 +46,7 @@ export function createSystemNotifications(): SystemNotifications {
 
     showNotification({ title, body, ...target }) {
       if (getPermission() !== "granted" || document.hasFocus()) return;
-      notificationsByThreadId.get(target.threadId)?.close();
+      deliveriesByThreadId.get(target.threadId)?.notification.close();
       try {
         // The tag merges the notifications of several open tabs.
         const notification = new Notification(title, { body, tag: target.threadId });
@@ -42,7 +55,7 @@ export function createSystemNotifications(): SystemNotifications {
           notification.close();
           tapListeners.forEach((listener) => listener(target));
         };
-        notificationsByThreadId.set(target.threadId, notification);
+        deliveriesByThreadId.set(target.threadId, { notification, target });
       } catch {
         // Chrome for Android shows notifications only through a service worker, and throws here.
       }
@@ -53,9 +66,7 @@ export function createSystemNotifications(): SystemNotifications {
       document.title = count > 0 ? `(${count}) ${appName}` : appName;
     },
 
-    dismissAll() {
-      notificationsByThreadId.forEach((notification) => notification.close());
-      notificationsByThreadId.clear();
-    },
+    dismissMatching,
+    dismissAll: () => dismissMatching(() => true),
   };
 }

@@ -13,6 +13,7 @@ export function createFakeNotifications(
     subscribeToTaps: jest.fn((_listener) => () => {}),
     showNotification: jest.fn(),
     setBadgeCount: jest.fn(),
+    dismissMatching: jest.fn(),
     dismissAll: jest.fn(),
   };
 }
