@@ -121,6 +121,12 @@ def end_user_calls(user: User, number_ids: Collection[UUID]) -> None:
         advance_call(call, events.MemberLostAccess(user.id))
 
 
+def stop_number_recordings(number_id: UUID) -> None:
+    """Stop recording the live calls of a number that no longer permits it."""
+    for call in lock_calls(filter_live_calls().filter(number_id=number_id)):
+        advance_call(call, events.RecordingDisabled())
+
+
 @transaction.atomic
 def _advance(user: User, call_id: UUID, event: events.MemberEvent) -> Call:
     call = lock_visible_call(user, call_id)

@@ -5,7 +5,7 @@ from django.db import IntegrityError, transaction
 
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_member_ids, get_workspace
-from ringfolk.calls.services import end_user_calls
+from ringfolk.calls.services import end_user_calls, stop_number_recordings
 from ringfolk.core.errors import ConflictError, InvalidInputError
 from ringfolk.core.phone_numbers import parse_phone_number
 from ringfolk.events.publisher import publish_event
@@ -70,6 +70,8 @@ def update_number(number: PhoneNumber, changes: dict[str, Any]) -> None:
     for field_name in changes.keys() - {"shared_with", "routing_flow_id"}:
         setattr(number, field_name, changes[field_name])
     number.save()
+    if changes.get("recording_enabled") is False:
+        stop_number_recordings(number.id)
     if "shared_with" in changes:
         share_number(number, changes["shared_with"])
     if "routing_flow_id" in changes:

@@ -2,6 +2,7 @@ import pytest
 
 from dev.speech.fakes import FakeSummarizer, FakeTranscriber
 from dev.voice.gateway import FakeVoiceGateway
+from dev.voice.simulator import process_pending_work
 from ringfolk.calls.models import Recording
 from ringfolk.calls.speech import run_speech_job
 from ringfolk.calls.tasks import enqueue_due_speech_jobs, process_recording
@@ -28,6 +29,26 @@ def get_job_states(call):
 def test_recording_starts_at_answer_with_a_notice_to_both(call, member):
     assert call.get()["isRecording"]
     assert call.get_leg(member).prompts == call.get_leg(CUSTOMER_E164).prompts == ["recording_notice"]
+
+
+def test_notice_that_hold_interrupts_is_played_again(call, clock, member_client):
+    clock.advance(1)
+    call.perform(member_client, "hold")
+
+    call.perform(member_client, "resume")
+
+    assert call.get_party()["prompts"] == ["recording_notice", "recording_notice"]
+
+
+def test_disabling_recording_stops_a_running_recording(call, clock, number, admin_client):
+    clock.advance(5)
+    admin_client.patch(f"/api/numbers/{number.id}", {"recordingEnabled": False})
+    process_pending_work()
+    clock.advance(20)
+
+    call.simulate("hangup")
+
+    assert call.get()["recording"]["durationSec"] == 5
 
 
 def test_outbound_recording_starts_when_the_customer_answers(line, recorded_number, clock, member_client):

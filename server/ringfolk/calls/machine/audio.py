@@ -1,11 +1,16 @@
 """Derives what each leg must hear from the call's state, and sends the commands that differ."""
 
+from datetime import timedelta
+
 from ringfolk.calls.choices import LegState, LiveTransferState
 from ringfolk.calls.machine import commands
 from ringfolk.calls.machine.state import Audio, CallMachine, Leg
 from ringfolk.calls.machine.transition import Transition
 from ringfolk.gateways.voice import Prompt
 from ringfolk.routing.engine import Stage
+
+# The length of `recording_notice.wav`, rounded up.
+NOTICE_DURATION = timedelta(seconds=3)
 
 
 def update_audio(transition: Transition) -> None:
@@ -42,6 +47,8 @@ def _get_expected_audio(machine: CallMachine, leg: Leg) -> Audio:
 def _set_audio(transition: Transition, leg: Leg, audio: Audio) -> None:
     machine = transition.machine
     leg.audio = audio
+    if leg.notice_ends_at and leg.notice_ends_at > transition.context.now:
+        leg.notice_ends_at = None
     if audio == Audio.RINGBACK:
         transition.send(commands.StartRingback(leg.id))
     elif audio == Audio.HOLD_MUSIC:
@@ -62,10 +69,10 @@ def _start_capture(transition: Transition, legs: list[Leg]) -> None:
         transition.send(commands.ResumeRecording(machine.call_recording_id))
     machine.has_recording = machine.is_capturing = True
 
-    if not all(leg.has_heard_notice for leg in legs):
+    if not all(leg.notice_ends_at for leg in legs):
         playback_id = machine.generate_id()
         transition.send(
             commands.Announce(machine.conversation_bridge_id, playback_id, Prompt.RECORDING_NOTICE)
         )
         for leg in legs:
-            leg.has_heard_notice = True
+            leg.notice_ends_at = transition.context.now + NOTICE_DURATION

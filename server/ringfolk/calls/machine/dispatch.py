@@ -36,6 +36,8 @@ def apply_event(machine: CallMachine, event: events.CallEvent, context: Context)
         _start_inbound_call(transition, event)
     elif isinstance(event, events.DeadlineReached):
         _handle_deadline(transition)
+    elif isinstance(event, events.RecordingDisabled):
+        transition.machine.is_recording_requested = False
     update_audio(transition)
     # A dial fails while the trunk is unreachable, and its retries delay the commands after it.
     transition.gateway_commands.sort(key=lambda command: isinstance(command, commands.Dial))

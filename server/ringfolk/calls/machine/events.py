@@ -85,6 +85,11 @@ class DeadlineReached:
     pass
 
 
+@dataclass(frozen=True)
+class RecordingDisabled:
+    """An admin turned off `recording_enabled` on the call's number."""
+
+
 MemberEvent = (
     OutboundCallPlaced
     | MemberAnswered
@@ -97,4 +102,6 @@ MemberEvent = (
     | TransferConfirmed
     | TransferCanceled
 )
-CallEvent = InboundCallStarted | MemberEvent | LegEvent | VoicemailMeasured | DeadlineReached
+CallEvent = (
+    InboundCallStarted | MemberEvent | LegEvent | VoicemailMeasured | DeadlineReached | RecordingDisabled
+)

@@ -64,7 +64,7 @@ def _answer(transition: Transition, user_id: UUID, session_id: UUID) -> None:
 def _rejoin(transition: Transition, previous_leg: Leg, leg: Leg) -> None:
     machine = transition.machine
     transition.send(commands.HangUp(previous_leg.id))
-    leg.has_heard_notice = previous_leg.has_heard_notice
+    leg.notice_ends_at = previous_leg.notice_ends_at
     if previous_leg is machine.handler:
         machine.handler = leg
     else:

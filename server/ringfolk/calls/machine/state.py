@@ -44,7 +44,8 @@ class Leg:
     e164: str | None = None
     deadline_at: datetime | None = None
     audio: Audio = Audio.NONE
-    has_heard_notice: bool = False
+    # When the recording notice ends for this leg. None until it starts, and again if it is interrupted.
+    notice_ends_at: datetime | None = None
     # When the other party of a warm transfer left this leg alone with the customer, on this server's clock.
     peer_left_at: datetime | None = None
 
