@@ -37,6 +37,7 @@ ROOT_URLCONF = "dev.urls"
 BODY_LIMIT_BYTES_BY_PATH["/dev/messages"] = 25 * MEGABYTE
 RATE_LIMITS["code_request_per_client"] = (100_000, 900)
 RATE_LIMITS["code_attempt_per_client"] = (100_000, 900)
+RATE_LIMITS["message_per_member"] = (100_000, 3600)
 
 EMAIL_BACKEND = "dev.mail.backend.FakeEmailBackend"
 DEFAULT_FROM_EMAIL = "Ringfolk <hello@ringfolk.example>"

@@ -26,6 +26,7 @@ from ringfolk.calls.selectors import (
 from ringfolk.calls.transitions import advance_call, lock_calls, lock_visible_call
 from ringfolk.core.errors import ConflictError, InvalidInputError, UnavailableError
 from ringfolk.core.phone_numbers import parse_dial_target
+from ringfolk.core.rate_limits import enforce_rate_limit
 from ringfolk.gateways.voice import DeviceCredentials, LegEndCause, LegEnded, VoiceGatewayError
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import can_access_number, get_visible_number, require_active_number
@@ -54,6 +55,7 @@ def place_call(session: Session, *, client_id: str, number_id: UUID, to_e164: st
         if call := Call.objects.filter(placed_by=user, client_id=client_id).first():
             event = events.MemberAnswered(user.id, session.id)
         else:
+            enforce_rate_limit("dial_per_member", str(user.id))
             call = _create_outbound_call(user, number, client_id, to_e164)
             event = events.OutboundCallPlaced(user.id, session.id)
         call, _ = _advance_as_current_call(user, call.id, event)
@@ -99,6 +101,8 @@ def transfer_call(
     event = events.TransferRequested(
         user.id, kind, to_user_id, _parse_target(to_e164, number) if to_e164 else None
     )
+    if to_e164:
+        enforce_rate_limit("dial_per_member", str(user.id))
     if kind == "warm":
         return _advance_as_current_call(user, call_id, event)
     with transaction.atomic():

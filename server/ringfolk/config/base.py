@@ -3,8 +3,17 @@
 from pathlib import Path
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
+
+
+def get_required(name: str) -> str:
+    value: str = env.str(name, "").strip()
+    if not value:
+        raise ImproperlyConfigured(f"Set the {name} environment variable.")
+    return value
+
 
 BASE_DIRECTORY = Path(__file__).resolve().parents[2]
 
@@ -37,7 +46,7 @@ TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP
 TIME_ZONE = "UTC"
 USE_I18N = False
 
-DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES = {"default": env.db_url_config(get_required("DATABASE_URL"))}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
@@ -46,7 +55,7 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = get_required("REDIS_URL")
 REDIS_TIMEOUT_SECONDS = 1
 # Redis pub/sub ignores the database number, so the channel name separates environments.
 SOCKET_CHANNEL = f"ringfolk:{DATABASES['default']['NAME']}"
@@ -89,6 +98,9 @@ RATE_LIMITS = {
     "code_attempt_per_address": (15, 3600),
     "code_attempt_per_client": (60, 900),
     "invite_per_workspace": (100, 86400),
+    "message_per_member": (600, 3600),
+    "dial_per_member": (120, 3600),
+    "upload_per_member": (1000, 86400),
 }
 
 NUMBER_INVENTORY = "ringfolk.numbers.inventory.DatabaseInventory"
@@ -115,7 +127,7 @@ TRANSCRIPTION_URL: str
 TURN_SECRET: str
 TURN_URLS: list[str]
 
-CORS_EXPOSE_HEADERS = ["Content-Disposition", "Content-Range", "Retry-After"]
+CORS_EXPOSE_HEADERS = ["Content-Disposition", "Content-Range"]
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["ringfolk.accounts.authentication.SessionTokenAuthentication"],
@@ -146,7 +158,13 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"}},
+    "formatters": {
+        "plain": {
+            "class": "ringfolk.core.log_formatter.RedactingFormatter",
+            "format": "{asctime} {levelname} {name} {message}",
+            "style": "{",
+        }
+    },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {

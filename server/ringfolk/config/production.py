@@ -2,21 +2,15 @@
 
 import json
 from pathlib import Path
+from urllib.parse import urlsplit
 
 from django.core.exceptions import ImproperlyConfigured
 
 from ringfolk.config.base import *  # noqa: F403
-from ringfolk.config.base import env
+from ringfolk.config.base import env, get_required
 
 DISABLED = "disabled"
 MIN_SECRET_KEY_LENGTH = 32
-
-
-def get_required(name: str) -> str:
-    value: str = env.str(name, "").strip()
-    if not value:
-        raise ImproperlyConfigured(f"Set the {name} environment variable.")
-    return value
 
 
 def is_enabled(name: str) -> bool:
@@ -29,7 +23,10 @@ if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
     raise ImproperlyConfigured(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
 
 PUBLIC_URL = get_required("PUBLIC_URL").rstrip("/")
-ALLOWED_HOSTS = [env.url("PUBLIC_URL").hostname, "127.0.0.1", "localhost"]
+public_url_parts = urlsplit(PUBLIC_URL)
+if public_url_parts.scheme not in {"http", "https"} or public_url_parts.path or not public_url_parts.hostname:
+    raise ImproperlyConfigured(f"PUBLIC_URL must be an origin with a scheme and no path, got {PUBLIC_URL!r}.")
+ALLOWED_HOSTS = [public_url_parts.hostname, "127.0.0.1", "localhost"]
 SOCKET_ALLOWED_ORIGINS = [PUBLIC_URL]
 MEDIA_ROOT = get_required("MEDIA_ROOT")
 WORKSPACE_CREATORS = get_required("WORKSPACE_CREATORS").split(",")

@@ -12,6 +12,7 @@ from django.utils import timezone
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_workspace
 from ringfolk.core.errors import InvalidInputError, PayloadTooLargeError
+from ringfolk.core.rate_limits import enforce_rate_limit
 from ringfolk.media.inspection import inspect_picture, normalize_filename, normalize_mime
 from ringfolk.media.models import Media, MediaKind
 
@@ -57,6 +58,7 @@ def store_upload(user: User, file: UploadedFile) -> Media:
         raise PayloadTooLargeError(
             "payload_too_large", f"file has {file.size} bytes; the limit is {MAX_UPLOAD_BYTES}."
         )
+    enforce_rate_limit("upload_per_member", str(user.id))
     return store_media(
         file,
         workspace_id=get_workspace(user).id,

@@ -10,6 +10,7 @@ from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_workspace
 from ringfolk.core.errors import ConflictError, InvalidInputError, NotFoundError
 from ringfolk.core.loops import notify_channel
+from ringfolk.core.rate_limits import enforce_rate_limit
 from ringfolk.media.models import Media
 from ringfolk.media.serializers import describe_media
 from ringfolk.media.services import attach_uploads
@@ -68,6 +69,7 @@ def retry_message(user: User, message_id: UUID) -> Message:
     message = messages.get()
     if message.status == MessageStatus.FAILED:
         _require_sendable(get_thread_details(thread))
+        enforce_rate_limit("message_per_member", str(user.id))
         # A group message that stopped partway resumes with the recipients who do not have it. Any other
         # starts over, and late receipts for the failed attempt must not affect it.
         if message.provider_id is not None or len(thread.counterpart_e164s) == 1:
@@ -97,6 +99,7 @@ def _find_sent_message(user: User, client_id: str) -> Message | None:
 def _create_message(user: User, change: ThreadChange, draft: MessageDraft) -> Message:
     _validate_draft(draft)
     _require_sendable(change.details)
+    enforce_rate_limit("message_per_member", str(user.id))
     attachments = attach_uploads(user, draft.media_keys, change.thread.number_id)
     _validate_total_size(attachments)
     message = Message(

@@ -6,6 +6,8 @@ from django.core.exceptions import ImproperlyConfigured
 from django.urls import Resolver404, resolve
 
 REQUIRED_VARIABLES = {
+    "DATABASE_URL": "postgresql:///ringfolk",
+    "REDIS_URL": "redis://127.0.0.1:6379/0",
     "SECRET_KEY": "k" * 50,
     "PUBLIC_URL": "https://phone.example",
     "MEDIA_ROOT": "/var/lib/ringfolk/media",
@@ -50,6 +52,12 @@ def test_empty_variable_is_named(load_settings, name):
 def test_short_secret_key_is_refused(load_settings):
     with pytest.raises(ImproperlyConfigured, match="SECRET_KEY"):
         load_settings(SECRET_KEY="development-only")
+
+
+@pytest.mark.parametrize("public_url", ["phone.example", "phone.example:443", "https://phone.example/app"])
+def test_public_url_that_is_not_an_origin_is_refused(load_settings, public_url):
+    with pytest.raises(ImproperlyConfigured, match="PUBLIC_URL"):
+        load_settings(PUBLIC_URL=public_url)
 
 
 def test_enabled_service_requires_its_other_variables(load_settings):
