@@ -60,7 +60,7 @@ function createProxy(): BackgroundProcess {
   const directory = createWorkDirectory("nginx");
   const site = readDeployFile("nginx/ringfolk.conf")
     .replaceAll("/etc/ringfolk/tls", process.env.TLS_DIRECTORY ?? "")
-    .replace("/var/log/nginx", directory)
+    .replaceAll("/var/log/nginx", directory)
     .replace("/opt/ringfolk/dist", path.join(REPOSITORY, "build/telephony/web"));
   const temporaryPaths = ["client_body", "fastcgi", "proxy", "scgi", "uwsgi"].map(
     (name) => `${name}_temp_path ${directory}/${name};`,
