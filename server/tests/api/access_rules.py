@@ -45,6 +45,9 @@ OPERATIONS_BY_RULE = {
 }
 RULE_BY_OPERATION = {name: rule for rule, names in OPERATIONS_BY_RULE.items() for name in names.split()}
 
+ROUTES_OUTSIDE_SCHEMA = {"/api/carrier/mm7", "/api/greetings/audio/{key}/{signature}.wav"}
+"""The carrier's credentials and a signature protect these; the gateway and routing tests check them."""
+
 # The status of each refusal, by rule. A rule that is absent allows the request.
 UNAUTHENTICATED = {rule: 401 for rule in Rule if rule != Rule.PUBLIC}
 REFUSALS_BY_CALLER = {

@@ -1,12 +1,21 @@
 """Calls every operation of the OpenAPI file as each kind of caller."""
 
+import re
+
 import pytest
 from django.utils.module_loading import autodiscover_modules
 
 from dev.push.models import SentPush
+from ringfolk.config.urls import urlpatterns
 from ringfolk.events.publisher import EVENTS_BY_NAME
 from ringfolk.threads.typing import publish_typing
-from tests.api.access_rules import NUMBER_EVENTS, REFUSALS_BY_CALLER, RULE_BY_OPERATION, WORKSPACE_EVENTS
+from tests.api.access_rules import (
+    NUMBER_EVENTS,
+    REFUSALS_BY_CALLER,
+    ROUTES_OUTSIDE_SCHEMA,
+    RULE_BY_OPERATION,
+    WORKSPACE_EVENTS,
+)
 from tests.api.helpers import roll_back_afterwards, validate_response
 from tests.api.scenario import PRIVATE_TEXT, create_scenario, load_operations, send_request
 from tests.helpers import JsonClient, assert_error, create_client
@@ -34,7 +43,7 @@ def clients(scenario, admin_client, removed_client, foreign_admin, unshared_memb
 
 
 def call_every_operation(client, scenario):
-    """Each request meets the same data. `deleteWorkspace` is last, because no rollback restores files."""
+    """Each request meets the same data. Deletions are last, because no rollback restores files."""
     responses = {}
     for operation_id in sorted(load_operations(), key=lambda name: name.startswith("delete")):
         with roll_back_afterwards():
@@ -44,6 +53,16 @@ def call_every_operation(client, scenario):
 
 def test_every_operation_has_access_rule():
     assert RULE_BY_OPERATION.keys() == load_operations().keys()
+
+
+def test_every_route_is_in_schema_or_listed():
+    paths = {
+        re.sub(r"<\w+:(\w+)>", r"{\1}", f"/{app.pattern}{route.pattern}")
+        for app in urlpatterns
+        for route in app.url_patterns
+    }
+
+    assert paths - {operation.path for operation in load_operations().values()} == ROUTES_OUTSIDE_SCHEMA
 
 
 @pytest.mark.parametrize("caller", REFUSALS_BY_CALLER)
