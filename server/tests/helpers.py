@@ -1,3 +1,4 @@
+import time
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
 from threading import Barrier
@@ -25,6 +26,15 @@ def create_client(user):
 
 def assert_error(response, expected_status, expected_code):
     assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+
+
+def wait_until(condition, timeout_seconds=30):
+    """Poll `condition` and return its first truthy result."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := condition()):
+        assert time.monotonic() < deadline, f"The condition was not met within {timeout_seconds} s."
+        time.sleep(0.02)
+    return result
 
 
 def run_concurrently(functions):

@@ -3,20 +3,10 @@
 import asyncio
 import socket
 import threading
-import time
 from contextlib import contextmanager
 
 from hypercorn.asyncio import serve
 from hypercorn.config import Config
-
-
-def wait_until(condition, timeout_seconds=30):
-    """Poll `condition` and return its first truthy result."""
-    deadline = time.monotonic() + timeout_seconds
-    while not (result := condition()):
-        assert time.monotonic() < deadline, f"The condition was not met within {timeout_seconds} s."
-        time.sleep(0.02)
-    return result
 
 
 @contextmanager

@@ -27,15 +27,15 @@ HISTORY_VOICEMAILS = [samples.DRAIN_CLEANING_VOICEMAIL, samples.BASEMENT_VOICEMA
 
 def seed_calls(team: DemoTeam) -> None:
     main, mailer, emergency = map(CallWriter, (team.main_number, team.mailer_number, team.emergency_number))
-    everyone = [team.alex, team.dana, team.marcus, team.priya, team.tom]
-    _seed_history(team, [main] * 6 + [mailer] * 3 + [emergency], everyone)
+    members = [team.alex, team.dana, team.marcus, team.priya, team.tom]
+    _seed_history(team, [main] * 6 + [mailer] * 3 + [emergency], members)
 
     def get_past_time(hours: int, minutes: int) -> datetime:
         return timezone.now() - timedelta(hours=hours, minutes=minutes)
 
     voicemails = [
-        (emergency, customers.VICTOR, get_past_time(26, 36), samples.BOILER_VOICEMAIL, everyone),
-        (main, customers.HELEN, get_past_time(21, 1), samples.INVOICE_VOICEMAIL, everyone),
+        (emergency, customers.VICTOR, get_past_time(26, 36), samples.BOILER_VOICEMAIL, members),
+        (main, customers.HELEN, get_past_time(21, 1), samples.INVOICE_VOICEMAIL, members),
         (emergency, customers.UNKNOWN_CALLER, get_past_time(2, 53), samples.BASEMENT_VOICEMAIL, []),
         (mailer, customers.NORA, get_past_time(1, 26), samples.DRAIN_CLEANING_VOICEMAIL, []),
     ]
@@ -63,7 +63,7 @@ def seed_calls(team: DemoTeam) -> None:
     Note.objects.filter(thread=recorded_call.thread, author=team.marcus).update(call_id=recorded_call.id)
 
 
-def _seed_history(team: DemoTeam, writers: list[CallWriter], everyone: list[User]) -> None:
+def _seed_history(team: DemoTeam, writers: list[CallWriter], members: list[User]) -> None:
     generator = random.Random(2)
     now = timezone.localtime(timezone=ZoneInfo(team.workspace.timezone))
     calls = []
@@ -75,7 +75,7 @@ def _seed_history(team: DemoTeam, writers: list[CallWriter], everyone: list[User
                 calls.append(_build_random_call(generator, generator.choice(writers), started_at, days_ago))
     for call in Call.objects.bulk_create(calls):
         if call.state == CallState.VOICEMAIL:
-            add_voicemail(call, generator.choice(HISTORY_VOICEMAILS), everyone)
+            add_voicemail(call, generator.choice(HISTORY_VOICEMAILS), members)
     latest_calls = {call.thread_id: call for call in sorted(calls, key=lambda call: call.started_at)}
     for call in latest_calls.values():
         show_in_thread(call)

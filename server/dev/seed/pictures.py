@@ -21,16 +21,18 @@ class Canvas:
         self.draw = ImageDraw.Draw(self.image)
 
     def fill_box(self, box: Box, color: str, radius: float = 0) -> None:
-        self.draw.rounded_rectangle(_scale(box), radius * PIXELS_PER_UNIT, fill=color)
+        self.draw.rounded_rectangle(_scale_coordinates(box), radius * PIXELS_PER_UNIT, fill=color)
 
     def fill_ellipse(self, box: Box, color: str) -> None:
-        self.draw.ellipse(_scale(box), fill=color)
+        self.draw.ellipse(_scale_coordinates(box), fill=color)
 
     def draw_line(self, points: Box, color: str, width: float) -> None:
-        self.draw.line(_scale(points), fill=color, width=round(width * PIXELS_PER_UNIT), joint="curve")
+        self.draw.line(
+            _scale_coordinates(points), fill=color, width=round(width * PIXELS_PER_UNIT), joint="curve"
+        )
 
     def draw_drop(self, x: float, y: float) -> None:
-        self.draw.polygon(_scale([x, y, x - 2.7, y + 5.7, x + 2.7, y + 5.7]), fill=WATER)
+        self.draw.polygon(_scale_coordinates([x, y, x - 2.7, y + 5.7, x + 2.7, y + 5.7]), fill=WATER)
         self.fill_ellipse([x - 3, y + 4, x + 3, y + 10], WATER)
 
     def encode_png(self) -> bytes:
@@ -74,8 +76,8 @@ def draw_pressure_gauge() -> bytes:
     canvas.draw_line([50, 60, 50, 78], "#c9a24b", 8)
     canvas.fill_ellipse([21, 8, 79, 66], STEEL)
     canvas.fill_ellipse([25, 12, 75, 62], "#fbfaf6")
-    canvas.draw.arc(_scale([29, 16, 71, 58]), 140, 320, "#57a773", 3 * PIXELS_PER_UNIT)
-    canvas.draw.arc(_scale([29, 16, 71, 58]), 320, 40, "#d2453b", 3 * PIXELS_PER_UNIT)
+    canvas.draw.arc(_scale_coordinates([29, 16, 71, 58]), 140, 320, "#57a773", 3 * PIXELS_PER_UNIT)
+    canvas.draw.arc(_scale_coordinates([29, 16, 71, 58]), 320, 40, "#d2453b", 3 * PIXELS_PER_UNIT)
     canvas.draw_line([50, 37, 66, 32], "#222a38", 1.6)
     canvas.fill_ellipse([47, 34, 53, 40], "#222a38")
     return canvas.encode_png()
@@ -93,5 +95,5 @@ def draw_radiator() -> bytes:
     return canvas.encode_png()
 
 
-def _scale(coordinates: Box) -> list[float]:
+def _scale_coordinates(coordinates: Box) -> list[float]:
     return [coordinate * PIXELS_PER_UNIT for coordinate in coordinates]

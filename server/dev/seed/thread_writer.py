@@ -17,7 +17,7 @@ from ringfolk.threads.services import ThreadChange, UnreadChange, get_or_create_
 
 
 class ThreadWriter:
-    """Writes a thread's past. Nothing is queued for the gateway and nobody is notified."""
+    """Writes a thread's history without gateway submissions or notifications."""
 
     def __init__(
         self,

@@ -15,7 +15,7 @@ COMPARED_FRAME_COUNT = 8000
 class FakeTranscriber:
     """Recognizes silence and the voicemail samples. Any other audio is the sample call."""
 
-    def transcribe(self, audio: IO[bytes]) -> Transcript:
+    def transcribe_audio(self, audio: IO[bytes]) -> Transcript:
         time.sleep(settings.FAKE_SPEECH_DELAY_SECONDS)
         with wave.open(audio, "rb") as wav:
             duration_seconds = wav.getnframes() / wav.getframerate()
@@ -28,6 +28,6 @@ class FakeTranscriber:
 
 
 class FakeSummarizer:
-    def summarize(self, text: str) -> str:
+    def summarize_text(self, text: str) -> str:
         time.sleep(settings.FAKE_SPEECH_DELAY_SECONDS)
         return WATER_HEATER_CALL.summary

@@ -30,13 +30,13 @@ def filter_live_legs() -> QuerySet[FakeLeg]:
 class FakeVoiceGateway:
     """A switch without audio. A device joins, and a playback finishes, as soon as it starts.
 
-    Events are passed to `handle_event` in the process that causes them, so `listen` has none to wait for.
+    Events go to `handle_event` in the process that causes them, so `receive_events` receives none.
     """
 
     def __init__(self, handle_event: VoiceEventHandler | None = None) -> None:
         self.handle_event = handle_event or partial(handle_voice_event, self)
 
-    def listen(self, handle_event: VoiceEventHandler, stop_event: threading.Event) -> None:
+    def receive_events(self, handle_event: VoiceEventHandler, stop_event: threading.Event) -> None:
         handle_event(GatewayConnected(timezone.now()))
         stop_event.wait()
 
@@ -85,7 +85,7 @@ class FakeVoiceGateway:
     def hold(self, leg_id: str) -> None:
         _set_audio(leg_id, FakeLeg.Audio.HOLD_MUSIC)
 
-    def play(self, leg_id: str, playback_id: str, prompt: Prompt, url: str | None) -> None:
+    def start_playback(self, leg_id: str, playback_id: str, prompt: Prompt, url: str | None) -> None:
         for leg in _add_prompt(filter_live_legs().filter(id=leg_id), playback_id, prompt):
             _set_audio(leg_id, FakeLeg.Audio.NONE)
             self.handle_event(PlaybackFinished(leg_id, playback_id, False, leg.get_current_time()))
@@ -93,19 +93,19 @@ class FakeVoiceGateway:
     def stop_playback(self, playback_id: str) -> None:
         """Every playback has already finished."""
 
-    def connect(self, leg_id: str, bridge_id: str) -> None:
+    def connect_leg(self, leg_id: str, bridge_id: str) -> None:
         _set_audio(leg_id, FakeLeg.Audio.BRIDGE, bridge_id)
 
     def transfer(self, from_leg_id: str, to_leg_id: str, bridge_id: str) -> None:
         self.hang_up(from_leg_id)
-        self.connect(to_leg_id, bridge_id)
+        self.connect_leg(to_leg_id, bridge_id)
 
-    def announce(self, bridge_id: str, playback_id: str, prompt: Prompt) -> None:
+    def play_announcement(self, bridge_id: str, playback_id: str, prompt: Prompt) -> None:
         _add_prompt(filter_live_legs().filter(bridge_id=bridge_id), playback_id, prompt)
 
     def destroy_bridge(self, bridge_id: str) -> None:
         filter_live_legs().filter(bridge_id=bridge_id).update(audio=FakeLeg.Audio.NONE, bridge_id=None)
-        _pause(FakeRecording.objects.filter(bridge_id=bridge_id))
+        _pause_recordings(FakeRecording.objects.filter(bridge_id=bridge_id))
 
     def record(self, bridge_id: str, recording_id: str) -> None:
         FakeRecording.objects.get_or_create(
@@ -113,7 +113,7 @@ class FakeVoiceGateway:
         )
 
     def pause_recording(self, recording_id: str) -> None:
-        _pause(FakeRecording.objects.filter(id=recording_id))
+        _pause_recordings(FakeRecording.objects.filter(id=recording_id))
 
     def resume_recording(self, recording_id: str) -> None:
         FakeRecording.objects.filter(id=recording_id, resumed_at=None).update(resumed_at=timezone.now())
@@ -157,6 +157,6 @@ def _add_prompt(legs: QuerySet[FakeLeg], playback_id: str, prompt: Prompt) -> li
     return new_listeners
 
 
-def _pause(recordings: QuerySet[FakeRecording]) -> None:
+def _pause_recordings(recordings: QuerySet[FakeRecording]) -> None:
     elapsed = Value(timezone.now()) - F("resumed_at")
     recordings.filter(resumed_at__isnull=False).update(duration=F("duration") + elapsed, resumed_at=None)

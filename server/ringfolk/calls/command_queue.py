@@ -56,7 +56,7 @@ def _execute_row(gateway: VoiceGateway, row_id: int) -> bool:
         return True
     try:
         with transaction.atomic():
-            ADAPTERS_BY_NAME[row.name].validate_python(row.arguments).execute(gateway)
+            ADAPTERS_BY_NAME[row.name].validate_python(row.arguments).apply_to_gateway(gateway)
     except Exception as error:
         should_retry = _should_retry(row)
         outcome = "will be retried" if should_retry else "dropped"

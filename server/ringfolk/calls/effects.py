@@ -62,7 +62,7 @@ def publish_change(call: Call, event: Event = events.CALL_UPDATED) -> None:
 
 
 def report_unanswered_call(call: Call, audience_ids: Sequence[UUID]) -> None:
-    """Tell the team that the customer left while nobody had the call."""
+    """Notify the members that the customer hung up while no member was connected."""
     record_activity(call.thread, build_snippet(call), call.started_at, reopen=True, unread=UnreadChange.MARK)
     if voicemail := call.voicemail:
         minutes, seconds = divmod(voicemail.duration_sec, 60)

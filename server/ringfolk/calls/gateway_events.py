@@ -108,7 +108,7 @@ def _is_forwarding_loop(caller: str, number: PhoneNumber) -> bool:
 
 
 def _parse_caller(address: str | None, number: PhoneNumber) -> str | None:
-    """Return None for a caller ID that nobody can call back: withheld, a word, or the dialed number."""
+    """Return None for a caller ID that is not dialable: withheld, alphanumeric, or the dialed number."""
     caller = normalize_inbound_address(address or "", number.workspace.country)
     digits = caller.removeprefix("+")
     is_number = digits.isascii() and digits.isdigit() and len(digits) <= MAX_CALLER_DIGITS

@@ -41,7 +41,7 @@ class OrphanLegCollector:
         self._gateway = gateway
         self._unknown_leg_ids: set[str] = set()
 
-    def collect(self) -> None:
+    def hang_up_orphans(self) -> None:
         unknown_leg_ids = self._gateway.list_leg_ids()
         for leg_ids in filter_live_calls().values_list("leg_ids", flat=True):
             unknown_leg_ids -= set(leg_ids)

@@ -49,17 +49,17 @@ def build_loops(gateway: VoiceGateway) -> list[Loop]:
         except Exception:
             logger.exception("Cannot handle %s; the other calls continue", type(event).__name__)
 
-    def reconcile() -> None:
+    def reconcile_calls() -> None:
         try:
             end_vanished_legs(gateway)
-            orphan_collector.collect()
+            orphan_collector.hang_up_orphans()
         except VoiceGatewayError as error:
             logger.warning("Cannot reconcile calls: %s", error)
 
     execute_commands = partial(execute_pending_commands, gateway)
     download_recordings = partial(download_pending_recordings, gateway)
     return [
-        partial(gateway.listen, handle_event),
+        partial(gateway.receive_events, handle_event),
         partial(
             run_polling_loop, execute_commands, interval_seconds=RETRY_POLL_SECONDS, channel=COMMAND_CHANNEL
         ),
@@ -71,5 +71,5 @@ def build_loops(gateway: VoiceGateway) -> list[Loop]:
             channel=RECORDING_CHANNEL,
         ),
         partial(run_polling_loop, enqueue_due_speech_jobs, interval_seconds=SPEECH_POLL_SECONDS),
-        partial(run_polling_loop, reconcile, interval_seconds=RECONCILIATION_SECONDS),
+        partial(run_polling_loop, reconcile_calls, interval_seconds=RECONCILIATION_SECONDS),
     ]

@@ -21,7 +21,7 @@ from ringfolk.search_index.services import index_item
 
 logger = logging.getLogger(__name__)
 
-# A job whose worker died this many times fails instead of being started again.
+# A job whose worker crashed this many times fails instead of being started again.
 MAX_ATTEMPT_COUNT = 3
 
 
@@ -64,7 +64,7 @@ def _request_transcript(recording: Recording) -> Transcript | None:
     transcriber: Transcriber = import_string(settings.TRANSCRIBER)()
     try:
         with recording.media.file.open("rb") as audio:
-            return transcriber.transcribe(audio)
+            return transcriber.transcribe_audio(audio)
     except (SpeechServiceError, OSError) as error:
         logger.warning("The transcript of recording %s failed: %s", recording.id, error)
         return None
@@ -77,7 +77,7 @@ def _request_summary(recording: Recording) -> str | None:
         return None
     summarizer: Summarizer = import_string(settings.SUMMARIZER)()
     try:
-        return summarizer.summarize(recording.transcript)
+        return summarizer.summarize_text(recording.transcript)
     except SpeechServiceError as error:
         logger.warning("The summary of call %s failed: %s", recording.call_id, error)
         return None

@@ -23,10 +23,10 @@ class Transcript:
 
 
 class Transcriber(Protocol):
-    def transcribe(self, audio: IO[bytes]) -> Transcript:
+    def transcribe_audio(self, audio: IO[bytes]) -> Transcript:
         """Transcribe a WAV file."""
 
 
 class Summarizer(Protocol):
-    def summarize(self, text: str) -> str:
+    def summarize_text(self, text: str) -> str:
         """Return a non-empty summary of the whole of `text`."""

@@ -78,7 +78,7 @@ class SpeechServer:
 class HttpTranscriber:
     server: SpeechServer
 
-    def transcribe(self, audio: IO[bytes]) -> Transcript:
+    def transcribe_audio(self, audio: IO[bytes]) -> Transcript:
         response = self.server.post(
             "audio/transcriptions",
             _TranscriptionResponse,
@@ -95,17 +95,17 @@ class HttpSummarizer:
     # Servers silently cut input that exceeds the model's context, so longer text is sent in parts.
     max_input_length: int
 
-    def summarize(self, text: str) -> str:
+    def summarize_text(self, text: str) -> str:
         instruction = SUMMARY_INSTRUCTION
         while len(text) > self.max_input_length:
             parts = textwrap.wrap(text, self.max_input_length, break_on_hyphens=False)
-            summaries = "\n".join(self._complete(instruction, part) for part in parts)
+            summaries = "\n".join(self._request_completion(instruction, part) for part in parts)
             if len(summaries) >= len(text):
                 raise SpeechServiceError("The summaries of the parts are not shorter than the text.")
             text, instruction = summaries, MERGE_INSTRUCTION
-        return self._complete(instruction, text)
+        return self._request_completion(instruction, text)
 
-    def _complete(self, instruction: str, text: str) -> str:
+    def _request_completion(self, instruction: str, text: str) -> str:
         messages = [{"role": "system", "content": instruction}, {"role": "user", "content": text}]
         body = {"model": self.server.model, "messages": messages, "temperature": 0}
         choice = self.server.post("chat/completions", _ChatResponse, json=body).choices[0]

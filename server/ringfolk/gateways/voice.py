@@ -102,7 +102,7 @@ class DigitPressed:
 
 @dataclass(frozen=True)
 class PlaybackFinished:
-    """A playback started by `play` reached its end, was stopped, or failed."""
+    """A playback started by `start_playback` reached its end, was stopped, or failed."""
 
     leg_id: str
     playback_id: str
@@ -131,9 +131,9 @@ VoiceEventHandler = Callable[[VoiceEvent], None]
 
 
 class VoiceGateway(Protocol):
-    """Methods are thread-safe, and work in a process that does not call `listen`."""
+    """Methods are thread-safe, and work in a process that does not call `receive_events`."""
 
-    def listen(self, handle_event: VoiceEventHandler, stop_event: threading.Event) -> None:
+    def receive_events(self, handle_event: VoiceEventHandler, stop_event: threading.Event) -> None:
         """Pass events to `handle_event` in order until `stop_event` is set; reconnect as needed."""
 
     def list_leg_ids(self) -> set[str]:
@@ -160,7 +160,7 @@ class VoiceGateway(Protocol):
     def hold(self, leg_id: str) -> None:
         """Remove the leg from its bridge, stop its ringback, and play it hold music."""
 
-    def play(self, leg_id: str, playback_id: str, prompt: Prompt, url: str | None) -> None:
+    def start_playback(self, leg_id: str, playback_id: str, prompt: Prompt, url: str | None) -> None:
         """Remove the leg from its bridge, stop its ringback and hold music, and play it audio.
 
         The audio is the 8 kHz mono 16-bit WAV at `url`, or `prompt` when `url` is None.
@@ -168,15 +168,15 @@ class VoiceGateway(Protocol):
         """
 
     def stop_playback(self, playback_id: str) -> None:
-        """Stop a playback started by `play`."""
+        """Stop a playback started by `start_playback`."""
 
-    def connect(self, leg_id: str, bridge_id: str) -> None:
+    def connect_leg(self, leg_id: str, bridge_id: str) -> None:
         """Stop the leg's ringback and hold music and move it to the bridge, created if missing."""
 
     def transfer(self, from_leg_id: str, to_leg_id: str, bridge_id: str) -> None:
         """Hang up `from_leg_id`, then connect `to_leg_id` to the bridge."""
 
-    def announce(self, bridge_id: str, playback_id: str, prompt: Prompt) -> None:
+    def play_announcement(self, bridge_id: str, playback_id: str, prompt: Prompt) -> None:
         """Play `prompt` to every leg of the bridge without interrupting their audio."""
 
     def destroy_bridge(self, bridge_id: str) -> None:

@@ -11,7 +11,7 @@ class MediaKind(models.TextChoices):
 
     # Not yet attached to a message: only its uploader.
     UPLOAD = "upload"
-    # Everyone with access to the row's number.
+    # Every user with access to the row's number.
     ATTACHMENT = "attachment"
     RECORDING = "recording"
     VOICEMAIL = "voicemail"

@@ -45,7 +45,7 @@ def dispatch_pending_sends(gateway: MessagingGateway, *, is_mms: bool) -> None:
             return
         for _ in range(BATCH_SIZE):
             pending = _find_next_pending_send(is_mms=is_mms)
-            if pending is None or not _dispatch(gateway, pending):
+            if pending is None or not _dispatch_message(gateway, pending):
                 return
 
 
@@ -58,24 +58,24 @@ def _find_next_pending_send(*, is_mms: bool) -> PendingSend | None:
     return due_sends.select_related("message__thread__number").order_by("id").first()
 
 
-def _dispatch(gateway: MessagingGateway, pending: PendingSend) -> bool:
+def _dispatch_message(gateway: MessagingGateway, pending: PendingSend) -> bool:
     """Return False if the message remains queued."""
     if failure_reason := _find_failure_reason(pending):
-        _finish(pending, failure_reason)
+        _finish_send(pending, failure_reason)
         return True
     try:
-        _submit(gateway, pending)
+        _submit_message(gateway, pending)
     except RetryableSendError as error:
-        _postpone(pending, error.retry_after_seconds)
+        _postpone_send(pending, error.retry_after_seconds)
         return False
     except PermanentSendError as error:
         logger.warning("The carrier refused message %s: %s", pending.message_id, error)
-        _finish(pending, error.reason.value)
+        _finish_send(pending, error.reason.value)
     except UnconfirmedSendError as error:
         logger.warning("The carrier did not confirm message %s: %s", pending.message_id, error)
-        _finish(pending, MessageFailureReason.UNCONFIRMED)
+        _finish_send(pending, MessageFailureReason.UNCONFIRMED)
     else:
-        _finish(pending)
+        _finish_send(pending)
     return True
 
 
@@ -89,7 +89,7 @@ def _find_failure_reason(pending: PendingSend) -> str | None:
     return None
 
 
-def _submit(gateway: MessagingGateway, pending: PendingSend) -> None:
+def _submit_message(gateway: MessagingGateway, pending: PendingSend) -> None:
     stored_parts = MessagePart.objects.filter(message=pending.message)
     accepted_part_count = stored_parts.values("part_index").distinct().count()
     outbound = _build_outbound(pending, accepted_part_count)
@@ -132,7 +132,7 @@ def _read_attachments(message: Message) -> tuple[Attachment, ...]:
     return tuple(attachments)
 
 
-def _postpone(pending: PendingSend, retry_after_seconds: float | None) -> None:
+def _postpone_send(pending: PendingSend, retry_after_seconds: float | None) -> None:
     backoff_seconds = min(2 ** min(pending.attempt_count, 10) / 2, MAX_RETRY_DELAY_SECONDS)
     delay = timedelta(seconds=backoff_seconds if retry_after_seconds is None else retry_after_seconds)
     PendingSend.objects.filter(id=pending.id).update(
@@ -141,7 +141,7 @@ def _postpone(pending: PendingSend, retry_after_seconds: float | None) -> None:
 
 
 @transaction.atomic
-def _finish(pending: PendingSend, failure_reason: str | None = None) -> None:
+def _finish_send(pending: PendingSend, failure_reason: str | None = None) -> None:
     thread = lock_thread(pending.thread_id)
     if failure_reason is None:
         advance_status(thread, pending.message)

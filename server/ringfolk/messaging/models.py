@@ -94,7 +94,7 @@ class PendingSend(models.Model):
     message = models.OneToOneField(Message, models.CASCADE, related_name="+")
     thread_id = models.UUIDField()
     is_mms = models.BooleanField()
-    # Committed before each submission. If it is still set afterwards, the process died meanwhile.
+    # Committed before each submission. If it is still set afterwards, the process crashed meanwhile.
     is_submitting = models.BooleanField(default=False)
     attempt_count = models.PositiveIntegerField(default=0)
     next_attempt_at = models.DateTimeField(null=True)

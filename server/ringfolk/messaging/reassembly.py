@@ -39,24 +39,24 @@ def receive_segment(segment: InboundSegment) -> None:
     if text is not None and (text.is_published or number in text.segments):
         # The segment is late, or the sender has reused the reference for another text.
         leading_segments = _select_repeated_segments_before(text, segment.segment_number)
-        _close(text)
+        _close_text(text)
         text = None
     text = text or MultipartText(**key, segments=leading_segments, received_at=segment.received_at)
     text.segments[number] = content
     text.deadline_at = timezone.now() + REASSEMBLY_TIMEOUT
     if all(str(index) in text.segments for index in range(1, text.segment_count + 1)):
-        _publish(text)
+        _publish_text(text)
     text.save()
 
 
 def publish_expired_texts() -> None:
-    """Publish incomplete texts whose deadline has passed, and forget published ones."""
+    """Publish incomplete texts whose deadline has passed, and delete published ones."""
     expired_texts = MultipartText.objects.filter(deadline_at__lte=timezone.now())
     for text_id in expired_texts.order_by("received_at").values_list("id", flat=True):
         with transaction.atomic():
             acquire_transaction_lock(REASSEMBLY_LOCK)
             if text := expired_texts.filter(id=text_id).first():
-                _close(text)
+                _close_text(text)
 
 
 def _select_repeated_segments_before(text: MultipartText, segment_number: int) -> dict[str, str]:
@@ -66,13 +66,13 @@ def _select_repeated_segments_before(text: MultipartText, segment_number: int) -
     }
 
 
-def _close(text: MultipartText) -> None:
+def _close_text(text: MultipartText) -> None:
     if not text.is_published:
-        _publish(text)
+        _publish_text(text)
     text.delete()
 
 
-def _publish(text: MultipartText) -> None:
+def _publish_text(text: MultipartText) -> None:
     receive_message(
         InboundMessage(
             from_address=text.from_address,

@@ -81,7 +81,7 @@ def _select_recipient_parts(parts: list[MessagePart], to_address: str | None) ->
 
 
 def _combine_part_statuses(parts: Sequence[MessagePart]) -> MessageStatus:
-    """A group message fails only if it reached nobody, because a retry goes to every recipient."""
+    """A group message fails only if it reached no recipient, because a retry goes to every recipient."""
     statuses_by_recipient: dict[str, set[str]] = defaultdict(set)
     for part in parts:
         statuses_by_recipient[part.to_address].add(part.status)

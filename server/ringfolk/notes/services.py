@@ -52,7 +52,7 @@ def update_note(user: User, note_id: UUID, body: str) -> Note:
 
 
 def delete_note(user: User, note_id: UUID) -> Thread:
-    """Return the locked thread. The caller, which knows every item type, replaces its snippet."""
+    """Return the locked thread. The caller, which imports every item type, replaces its snippet."""
     note = _lock_own_note(user, note_id)
     remove_item(kind=EntryKind.NOTE, object_id=note.id)
     publish_event(NOTE_DELETED, note, get_number_audience_ids(note.thread.number))

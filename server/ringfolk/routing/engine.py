@@ -101,7 +101,7 @@ class Decision:
     action: Action
     path: tuple[PathEntry, ...] = ()
 
-    def prepend(self, *entries: PathEntry) -> "Decision":
+    def prepend_path(self, *entries: PathEntry) -> "Decision":
         return replace(self, path=(*entries, *self.path))
 
 
@@ -115,7 +115,7 @@ def route_to_voicemail() -> Decision:
 
 
 def route_after_action(flow: Flow, position: Position, conditions: Conditions) -> Decision:
-    """Continue after a playback ended, the wait for a digit timed out, or nobody answered."""
+    """Continue after a playback ended, the wait for a digit timed out, or a ring ended unanswered."""
     step = flow.find_step(position.step_id)
     if isinstance(step, IvrStep):
         if position.stage == Stage.GREETING:
@@ -123,9 +123,9 @@ def route_after_action(flow: Flow, position: Position, conditions: Conditions) -
         return _repeat_menu(flow, position, step, conditions)
     if isinstance(step, RingStep):
         if position.stage == Stage.GREETING:
-            return _ring(flow, position, step, conditions)
-        decision = _ring(flow, replace(position, index=position.index + 1), step, conditions)
-        return decision.prepend(PathEntry(PathEntryType.NO_ANSWER, step.id))
+            return _ring_target(flow, position, step, conditions)
+        decision = _ring_target(flow, replace(position, index=position.index + 1), step, conditions)
+        return decision.prepend_path(PathEntry(PathEntryType.NO_ANSWER, step.id))
     return Decision(replace(position, stage=Stage.RECORDING), RecordVoicemail())
 
 
@@ -136,14 +136,14 @@ def route_digit(flow: Flow, position: Position, digit: str, conditions: Conditio
         return None
     if option := step.find_option(digit):
         decision = _enter_step(flow, position, option.target_step, conditions)
-        return decision.prepend(PathEntry(PathEntryType.MENU_CHOICE, step.id, digit=digit))
+        return decision.prepend_path(PathEntry(PathEntryType.MENU_CHOICE, step.id, digit=digit))
 
     entry = PathEntry(PathEntryType.MENU_INVALID, step.id, digit=digit)
     if position.stage == Stage.INVALID_DIGIT_PROMPT:
         # The previous invalid digit has not been counted yet.
         position = replace(position, index=position.index + 1)
     if position.index + 1 >= MAX_MENU_ATTEMPTS:
-        return _repeat_menu(flow, position, step, conditions).prepend(entry)
+        return _repeat_menu(flow, position, step, conditions).prepend_path(entry)
     return Decision(replace(position, stage=Stage.INVALID_DIGIT_PROMPT), PlayInvalidDigitPrompt(), (entry,))
 
 
@@ -169,14 +169,14 @@ def _enter_step(flow: Flow, previous: Position, step_id: str | None, conditions:
             entry_type, target_id = PathEntryType.OPEN, step.open_step
         else:
             entry_type, target_id = PathEntryType.CLOSED, step.closed_step
-        return _enter_step(flow, position, target_id, conditions).prepend(PathEntry(entry_type, step.id))
+        return _enter_step(flow, position, target_id, conditions).prepend_path(PathEntry(entry_type, step.id))
     if isinstance(step, IvrStep):
         entry = PathEntry(PathEntryType.MENU, step.id, greeting_kind=GreetingKind.IVR)
         return Decision(position, PlayGreeting(GreetingKind.IVR, step.greeting_id), (entry,))
     if step.plays_greeting:
         entry = PathEntry(PathEntryType.GREETING, step.id, greeting_kind=GreetingKind.MAIN)
         return Decision(position, PlayGreeting(GreetingKind.MAIN, step.greeting_id), (entry,))
-    return _ring(flow, position, step, conditions)
+    return _ring_target(flow, position, step, conditions)
 
 
 def _enter_voicemail(position: Position, greeting_id: UUID | None) -> Decision:
@@ -192,11 +192,11 @@ def _repeat_menu(flow: Flow, position: Position, step: IvrStep, conditions: Cond
         return Decision(position, PlayGreeting(GreetingKind.IVR, step.greeting_id))
     option = step.get_default_option()
     decision = _enter_step(flow, position, option.target_step, conditions)
-    return decision.prepend(PathEntry(PathEntryType.MENU_DEFAULT, step.id, digit=option.digit))
+    return decision.prepend_path(PathEntry(PathEntryType.MENU_DEFAULT, step.id, digit=option.digit))
 
 
-def _ring(flow: Flow, position: Position, step: RingStep, conditions: Conditions) -> Decision:
-    """Ring the step's target at `position.index`, or the first later one with somebody to ring."""
+def _ring_target(flow: Flow, position: Position, step: RingStep, conditions: Conditions) -> Decision:
+    """Ring the step's target at `position.index`, or the first later one that is available."""
     rings = _list_rings(step)
     if position.index >= len(rings):
         return _enter_step(flow, position, step.next_step, conditions)
@@ -213,9 +213,9 @@ def _ring(flow: Flow, position: Position, step: RingStep, conditions: Conditions
         ring = replace(ring, user_ids=available_ids)
         decision = Decision(ringing_position, ring, (replace(entry, user_ids=available_ids),))
     else:
-        decision = _ring(flow, replace(position, index=position.index + 1), step, conditions)
+        decision = _ring_target(flow, replace(position, index=position.index + 1), step, conditions)
     if skipped_ids:
-        return decision.prepend(PathEntry(PathEntryType.SKIPPED, step.id, user_ids=skipped_ids))
+        return decision.prepend_path(PathEntry(PathEntryType.SKIPPED, step.id, user_ids=skipped_ids))
     return decision
 
 
@@ -234,7 +234,7 @@ def _list_rings(step: RingStep) -> list[RingMembers | RingExternal]:
 
 
 def trace_routing(flow: Flow, conditions: Conditions, digits: str) -> list[PathEntry]:
-    """Return the path of a call that nobody answers, whose caller presses `digits` at the menus."""
+    """Return the path of an unanswered call, whose caller presses `digits` at the menus."""
     remaining_digits = list(digits)
     decision = start_routing(flow, conditions)
     path = list(decision.path)

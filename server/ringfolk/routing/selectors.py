@@ -14,7 +14,7 @@ from ringfolk.numbers.selectors import can_access_number, filter_number_audience
 from ringfolk.routing.engine import Conditions, PathEntry, trace_routing
 from ringfolk.routing.greeting_urls import build_greeting_url
 from ringfolk.routing.hours import DEFAULT_WEEKLY, WEEKLY_ADAPTER, Schedule, is_open_at
-from ringfolk.routing.models import BusinessHours, FlowAssignment, Greeting, RoutingFlow
+from ringfolk.routing.models import BusinessHours, Greeting, RoutingFlow
 from ringfolk.routing.parsing import StepData, parse_steps
 from ringfolk.routing.steps import Flow, GreetingAudio, RingGroupStep, get_step_greeting_id
 from ringfolk.routing.validation import FlowScope
@@ -40,11 +40,6 @@ def get_flow(workspace_id: UUID, flow_id: UUID) -> RoutingFlow:
     return flow
 
 
-def get_flow_ids_by_number(workspace_id: UUID) -> dict[UUID, UUID]:
-    assignments = FlowAssignment.objects.filter(flow__workspace_id=workspace_id)
-    return dict(assignments.values_list("number_id", "flow_id"))
-
-
 def filter_flows_with_user(user: User) -> QuerySet[RoutingFlow]:
     in_ring_group = Q(steps_json__contains=[{"user_ids": [str(user.id)]}])
     in_traversal = Q(steps_json__contains=[{"targets": [{"user_id": str(user.id)}]}])
@@ -52,7 +47,7 @@ def filter_flows_with_user(user: User) -> QuerySet[RoutingFlow]:
 
 
 def get_number_flow(number: PhoneNumber) -> Flow:
-    """Return the number's flow. Without one, it rings everyone it is shared with, then voicemail."""
+    """Return the number's flow. Without one, it rings the members in `shared_with`, then voicemail."""
     if flow := RoutingFlow.objects.filter(assignments__number=number).first():
         return Flow(name=flow.name, steps=flow.steps)
     return Flow(name=None, steps=(RingGroupStep(id=DEFAULT_STEP_ID, user_ids=tuple(number.shared_with)),))

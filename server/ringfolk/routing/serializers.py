@@ -64,7 +64,7 @@ class PathEntrySerializer(ApiSerializer):
 
 
 class FlowTestSerializer(ApiSerializer):
-    """The path of a call that nobody answers."""
+    """The path of an unanswered call."""
 
     is_open = serializers.BooleanField()
     path = PathEntrySerializer(many=True)

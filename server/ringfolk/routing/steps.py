@@ -113,13 +113,5 @@ class GreetingAudio:
     duration_seconds: int
 
 
-def get_step_user_ids(step: Step) -> list[UUID]:
-    if isinstance(step, RingGroupStep):
-        return list(step.user_ids)
-    if isinstance(step, TraversalStep):
-        return [target.user_id for target in step.targets if target.user_id]
-    return []
-
-
 def get_step_greeting_id(step: Step) -> UUID | None:
     return None if isinstance(step, HoursStep) else step.greeting_id

@@ -15,7 +15,7 @@ from django.db import connection
 from ringfolk.search_index.tokenizer import QueryTerm, format_tsquery
 
 SAMPLE_SIZE = 1000
-# A scan in time order gives up after this many entries.
+# A scan in time order stops after this many entries.
 MAX_SCANNED_ENTRIES = 40_000
 # A scan starts only if the sample predicts this multiple of the matches that it needs.
 SCAN_MARGIN = 2

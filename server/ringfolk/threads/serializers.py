@@ -130,7 +130,7 @@ class OpenThreadSerializer(ApiSerializer):
 
 class UpdateThreadSerializer(ApiSerializer):
     state = serializers.ChoiceField(
-        ThreadState.choices, required=False, help_text="`done` also clears unread for everyone."
+        ThreadState.choices, required=False, help_text="`done` also clears unread for every user."
     )
     assignee_id = serializers.UUIDField(required=False, allow_null=True)
     is_unread = serializers.BooleanField(required=False, help_text="Applies to the requesting user.")

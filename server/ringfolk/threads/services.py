@@ -29,7 +29,7 @@ from ringfolk.threads.snippets import Snippet
 
 class UnreadChange(Enum):
     KEEP = auto()
-    # For everyone with access to the number.
+    # For every user with access to the number.
     MARK = auto()
     CLEAR = auto()
 

@@ -26,7 +26,7 @@ class Clock:
         self._time_machine = time_machine
         time_machine.move_to(timezone.now().replace(microsecond=0), tick=False)
 
-    def advance(self, seconds, *, process_deadlines=True):
+    def advance_seconds(self, seconds, *, process_deadlines=True):
         self._time_machine.shift(seconds)
         if process_deadlines:
             process_due_deadlines()
@@ -62,7 +62,7 @@ class CallDriver:
         simulator.process_pending_work()
         return response
 
-    def perform(self, client, action, **body):
+    def perform_action(self, client, action, **body):
         response = self.post(client, action, **body)
         assert response.status_code == 200, response.json()
         return response.json()
@@ -72,7 +72,7 @@ class CallDriver:
         simulator.process_pending_work()
         return response
 
-    def simulate(self, action, **body):
+    def simulate_action(self, action, **body):
         response = JsonClient().post(f"/dev/calls/{self.id}/{action}", body)
         assert response.status_code == 200, response.json()
 
@@ -88,7 +88,7 @@ class CallDriver:
         return FakeLeg.objects.get(id=leg_ids[str(party.id)])
 
     def can_talk(self, first_party, second_party):
-        """Return whether the two are in one bridge, and nobody else is."""
+        """Return whether the two parties are the only legs of one bridge."""
         first, second = self.get_leg(first_party), self.get_leg(second_party)
         bridged_legs = filter_live_legs().filter(bridge_id=first.bridge_id or "none")
         return set(bridged_legs) == {first, second}
@@ -112,7 +112,7 @@ class Line:
 
     def receive_answered_call(self, client, from_e164=CUSTOMER_E164):
         call = self.receive_call(from_e164)
-        call.perform(client, "answer")
+        call.perform_action(client, "answer")
         return call
 
     def post_call(self, client, to_e164=CUSTOMER_E164, client_id=None):
@@ -150,7 +150,7 @@ def update_row(row, **fields):
 def raise_error(error_type):
     """Return a function that always raises `error_type`."""
 
-    def fail(*_):
+    def raise_injected_error(*_):
         raise error_type("injected failure")
 
-    return fail
+    return raise_injected_error

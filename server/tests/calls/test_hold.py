@@ -15,19 +15,19 @@ def call(line, member_client):
 
 
 def test_held_customer_hears_music(call, member_client):
-    assert call.perform(member_client, "hold")["state"] == "onHold"
+    assert call.perform_action(member_client, "hold")["state"] == "onHold"
     assert call.get_party()["audio"] == "holdMusic"
 
 
 def test_resume_reconnects_the_customer(call, member, member_client):
-    call.perform(member_client, "hold")
+    call.perform_action(member_client, "hold")
 
-    assert call.perform(member_client, "resume")["state"] == "active"
+    assert call.perform_action(member_client, "resume")["state"] == "active"
     assert call.can_talk(member, CUSTOMER_E164)
 
 
 def test_repeated_hold_changes_nothing(call, member_client):
-    assert call.perform(member_client, "hold") == call.perform(member_client, "hold")
+    assert call.perform_action(member_client, "hold") == call.perform_action(member_client, "hold")
 
 
 @pytest.mark.parametrize("action", ["hold", "resume", "hangup"])
@@ -37,9 +37,9 @@ def test_member_who_is_not_on_the_call_cannot_control_it(call, teammate_client, 
 
 
 def test_held_customers_hangup_ends_the_call(call, member_client):
-    call.perform(member_client, "hold")
+    call.perform_action(member_client, "hold")
 
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert call.state == "completed"
     assert not filter_live_legs().exists()
@@ -49,7 +49,7 @@ def test_first_call_continues_when_a_waiting_caller_hangs_up(line, call, member)
     second_call = line.receive_call(SECOND_CUSTOMER_E164)
     assert str(member.id) in second_call.ringing_user_ids
 
-    second_call.simulate("hangup")
+    second_call.simulate_action("hangup")
 
     assert call.can_talk(member, CUSTOMER_E164)
 
@@ -80,15 +80,15 @@ def test_placing_a_second_call_holds_the_first(line, call, member_client):
 def test_resume_swaps_two_calls(line, call, member_client):
     second_call = line.receive_answered_call(member_client, SECOND_CUSTOMER_E164)
 
-    call.perform(member_client, "resume")
+    call.perform_action(member_client, "resume")
 
     assert (call.state, second_call.state) == ("active", "onHold")
 
 
 def test_audio_flows_after_the_second_call_ends_and_the_first_resumes(line, call, member, member_client):
-    line.receive_answered_call(member_client, SECOND_CUSTOMER_E164).perform(member_client, "hangup")
+    line.receive_answered_call(member_client, SECOND_CUSTOMER_E164).perform_action(member_client, "hangup")
 
-    call.perform(member_client, "resume")
+    call.perform_action(member_client, "resume")
 
     assert call.can_talk(member, CUSTOMER_E164)
 
@@ -96,7 +96,7 @@ def test_audio_flows_after_the_second_call_ends_and_the_first_resumes(line, call
 def test_rejoining_a_held_call_does_not_hold_the_current_one(line, call, member_client):
     second_call = line.receive_answered_call(member_client, SECOND_CUSTOMER_E164)
 
-    call.perform(member_client, "answer")
+    call.perform_action(member_client, "answer")
 
     assert (call.state, second_call.state) == ("onHold", "active")
 
@@ -127,7 +127,7 @@ def test_concurrent_answers_of_two_calls_leave_one_on_hold(line, member_client):
 def test_rejoin_replaces_the_devices_leg(call, member, member_client):
     previous_leg = call.get_leg(member)
 
-    join = call.perform(member_client, "answer")
+    join = call.perform_action(member_client, "answer")
 
     previous_leg.refresh_from_db()
     assert previous_leg.ended_at is not None
@@ -144,10 +144,10 @@ def test_customer_hears_music_while_the_device_reconnects(call, member):
 
 def test_device_rejoins_after_a_lost_connection(call, clock, member, member_client):
     call.end_leg(member)
-    clock.advance(19)
+    clock.advance_seconds(19)
 
-    call.perform(member_client, "answer")
-    clock.advance(60)
+    call.perform_action(member_client, "answer")
+    clock.advance_seconds(60)
 
     assert call.can_talk(member, CUSTOMER_E164)
 
@@ -155,17 +155,17 @@ def test_device_rejoins_after_a_lost_connection(call, clock, member, member_clie
 def test_customer_gets_voicemail_when_the_device_never_returns(call, clock, member):
     call.end_leg(member)
 
-    clock.advance(20)
+    clock.advance_seconds(20)
 
     assert (call.get_party()["audio"], call.participant_ids) == ("voicemail", set())
 
 
 def test_outbound_call_ends_when_the_device_never_returns(line, clock, member, member_client):
     call = line.place_call(member_client)
-    call.simulate("answer")
+    call.simulate_action("answer")
     call.end_leg(member)
 
-    clock.advance(20)
+    clock.advance_seconds(20)
 
     assert (call.state, call.get()["endReason"]) == ("completed", "connectionLost")
 

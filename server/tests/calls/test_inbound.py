@@ -18,7 +18,7 @@ def get_thread(client, call):
     return client.get(f"/api/threads/{call.get()['threadId']}").json()
 
 
-def test_call_rings_everyone_the_number_is_shared_with(line, member, teammate, unshared_member, events):
+def test_call_rings_every_member_the_number_is_shared_with(line, member, teammate, unshared_member, events):
     call = line.receive_call()
 
     assert call.ringing_user_ids == get_ids(member, teammate)
@@ -47,7 +47,7 @@ def test_ring_push_names_the_caller_and_expires_with_the_ring(line, workspace, m
 def test_answer_connects_the_member_and_stops_the_others(line, member, teammate, member_client, events):
     call = line.receive_call()
 
-    join = call.perform(member_client, "answer")
+    join = call.perform_action(member_client, "answer")
 
     assert call.can_talk(member, CUSTOMER_E164)
     assert join["legId"] == call.get()["participants"][0]["legId"]
@@ -76,7 +76,7 @@ def test_decline_from_the_tablet_does_not_end_the_phones_answer(
     disconnect_devices()
     call = line.receive_answered_call(member_client)
 
-    call.perform(create_client(member), "decline")
+    call.perform_action(create_client(member), "decline")
 
     assert call.participant_ids == get_ids(member)
 
@@ -104,7 +104,7 @@ def test_member_who_is_not_rung_cannot_answer(line, admin_client):
 def test_decline_removes_only_that_member(line, teammate, member_client):
     call = line.receive_call()
 
-    call.perform(member_client, "decline")
+    call.perform_action(member_client, "decline")
 
     assert call.ringing_user_ids == get_ids(teammate)
 
@@ -112,8 +112,8 @@ def test_decline_removes_only_that_member(line, teammate, member_client):
 def test_last_decline_goes_to_voicemail_at_once(line, member_client, teammate_client):
     call = line.receive_call()
 
-    call.perform(member_client, "decline")
-    call.perform(teammate_client, "decline")
+    call.perform_action(member_client, "decline")
+    call.perform_action(teammate_client, "decline")
 
     assert call.get_party()["prompts"] == ["voicemail"]
     assert call.path_types == ["rang", "declined", "declined", "noAnswer", "voicemail"]
@@ -122,9 +122,9 @@ def test_last_decline_goes_to_voicemail_at_once(line, member_client, teammate_cl
 def test_unanswered_call_goes_to_voicemail_after_20_seconds(line, clock):
     call = line.receive_call()
 
-    clock.advance(19)
+    clock.advance_seconds(19)
     assert call.get_party()["audio"] == "ringback"
-    clock.advance(1)
+    clock.advance_seconds(1)
 
     assert call.get_party()["audio"] == "voicemail"
     assert call.ringing_user_ids == set()
@@ -134,9 +134,9 @@ def test_answered_call_is_not_reported_as_missed(line, number, clock, member, me
     update_row(number, auto_reply_enabled=True)
     inbox = PushInbox(teammate_client)
     call = line.receive_answered_call(member_client)
-    clock.advance(65)
+    clock.advance_seconds(65)
 
-    result = call.perform(member_client, "hangup")
+    result = call.perform_action(member_client, "hangup")
 
     assert (result["state"], result["durationSec"]) == ("completed", 65)
     assert result["answeredByUserId"] == str(member.id)
@@ -150,10 +150,10 @@ def test_hangup_during_the_ring_is_one_missed_call_with_one_notification(
 ):
     inbox = PushInbox(member_client)
     call = line.receive_call()
-    clock.advance(6)
+    clock.advance_seconds(6)
 
-    call.simulate("hangup")
-    clock.advance(60)
+    call.simulate_action("hangup")
+    clock.advance_seconds(60)
 
     [payload] = events.get_payloads("call:ended", member)
     assert (payload["state"], payload["ringingUserIds"]) == ("missed", [])
@@ -163,10 +163,10 @@ def test_hangup_during_the_ring_is_one_missed_call_with_one_notification(
 
 def test_missed_call_reopens_the_thread_and_marks_it_unread(line, member, member_client):
     first_call = line.receive_answered_call(member_client)
-    first_call.simulate("hangup")
+    first_call.simulate_action("hangup")
     member_client.patch(f"/api/threads/{first_call.get()['threadId']}", {"state": "done"})
 
-    line.receive_call().simulate("hangup")
+    line.receive_call().simulate_action("hangup")
 
     thread = get_thread(member_client, first_call)
     assert (thread["state"], thread["snippet"]["callState"]) == ("open", "missed")
@@ -176,7 +176,7 @@ def test_missed_call_reopens_the_thread_and_marks_it_unread(line, member, member
 def test_missed_call_sends_the_auto_reply(line, number):
     update_row(number, auto_reply_enabled=True)
 
-    line.receive_call().simulate("hangup")
+    line.receive_call().simulate_action("hangup")
 
     assert [message.body for message in Message.objects.all()] == [number.auto_reply_text]
 
@@ -187,7 +187,7 @@ def test_ring_resumes_when_the_winner_has_no_audio(
     disconnect_devices()
     call = line.receive_answered_call(member_client)
 
-    clock.advance(10)
+    clock.advance_seconds(10)
 
     assert (call.state, call.get()["answeredByUserId"]) == ("ringing", None)
     assert call.ringing_user_ids == get_ids(teammate)
@@ -198,14 +198,14 @@ def test_hangup_before_the_winner_has_audio_is_a_missed_call(line, member_client
     disconnect_devices()
     call = line.receive_answered_call(member_client)
 
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert (call.state, call.get()["answeredAt"]) == ("missed", None)
 
 
 def test_answer_after_the_end_returns_409(line, member_client):
     call = line.receive_call()
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert_error(call.post(member_client, "answer"), 409, "call_ended")
 
@@ -213,10 +213,10 @@ def test_answer_after_the_end_returns_409(line, member_client):
 @pytest.mark.parametrize("action", ["hangup", "decline"])
 def test_leaving_an_ended_call_changes_nothing(line, member_client, action):
     call = line.receive_answered_call(member_client)
-    call.simulate("hangup")
+    call.simulate_action("hangup")
     ended_call = call.get()
 
-    assert call.perform(member_client, action) == ended_call
+    assert call.perform_action(member_client, action) == ended_call
 
 
 @pytest.mark.parametrize("caller_id", [None, "anonymous", "+12125550100"])
@@ -279,7 +279,7 @@ def test_call_keeps_the_campaign_tag_of_its_start(line, number):
     call = line.receive_call()
 
     update_row(number, campaign_tag="radio")
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert call.get()["campaignTag"] == "spring"
 
@@ -287,10 +287,10 @@ def test_call_keeps_the_campaign_tag_of_its_start(line, number):
 def test_backdated_call_has_consistent_times(line, clock, member_client):
     started_at = timezone.now() - timedelta(days=7)
     call = line.receive_call(startedAt=started_at)
-    clock.advance(8)
-    call.perform(member_client, "answer")
+    clock.advance_seconds(8)
+    call.perform_action(member_client, "answer")
 
-    call.simulate("hangup", durationSec=45)
+    call.simulate_action("hangup", durationSec=45)
 
     stored_call = Call.objects.get()
     assert (stored_call.answered_at, stored_call.duration_sec) == (started_at + timedelta(seconds=8), 45)

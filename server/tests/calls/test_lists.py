@@ -71,8 +71,8 @@ def test_call_names_its_contact(line, workspace):
 def test_query_count_does_not_grow_with_the_list(line, number, clock, member_client):
     def add_voicemail(from_e164):
         call = line.receive_call(from_e164)
-        clock.advance(20)
-        call.simulate("voicemail", durationSec=2)
+        clock.advance_seconds(20)
+        call.simulate_action("voicemail", durationSec=2)
 
     def count_queries():
         with CaptureQueriesContext(connection) as queries:

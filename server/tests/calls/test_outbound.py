@@ -18,7 +18,7 @@ def test_member_hears_ringback_while_the_customer_is_dialed(line, member, member
 def test_customers_answer_connects_the_call(line, member, member_client, events):
     call = line.place_call(member_client)
 
-    call.simulate("answer")
+    call.simulate_action("answer")
 
     assert call.can_talk(member, CUSTOMER_E164)
     assert [payload["state"] for payload in events.get_payloads("call:answered", member)] == ["active"]
@@ -26,20 +26,20 @@ def test_customers_answer_connects_the_call(line, member, member_client, events)
 
 def test_duration_counts_from_the_answer(line, clock, member_client):
     call = line.place_call(member_client)
-    clock.advance(9)
-    call.simulate("answer")
-    clock.advance(40)
+    clock.advance_seconds(9)
+    call.simulate_action("answer")
+    clock.advance_seconds(40)
 
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert (call.state, call.get()["durationSec"]) == ("completed", 40)
 
 
 def test_reaching_the_customer_clears_unread(line, member_client):
-    line.receive_call().simulate("hangup")
+    line.receive_call().simulate_action("hangup")
     call = line.place_call(member_client)
 
-    call.simulate("answer")
+    call.simulate_action("answer")
 
     assert member_client.get(f"/api/threads/{call.get()['threadId']}").json()["unreadBy"] == []
 
@@ -66,7 +66,7 @@ def test_unanswered_call_times_out_without_a_notification(line, number, clock, m
     inbox = PushInbox(member_client)
     call = line.place_call(member_client)
 
-    clock.advance(60)
+    clock.advance_seconds(60)
 
     assert call.get()["endReason"] == "noAnswer"
     assert inbox.get_pushes("missedCall") == []
@@ -75,7 +75,7 @@ def test_unanswered_call_times_out_without_a_notification(line, number, clock, m
 def test_hangup_cancels_the_dial(line, member_client):
     call = line.place_call(member_client)
 
-    call.perform(member_client, "hangup")
+    call.perform_action(member_client, "hangup")
 
     assert call.get()["endReason"] == "memberHangup"
     assert not filter_live_legs().exists()
@@ -85,7 +85,7 @@ def test_customer_is_not_dialed_if_the_device_never_joins(line, clock, member_cl
     disconnect_devices()
     call = line.place_call(member_client)
 
-    clock.advance(10)
+    clock.advance_seconds(10)
 
     assert call.state == "failed"
     assert not filter_live_legs().exists()
@@ -131,10 +131,10 @@ def test_released_number_cannot_place_a_call(line, number, member_client):
 
 
 def test_unreachable_gateway_returns_503_and_fails_the_call(line, member_client, monkeypatch):
-    def refuse(*_):
+    def refuse_connection(*_):
         raise VoiceGatewayError("connection refused")
 
-    monkeypatch.setattr(FakeVoiceGateway, "create_device_leg", refuse)
+    monkeypatch.setattr(FakeVoiceGateway, "create_device_leg", refuse_connection)
 
     assert_error(line.post_call(member_client), 503, "telephony_unavailable")
     assert Call.objects.get().state == "failed"

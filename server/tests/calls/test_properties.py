@@ -69,7 +69,7 @@ class Simulation:
         self.is_capturing = False
         self.final_states = []
 
-    def apply(self, event):
+    def apply_event(self, event):
         context = Context(
             now=self.now,
             available_user_ids=self.available_user_ids,
@@ -87,14 +87,14 @@ class Simulation:
         if isinstance(event, voice.LegEnded):
             self.bridge_ids_by_leg.pop(event.leg_id, None)
         for command in transition.gateway_commands:
-            self._execute(command)
+            self._execute_command(command)
         self._check_invariants()
 
     def reach_deadline(self):
         self.now = max(self.now, self.machine.next_deadline_at or self.now)
-        self.apply(events.DeadlineReached())
+        self.apply_event(events.DeadlineReached())
 
-    def _execute(self, command):
+    def _execute_command(self, command):
         match command:
             case commands.HangUp(leg_id):
                 self.leg_ids.discard(leg_id)
@@ -105,8 +105,8 @@ class Simulation:
                 self.bridge_ids_by_leg[leg_id] = bridge_id
                 self.bridge_ids.add(bridge_id)
             case commands.Transfer(from_leg_id, to_leg_id, bridge_id):
-                self._execute(commands.HangUp(from_leg_id))
-                self._execute(commands.Connect(to_leg_id, bridge_id))
+                self._execute_command(commands.HangUp(from_leg_id))
+                self._execute_command(commands.Connect(to_leg_id, bridge_id))
             case commands.DestroyBridge(bridge_id):
                 self.bridge_ids.remove(bridge_id)
                 self.is_capturing = False
@@ -180,7 +180,7 @@ def test_every_call_ends_in_one_final_state_with_nothing_left(flow, direction, i
     )
     simulation = Simulation(machine)
     is_inbound = direction == CallDirection.INBOUND
-    simulation.apply(
+    simulation.apply_event(
         events.InboundCallStarted(CUSTOMER_LEG_ID)
         if is_inbound
         else events.OutboundCallPlaced(USER_IDS[0], USER_IDS[0])
@@ -193,18 +193,18 @@ def test_every_call_ends_in_one_final_state_with_nothing_left(flow, direction, i
         if generator.random() < 0.1:
             simulation.reach_deadline()
         else:
-            simulation.apply(generator.choice(progress_events or list_arbitrary_events(simulation)))
+            simulation.apply_event(generator.choice(progress_events or list_arbitrary_events(simulation)))
     stored_json = MACHINE_ADAPTER.dump_json(simulation.machine)
     assert MACHINE_ADAPTER.validate_json(stored_json) == simulation.machine
 
-    # From here nobody acts, except that a customer who is talking to somebody hangs up.
+    # From here no party acts, except that a bridged customer hangs up.
     for _ in range(MAX_TIMEOUT_COUNT):
         if simulation.machine.final_state:
             break
         if simulation.machine.next_deadline_at:
             simulation.reach_deadline()
         else:
-            simulation.apply(voice.LegEnded(simulation.machine.customer.id, "hangup", simulation.now))
+            simulation.apply_event(voice.LegEnded(simulation.machine.customer.id, "hangup", simulation.now))
 
     [final_state] = simulation.final_states
     assert final_state in FINAL_STATES

@@ -32,32 +32,32 @@ def test_recording_starts_at_answer_with_a_notice_to_both(call, member):
 
 
 def test_notice_that_hold_interrupts_is_played_again(call, clock, member_client):
-    clock.advance(1)
-    call.perform(member_client, "hold")
+    clock.advance_seconds(1)
+    call.perform_action(member_client, "hold")
 
-    call.perform(member_client, "resume")
+    call.perform_action(member_client, "resume")
 
     assert call.get_party()["prompts"] == ["recording_notice", "recording_notice"]
 
 
 def test_disabling_recording_stops_a_running_recording(call, clock, number, admin_client):
-    clock.advance(5)
+    clock.advance_seconds(5)
     admin_client.patch(f"/api/numbers/{number.id}", {"recordingEnabled": False})
     process_pending_work()
-    clock.advance(20)
+    clock.advance_seconds(20)
 
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert call.get()["recording"]["durationSec"] == 5
 
 
 def test_outbound_recording_starts_when_the_customer_answers(line, recorded_number, clock, member_client):
     call = line.place_call(member_client)
-    clock.advance(9)
-    call.simulate("answer")
-    clock.advance(5)
+    clock.advance_seconds(9)
+    call.simulate_action("answer")
+    clock.advance_seconds(5)
 
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert (call.get_party()["prompts"], call.get()["recording"]["durationSec"]) == (["recording_notice"], 5)
 
@@ -67,7 +67,7 @@ def test_number_that_only_permits_recording_waits_for_the_toggle(line, number, m
     call = line.receive_answered_call(member_client)
     assert call.get_party()["prompts"] == []
 
-    assert call.perform(member_client, "recording", isRecording=True)["isRecording"]
+    assert call.perform_action(member_client, "recording", isRecording=True)["isRecording"]
 
     assert call.get_party()["prompts"] == ["recording_notice"]
 
@@ -76,7 +76,7 @@ def test_number_without_recording_is_never_recorded(line, member_client):
     call = line.receive_answered_call(member_client)
 
     assert_error(call.post(member_client, "recording", isRecording=True), 403, "recording_disabled")
-    call.simulate("hangup", durationSec=45)
+    call.simulate_action("hangup", durationSec=45)
 
     assert (call.get()["recordingKey"], get_job_states(call)) == (None, ("none", "none"))
 
@@ -90,13 +90,13 @@ def test_number_without_recording_is_never_recorded(line, member_client):
     ids=["toggle", "hold"],
 )
 def test_paused_time_is_omitted_from_the_one_recording(call, clock, member_client, pause, resume):
-    clock.advance(3)
-    call.perform(member_client, **pause)
-    clock.advance(100)
-    call.perform(member_client, **resume)
-    clock.advance(4)
+    clock.advance_seconds(3)
+    call.perform_action(member_client, **pause)
+    clock.advance_seconds(100)
+    call.perform_action(member_client, **resume)
+    clock.advance_seconds(4)
 
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert (call.get()["durationSec"], call.get()["recording"]["durationSec"]) == (107, 7)
     assert call.get_party()["prompts"] == ["recording_notice"]
@@ -105,21 +105,21 @@ def test_paused_time_is_omitted_from_the_one_recording(call, clock, member_clien
 def test_consultation_is_omitted_and_the_target_hears_the_notice(
     call, clock, teammate, member_client, teammate_client
 ):
-    clock.advance(3)
+    clock.advance_seconds(3)
     call.transfer(member_client, "warm", toUserId=teammate.id)
-    call.perform(teammate_client, "answer")
-    clock.advance(100)
-    call.perform(teammate_client, "transfer/complete")
+    call.perform_action(teammate_client, "answer")
+    clock.advance_seconds(100)
+    call.perform_action(teammate_client, "transfer/complete")
     assert call.get_leg(teammate).prompts == ["recording_notice"]
-    clock.advance(4)
+    clock.advance_seconds(4)
 
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert call.get()["recording"]["durationSec"] == 7
 
 
 def test_summary_goes_from_pending_to_ready(call, member, events):
-    call.simulate("hangup", durationSec=45)
+    call.simulate_action("hangup", durationSec=45)
 
     assert events.get_payloads("call:ended", member)[0]["summaryState"] == "pending"
     [payload] = events.get_payloads("summary:ready", member)
@@ -129,7 +129,7 @@ def test_summary_goes_from_pending_to_ready(call, member, events):
 
 
 def test_each_event_has_a_higher_version(call, member, events):
-    call.simulate("hangup", durationSec=45)
+    call.simulate_action("hangup", durationSec=45)
 
     payloads = [event.payload for event in events.emitted if member.id in event.recipient_ids]
     versions = [payload["version"] for payload in payloads if payload.get("id") == call.id]
@@ -138,13 +138,13 @@ def test_each_event_has_a_higher_version(call, member, events):
 
 @pytest.mark.parametrize(("duration_seconds", "expected_state"), [(29, "none"), (30, "ready")])
 def test_summary_needs_30_seconds(call, duration_seconds, expected_state):
-    call.simulate("hangup", durationSec=duration_seconds)
+    call.simulate_action("hangup", durationSec=duration_seconds)
 
     assert get_job_states(call) == ("ready", expected_state)
 
 
 def test_empty_transcript_is_not_summarized(call, member_client):
-    call.simulate("hangup", durationSec=45, isSilent=True)
+    call.simulate_action("hangup", durationSec=45, isSilent=True)
 
     assert (call.get()["transcript"], get_job_states(call)) == ("", ("ready", "none"))
     assert_error(call.post(member_client, "summary"), 409, "summary_unavailable")
@@ -156,7 +156,7 @@ def test_empty_transcript_is_not_summarized(call, member_client):
 def test_disabled_service_is_not_requested(call, settings, setting, expected_states):
     setattr(settings, setting, None)
 
-    call.simulate("hangup", durationSec=45)
+    call.simulate_action("hangup", durationSec=45)
 
     assert get_job_states(call) == expected_states
     assert Recording.objects.get().job_due_at is None
@@ -165,8 +165,8 @@ def test_disabled_service_is_not_requested(call, settings, setting, expected_sta
 @pytest.mark.parametrize(
     ("service", "method_name", "expected_states"),
     [
-        (FakeSummarizer, "summarize", ("ready", "failed")),
-        (FakeTranscriber, "transcribe", ("failed", "failed")),
+        (FakeSummarizer, "summarize_text", ("ready", "failed")),
+        (FakeTranscriber, "transcribe_audio", ("failed", "failed")),
     ],
 )
 def test_refusal_fails_the_summary_until_it_is_retried(
@@ -174,10 +174,10 @@ def test_refusal_fails_the_summary_until_it_is_retried(
 ):
     with monkeypatch.context() as patch:
         patch.setattr(service, method_name, raise_error(SpeechServiceError))
-        call.simulate("hangup", durationSec=45)
+        call.simulate_action("hangup", durationSec=45)
     assert (get_job_states(call), call.get()["summary"]) == (expected_states, None)
 
-    assert call.perform(member_client, "summary")["summaryState"] == "pending"
+    assert call.perform_action(member_client, "summary")["summaryState"] == "pending"
 
     assert get_job_states(call) == ("ready", "ready")
 
@@ -185,7 +185,7 @@ def test_refusal_fails_the_summary_until_it_is_retried(
 def test_recording_that_the_gateway_lost_leaves_nothing_pending(call, monkeypatch):
     monkeypatch.setattr(FakeVoiceGateway, "fetch_recording", lambda *_: False)
 
-    call.simulate("hangup", durationSec=45)
+    call.simulate_action("hangup", durationSec=45)
 
     assert (call.get()["recording"], get_job_states(call)) == (None, ("none", "none"))
 
@@ -196,32 +196,33 @@ class TestLostJobs:
         """A recording whose job never reached a worker."""
         with monkeypatch.context() as patch:
             patch.setattr(process_recording, "apply_async", lambda *_, **__: None)
-            call.simulate("hangup", durationSec=45)
+            call.simulate_action("hangup", durationSec=45)
         return Recording.objects.get()
 
     @pytest.fixture
     def kill_worker(self, recording, monkeypatch):
-        def kill(service, method_name):
+        def run_job_until_killed(service, method_name):
             with monkeypatch.context() as patch, pytest.raises(WorkerKilled):  # noqa: PT012
                 patch.setattr(service, method_name, raise_error(WorkerKilled))
                 run_speech_job(recording.id)
 
-        return kill
+        return run_job_until_killed
 
     @pytest.mark.parametrize(
-        ("service", "method_name"), [(FakeTranscriber, "transcribe"), (FakeSummarizer, "summarize")]
+        ("service", "method_name"),
+        [(FakeTranscriber, "transcribe_audio"), (FakeSummarizer, "summarize_text")],
     )
     def test_job_of_a_killed_worker_is_started_again(self, call, clock, kill_worker, service, method_name):
         kill_worker(service, method_name)
 
-        clock.advance(15)
+        clock.advance_seconds(15)
         enqueue_due_speech_jobs()
 
         assert get_job_states(call) == ("ready", "ready")
 
     def test_job_that_kills_three_workers_fails(self, call, recording, kill_worker):
         for _ in range(3):
-            kill_worker(FakeTranscriber, "transcribe")
+            kill_worker(FakeTranscriber, "transcribe_audio")
 
         run_speech_job(recording.id)
 
@@ -235,7 +236,7 @@ class TestLostJobs:
             run_speech_job(recording.id)
             return Transcript("Hello")
 
-        monkeypatch.setattr(FakeTranscriber, "transcribe", transcribe_while_requeued)
+        monkeypatch.setattr(FakeTranscriber, "transcribe_audio", transcribe_while_requeued)
 
         run_speech_job(recording.id)
 
@@ -246,7 +247,7 @@ class TestLostJobs:
             admin_client.delete(f"/api/calls/{call.id}/recording")
             return Transcript("Hello")
 
-        monkeypatch.setattr(FakeTranscriber, "transcribe", transcribe_while_deleted)
+        monkeypatch.setattr(FakeTranscriber, "transcribe_audio", transcribe_while_deleted)
 
         run_speech_job(recording.id)
 
@@ -255,7 +256,7 @@ class TestLostJobs:
 
 
 def test_admin_deletes_the_recording_with_its_transcript_and_summary(call, admin_client):
-    call.simulate("hangup", durationSec=45)
+    call.simulate_action("hangup", durationSec=45)
     assert admin_client.get("/api/search", {"q": "heater"}).json()["results"]
 
     payload = admin_client.delete(f"/api/calls/{call.id}/recording").json()
@@ -266,6 +267,6 @@ def test_admin_deletes_the_recording_with_its_transcript_and_summary(call, admin
 
 
 def test_member_cannot_delete_a_recording(call, member_client):
-    call.simulate("hangup", durationSec=5)
+    call.simulate_action("hangup", durationSec=5)
 
     assert_error(member_client.delete(f"/api/calls/{call.id}/recording"), 403, "admin_required")

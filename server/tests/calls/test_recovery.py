@@ -17,7 +17,7 @@ from ringfolk.calls.reconciliation import OrphanLegCollector
 from ringfolk.calls.runtime import build_loops
 from ringfolk.gateways.voice import GatewayConnected, LegJoined, VoiceGatewayError
 from tests.calls.driver import CUSTOMER_E164, SECOND_CUSTOMER_E164, raise_error
-from tests.live_server import wait_until
+from tests.helpers import wait_until
 
 
 @pytest.fixture
@@ -26,7 +26,7 @@ def call(line, member_client):
 
 
 @pytest.fixture
-def reconnect(gateway):
+def reconnect_gateway(gateway):
     def handle_connection():
         gateway.handle_event(GatewayConnected(timezone.now()))
         simulator.process_pending_work()
@@ -62,7 +62,7 @@ def run_loops(gateway):
 @pytest.mark.django_db(transaction=True)
 def test_ring_that_expired_while_the_loops_were_down_continues(line, clock, gateway):
     call = line.receive_call()
-    clock.advance(25, process_deadlines=False)
+    clock.advance_seconds(25, process_deadlines=False)
 
     with run_loops(gateway):
         wait_until(FakeLeg.objects.filter(audio="voicemail").exists)
@@ -70,42 +70,42 @@ def test_ring_that_expired_while_the_loops_were_down_continues(line, clock, gate
     assert call.path_types == ["rang", "noAnswer", "voicemail"]
 
 
-def test_reconnection_leaves_a_healthy_call_alone(call, reconnect):
+def test_reconnection_leaves_a_healthy_call_alone(call, reconnect_gateway):
     before = call.get()
 
-    reconnect()
+    reconnect_gateway()
 
     assert call.get() == before
 
 
-def test_call_that_ended_during_a_restart_gets_its_real_duration(call, clock, reconnect):
-    clock.advance(42)
+def test_call_that_ended_during_a_restart_gets_its_real_duration(call, clock, reconnect_gateway):
+    clock.advance_seconds(42)
     end_leg_silently(call.get_leg(CUSTOMER_E164))
-    clock.advance(300, process_deadlines=False)
+    clock.advance_seconds(300, process_deadlines=False)
 
-    reconnect()
+    reconnect_gateway()
 
     assert (call.state, call.get()["durationSec"]) == ("completed", 42)
     assert not filter_live_legs().exists()
 
 
-def test_call_whose_legs_all_vanished_ends_with_the_customers_leg(call, clock, member, reconnect):
-    clock.advance(42)
+def test_call_whose_legs_all_vanished_ends_with_the_customers_leg(call, clock, member, reconnect_gateway):
+    clock.advance_seconds(42)
     end_leg_silently(call.get_leg(member))
-    clock.advance(30)
+    clock.advance_seconds(30)
     end_leg_silently(call.get_leg(CUSTOMER_E164))
 
-    reconnect()
+    reconnect_gateway()
 
     assert (call.state, call.get()["durationSec"]) == ("completed", 72)
 
 
-def test_vanished_device_may_rejoin(call, member, member_client, reconnect):
+def test_vanished_device_may_rejoin(call, member, member_client, reconnect_gateway):
     end_leg_silently(call.get_leg(member))
 
-    reconnect()
+    reconnect_gateway()
     assert call.get_party()["audio"] == "holdMusic"
-    call.perform(member_client, "answer")
+    call.perform_action(member_client, "answer")
 
     assert call.can_talk(member, CUSTOMER_E164)
 
@@ -131,7 +131,7 @@ def test_legs_of_a_deleted_workspace_are_hung_up_on_the_second_scan(call, worksp
     collector, leg_counts = OrphanLegCollector(gateway), []
 
     for _ in range(2):
-        collector.collect()
+        collector.hang_up_orphans()
         simulator.process_pending_work()
         leg_counts.append(filter_live_legs().count())
 
@@ -141,8 +141,8 @@ def test_legs_of_a_deleted_workspace_are_hung_up_on_the_second_scan(call, worksp
 def test_failed_command_is_retried_before_the_later_ones(call, member, member_client, monkeypatch):
     with monkeypatch.context() as patch:
         patch.setattr(FakeVoiceGateway, "hold", raise_error(VoiceGatewayError))
-        call.perform(member_client, "hold")
-        call.perform(member_client, "resume")
+        call.perform_action(member_client, "hold")
+        call.perform_action(member_client, "resume")
     assert list(GatewayCommand.objects.order_by("id").values_list("name", flat=True)) == ["Hold", "Connect"]
 
     simulator.process_pending_work()
@@ -152,17 +152,17 @@ def test_failed_command_is_retried_before_the_later_ones(call, member, member_cl
 
 def test_failed_command_does_not_delay_another_call(line, call, member_client, monkeypatch):
     monkeypatch.setattr(FakeVoiceGateway, "hold", raise_error(VoiceGatewayError))
-    call.perform(member_client, "hold")
+    call.perform_action(member_client, "hold")
 
     assert line.receive_call(SECOND_CUSTOMER_E164).get_party()["audio"] == "ringback"
 
 
 def test_command_that_keeps_failing_is_dropped(call, clock, member_client, monkeypatch):
     monkeypatch.setattr(FakeVoiceGateway, "hold", raise_error(VoiceGatewayError))
-    call.perform(member_client, "hold")
-    call.perform(member_client, "hangup")
+    call.perform_action(member_client, "hold")
+    call.perform_action(member_client, "hangup")
 
-    clock.advance(31)
+    clock.advance_seconds(31)
 
     assert not filter_live_legs().exists()
 
@@ -181,7 +181,7 @@ def test_call_with_corrupt_state_does_not_delay_other_deadlines(line, clock):
     corrupt_call, call = line.receive_call(), line.receive_call(SECOND_CUSTOMER_E164)
     earliest_deadline = timezone.now() - timedelta(seconds=1)
     Call.objects.filter(id=corrupt_call.id).update(machine_json={"legs": 1}, deadline_at=earliest_deadline)
-    clock.advance(20, process_deadlines=False)
+    clock.advance_seconds(20, process_deadlines=False)
 
     process_due_deadlines()
 

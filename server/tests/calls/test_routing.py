@@ -22,26 +22,26 @@ VOICEMAIL = ("voicemail", "voicemail", {})
 
 
 @pytest.fixture
-def route(admin_client, number):
+def set_routing(admin_client, number):
     return lambda *steps: create_flow(admin_client, *steps, number=number)
 
 
 @pytest.fixture
-def route_by_menu(route, member, teammate):
+def route_by_menu(set_routing, member, teammate):
     menu = build_menu("menu", {"1": "sales", "2": "support"}, defaultDigit="2")
-    route(menu, build_ring_group("sales", member, name="Sales"), build_ring_group("support", teammate))
+    set_routing(menu, build_ring_group("sales", member, name="Sales"), build_ring_group("support", teammate))
 
 
 @pytest.fixture
 def playbacks(monkeypatch):
     """Playbacks are recorded as (leg id, playback id, prompt, url), and do not finish."""
     started = []
-    monkeypatch.setattr(FakeVoiceGateway, "play", lambda _, *arguments: started.append(arguments))
+    monkeypatch.setattr(FakeVoiceGateway, "start_playback", lambda _, *arguments: started.append(arguments))
     return started
 
 
-def test_ring_group_rings_its_members_under_the_flows_name(line, route, member):
-    route(build_ring_group("team", member))
+def test_ring_group_rings_its_members_under_the_flows_name(line, set_routing, member):
+    set_routing(build_ring_group("team", member))
 
     call = line.receive_call()
 
@@ -54,50 +54,50 @@ def test_away_member_is_skipped(line, member, teammate):
     assert line.receive_call().ringing_user_ids == get_ids(teammate)
 
 
-def test_member_who_lost_access_is_skipped(line, route, number, member, teammate):
-    route(build_ring_group("team", member, teammate))
+def test_member_who_lost_access_is_skipped(line, set_routing, number, member, teammate):
+    set_routing(build_ring_group("team", member, teammate))
     update_row(number, shared_with=[teammate.id])
 
     assert line.receive_call().ringing_user_ids == get_ids(teammate)
 
 
-def test_step_with_nobody_to_ring_ends_at_once(line, route, member, teammate):
-    route(build_ring_group("first", member), build_ring_group("second", teammate))
+def test_step_without_available_members_ends_at_once(line, set_routing, member, teammate):
+    set_routing(build_ring_group("first", member), build_ring_group("second", teammate))
     update_row(member, status="away")
 
     assert line.receive_call().ringing_user_ids == get_ids(teammate)
 
 
-def test_traversal_rings_each_target_for_its_timeout(line, route, clock, member, teammate):
+def test_traversal_rings_each_target_for_its_timeout(line, set_routing, clock, member, teammate):
     targets = [{"userId": member.id, "timeoutSec": 10}, {"userId": teammate.id, "timeoutSec": 15}]
-    route(("order", "traversal", targets), VOICEMAIL)
+    set_routing(("order", "traversal", targets), VOICEMAIL)
     call = line.receive_call()
 
     observations = [call.ringing_user_ids]
     for seconds in (10, 14, 1):
-        clock.advance(seconds)
+        clock.advance_seconds(seconds)
         observations.append(call.ringing_user_ids)
 
     assert observations == [get_ids(member), get_ids(teammate), get_ids(teammate), set()]
     assert call.get_party()["audio"] == "voicemail"
 
 
-def test_availability_is_checked_at_ring_time(line, route, clock, member, teammate):
-    route(("order", "traversal", [{"userId": member.id}, {"userId": teammate.id}]))
+def test_availability_is_checked_at_ring_time(line, set_routing, clock, member, teammate):
+    set_routing(("order", "traversal", [{"userId": member.id}, {"userId": teammate.id}]))
     call = line.receive_call()
 
     update_row(teammate, status="away")
-    clock.advance(20)
+    clock.advance_seconds(20)
 
     assert call.get_party()["audio"] == "voicemail"
 
 
-def test_call_keeps_the_flow_that_it_started_with(line, route, clock, admin_client, member, teammate):
-    flow = route(build_ring_group("first", member), build_ring_group("second", teammate))
+def test_call_keeps_the_flow_that_it_started_with(line, set_routing, clock, admin_client, member, teammate):
+    flow = set_routing(build_ring_group("first", member), build_ring_group("second", teammate))
     call = line.receive_call()
 
     admin_client.delete(f"/api/flows/{flow['id']}")
-    clock.advance(20)
+    clock.advance_seconds(20)
 
     assert call.ringing_user_ids == get_ids(teammate)
 
@@ -112,10 +112,10 @@ def test_call_keeps_the_flow_that_it_started_with(line, route, clock, admin_clie
     ],
 )
 def test_hours_step_branches_on_the_calls_start(
-    line, route, admin_client, member, interval, started_at, expected_prompts
+    line, set_routing, admin_client, member, interval, started_at, expected_prompts
 ):
     put_hours(admin_client, interval)
-    route(
+    set_routing(
         ("hours", "hours", {"openStep": "team", "closedStep": "voicemail"}),
         build_ring_group("team", member),
         VOICEMAIL,
@@ -134,7 +134,7 @@ class TestMenu:
     def test_digit_rings_its_group(self, line, member):
         call = line.receive_call()
 
-        call.simulate("digits", digits="1")
+        call.simulate_action("digits", digits="1")
 
         assert (call.ringing_user_ids, call.get()["routingPath"]) == (
             get_ids(member),
@@ -145,17 +145,17 @@ class TestMenu:
     def test_default_is_taken_after_three_waits_of_8_seconds(self, line, clock, teammate):
         call = line.receive_call()
         for seconds in (8, 8, 7):
-            clock.advance(seconds)
+            clock.advance_seconds(seconds)
         assert call.ringing_user_ids == set()
 
-        clock.advance(1)
+        clock.advance_seconds(1)
 
         assert (call.get_party()["prompts"], call.ringing_user_ids) == (["ivr"] * 3, get_ids(teammate))
 
     def test_invalid_digit_counts_as_an_attempt(self, line, teammate):
         call = line.receive_call()
 
-        call.simulate("digits", digits="777")
+        call.simulate_action("digits", digits="777")
 
         assert call.get_party()["prompts"] == ["ivr", "invalid_digit", "ivr", "invalid_digit", "ivr"]
         assert call.ringing_user_ids == get_ids(teammate)
@@ -167,64 +167,64 @@ class TestMenu:
         )
         call = line.receive_call()
 
-        call.simulate("digits", digits="1")
+        call.simulate_action("digits", digits="1")
 
         assert (stopped_ids, call.ringing_user_ids) == ([playbacks[0][1]], get_ids(member))
 
     def test_invalid_digits_during_prompts_count_as_attempts(self, line, teammate, playbacks):
         call = line.receive_call()
 
-        call.simulate("digits", digits="777")
+        call.simulate_action("digits", digits="777")
 
         assert call.ringing_user_ids == get_ids(teammate)
 
     def test_digit_during_a_ring_is_ignored(self, line, member):
         call = line.receive_call()
 
-        call.simulate("digits", digits="12")
+        call.simulate_action("digits", digits="12")
 
         assert call.ringing_user_ids == get_ids(member)
 
     def test_hangup_in_the_menu_is_a_missed_call(self, line):
         call = line.receive_call()
 
-        call.simulate("hangup")
+        call.simulate_action("hangup")
 
         assert call.state == "missed"
 
 
 class TestForward:
     @pytest.fixture
-    def call(self, line, route):
-        route(("forward", "forward", {"e164": EXTERNAL_E164}))
+    def call(self, line, set_routing):
+        set_routing(("forward", "forward", {"e164": EXTERNAL_E164}))
         return line.receive_call()
 
     def test_target_is_connected_after_pressing_1(self, call):
-        call.simulate("answer")
+        call.simulate_action("answer")
         assert (call.state, call.get_party()["audio"]) == ("ringing", "ringback")
 
-        call.simulate("digits", digits="1")
+        call.simulate_action("digits", digits="1")
 
         assert call.can_talk(EXTERNAL_E164, CUSTOMER_E164)
         assert (call.state, call.get()["answeredByUserId"]) == ("active", None)
 
     def test_personal_voicemail_box_cannot_take_the_call(self, call, clock):
-        call.simulate("answer")
+        call.simulate_action("answer")
 
-        clock.advance(10)
+        clock.advance_seconds(10)
 
         assert (call.get_party()["audio"], filter_live_legs().count()) == ("voicemail", 1)
 
     def test_busy_target_ends_the_step_at_once(self, call):
-        call.simulate("hangup", e164=EXTERNAL_E164)
+        call.simulate_action("hangup", e164=EXTERNAL_E164)
 
         assert call.get_party()["audio"] == "voicemail"
 
     def test_targets_hangup_ends_a_connected_call(self, call):
-        call.simulate("answer")
-        call.simulate("digits", digits="1")
+        call.simulate_action("answer")
+        call.simulate_action("digits", digits="1")
 
-        call.simulate("hangup", e164=EXTERNAL_E164)
+        call.simulate_action("hangup", e164=EXTERNAL_E164)
 
         assert (call.state, filter_live_legs().count()) == ("completed", 0)
 
@@ -244,17 +244,17 @@ def test_loop_between_two_business_numbers_is_cut(line, number, anonymous_client
     assert (response.status_code, filter_live_legs().count()) == (404, 3)
 
 
-def test_main_greeting_plays_before_the_ring(line, route, member):
-    route(build_ring_group("team", member, playsGreeting=True))
+def test_main_greeting_plays_before_the_ring(line, set_routing, member):
+    set_routing(build_ring_group("team", member, playsGreeting=True))
 
     call = line.receive_call()
 
     assert (call.get_party()["prompts"], call.ringing_user_ids) == (["main"], get_ids(member))
 
 
-def test_step_plays_its_greeting_instead_of_the_default(line, route, admin_client, playbacks):
+def test_step_plays_its_greeting_instead_of_the_default(line, set_routing, admin_client, playbacks):
     _, greeting = (post_greeting(admin_client).json() for _ in range(2))
-    route(("voicemail", "voicemail", {"greetingId": greeting["id"]}))
+    set_routing(("voicemail", "voicemail", {"greetingId": greeting["id"]}))
 
     line.receive_call()
 
@@ -265,14 +265,14 @@ def test_default_routing_plays_the_workspaces_default_greeting(line, clock, admi
     greeting = post_greeting(admin_client).json()
     line.receive_call()
 
-    clock.advance(20)
+    clock.advance_seconds(20)
 
     assert playbacks[0][3] == build_greeting_url(greeting["mediaKey"])
 
 
-def test_failed_greeting_is_replaced_by_the_built_in_one(line, route, gateway, admin_client, playbacks):
+def test_failed_greeting_is_replaced_by_the_built_in_one(line, set_routing, gateway, admin_client, playbacks):
     post_greeting(admin_client)
-    route(VOICEMAIL)
+    set_routing(VOICEMAIL)
     line.receive_call()
 
     gateway.handle_event(PlaybackFinished(*playbacks[0][:2], True, timezone.now()))
@@ -281,10 +281,10 @@ def test_failed_greeting_is_replaced_by_the_built_in_one(line, route, gateway, a
     assert playbacks[1][2:] == ("voicemail", None)
 
 
-def test_routing_continues_when_the_end_of_a_playback_is_lost(line, route, clock, playbacks):
-    route(VOICEMAIL)
+def test_routing_continues_when_the_end_of_a_playback_is_lost(line, set_routing, clock, playbacks):
+    set_routing(VOICEMAIL)
     call = line.receive_call()
 
-    clock.advance(15)
+    clock.advance_seconds(15)
 
     assert call.get_party()["audio"] == "voicemail"

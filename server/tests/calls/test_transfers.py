@@ -20,35 +20,35 @@ def call(line, member_client):
 def enter_state(call, teammate, member_client, teammate_client, disconnect_devices):
     """Return a function that starts a transfer and brings it to the named state."""
 
-    def enter(name):
+    def start_transfer(name):
         kind, target_type, state = name.split("-")
         target = {"toUserId": teammate.id} if target_type == "member" else {"toE164": EXTERNAL_E164}
         assert call.transfer(member_client, kind, **target).status_code == 201
         if state == "joining":
             disconnect_devices()
         if state != "ringing" and target_type == "member":
-            call.perform(teammate_client, "answer")
+            call.perform_action(teammate_client, "answer")
         elif state != "ringing":
-            call.simulate("answer", e164=EXTERNAL_E164)
+            call.simulate_action("answer", e164=EXTERNAL_E164)
         if state == "consulting" and target_type == "external":
-            call.simulate("digits", e164=EXTERNAL_E164, digits="1")
+            call.simulate_action("digits", e164=EXTERNAL_E164, digits="1")
 
-    return enter
+    return start_transfer
 
 
 @pytest.fixture
 def refuse_transfer(call, clock, teammate_client):
     """Return a function by which the target of the named state declines, hangs up or times out."""
 
-    def refuse(name, action):
+    def perform_refusal(name, action):
         if action == "timeout":
-            clock.advance(600 if name.endswith("consulting") else 20)
+            clock.advance_seconds(600 if name.endswith("consulting") else 20)
         elif "external" in name:
-            call.simulate("hangup", e164=EXTERNAL_E164)
+            call.simulate_action("hangup", e164=EXTERNAL_E164)
         else:
-            call.perform(teammate_client, action)
+            call.perform_action(teammate_client, action)
 
-    return refuse
+    return perform_refusal
 
 
 WARM_WAITING_STATES = [
@@ -86,7 +86,7 @@ def test_customer_hears_music_during_a_transfer(call, enter_state, name):
 def test_customers_hangup_ends_every_leg_and_ring(call, enter_state, name):
     enter_state(name)
 
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert (call.state, call.ringing_user_ids) == ("completed", set())
     assert not filter_live_legs().exists()
@@ -118,7 +118,7 @@ def test_refused_cold_transfer_goes_to_voicemail(call, enter_state, refuse_trans
 def test_initiators_hangup_makes_a_waiting_warm_transfer_cold(call, enter_state, member_client, name):
     enter_state(name)
 
-    result = call.perform(member_client, "hangup")
+    result = call.perform_action(member_client, "hangup")
 
     assert (result["state"], result["transfer"]["kind"]) == ("transferring", "cold")
     assert Transfer.objects.get().kind == "cold"
@@ -129,7 +129,7 @@ def test_initiators_hangup_makes_a_waiting_warm_transfer_cold(call, enter_state,
 def test_initiator_completes_a_consultation(call, enter_state, teammate, member_client, name, action):
     enter_state(name)
 
-    call.perform(member_client, action)
+    call.perform_action(member_client, action)
 
     assert call.state == "active"
     assert call.can_talk(teammate if "member" in name else EXTERNAL_E164, CUSTOMER_E164)
@@ -148,7 +148,7 @@ def test_initiators_hangup_does_not_affect_a_cold_transfer(call, enter_state, me
 def test_initiator_cancels_a_warm_transfer(call, enter_state, member, member_client, name):
     enter_state(name)
 
-    call.perform(member_client, "transfer/cancel")
+    call.perform_action(member_client, "transfer/cancel")
 
     assert call.can_talk(member, CUSTOMER_E164)
     assert (filter_live_legs().count(), call.ringing_user_ids) == (2, set())
@@ -177,7 +177,7 @@ def test_accepted_warm_transfer_moves_the_call_and_the_assignee(
 ):
     enter_state("warm-member-consulting")
 
-    call.perform(teammate_client, "transfer/complete")
+    call.perform_action(teammate_client, "transfer/complete")
 
     assert call.participant_ids == get_ids(teammate)
     assert call.can_talk(teammate, CUSTOMER_E164)
@@ -189,7 +189,7 @@ def test_accepted_warm_transfer_moves_the_call_and_the_assignee(
 def test_external_target_accepts_a_consultation_by_pressing_1_again(call, enter_state):
     enter_state("warm-external-consulting")
 
-    call.simulate("digits", e164=EXTERNAL_E164, digits="1")
+    call.simulate_action("digits", e164=EXTERNAL_E164, digits="1")
 
     assert call.can_talk(EXTERNAL_E164, CUSTOMER_E164)
     assert Transfer.objects.get().to_e164 == EXTERNAL_E164
@@ -206,7 +206,7 @@ def test_cold_transfer_releases_the_initiator_and_is_recorded_at_once(call, team
 def test_cold_transfer_connects_the_target_on_answer(call, enter_state, member, teammate, teammate_client):
     enter_state("cold-member-ringing")
 
-    call.perform(teammate_client, "answer")
+    call.perform_action(teammate_client, "answer")
 
     assert call.can_talk(teammate, CUSTOMER_E164)
     assert call.get()["answeredByUserId"] == str(member.id)
@@ -218,18 +218,18 @@ def test_cold_external_transfer_connects_only_after_1(call, enter_state):
     enter_state("cold-external-screening")
     assert call.get_party(EXTERNAL_E164)["prompts"] == ["accept_call"]
 
-    call.simulate("digits", e164=EXTERNAL_E164, digits="2")
+    call.simulate_action("digits", e164=EXTERNAL_E164, digits="2")
     assert call.state == "transferring"
-    call.simulate("digits", e164=EXTERNAL_E164, digits="1")
+    call.simulate_action("digits", e164=EXTERNAL_E164, digits="1")
 
     assert call.can_talk(EXTERNAL_E164, CUSTOMER_E164)
 
 
 def test_voicemail_after_a_cold_transfer_is_stored(call, clock, enter_state):
     enter_state("cold-member-ringing")
-    clock.advance(20)
+    clock.advance_seconds(20)
 
-    call.simulate("voicemail", durationSec=5)
+    call.simulate_action("voicemail", durationSec=5)
 
     assert (call.state, call.get()["voicemail"]["durationSec"]) == ("voicemail", 5)
 
@@ -238,7 +238,7 @@ def test_team_is_notified_when_the_customer_leaves_during_a_cold_transfer(call, 
     inbox = PushInbox(teammate_client)
     enter_state("cold-member-ringing")
 
-    call.simulate("hangup")
+    call.simulate_action("hangup")
 
     assert len(inbox.get_pushes("missedCall")) == 1
 
@@ -249,7 +249,7 @@ def test_target_takes_the_call_when_the_initiators_phone_disappears(
     enter_state("warm-member-consulting")
 
     call.end_leg(member)
-    clock.advance(20)
+    clock.advance_seconds(20)
 
     assert call.can_talk(teammate, CUSTOMER_E164)
 
@@ -258,7 +258,7 @@ def test_call_returns_when_the_targets_phone_disappears(call, clock, enter_state
     enter_state("warm-member-consulting")
 
     call.end_leg(teammate)
-    clock.advance(20)
+    clock.advance_seconds(20)
 
     assert call.can_talk(member, CUSTOMER_E164)
 
@@ -290,7 +290,7 @@ def test_initiators_hangup_that_races_a_refusal_leaves_the_customer_to_voicemail
     enter_state(name)
     refuse_transfer(name, "hangup")
 
-    call.perform(member_client, "hangup")
+    call.perform_action(member_client, "hangup")
 
     assert call.get_party()["audio"] == "voicemail"
 
@@ -300,7 +300,7 @@ def test_targets_hangup_that_races_the_completion_leaves_the_customer_to_voicema
     call, enter_state, refuse_transfer, member_client, name
 ):
     enter_state(name)
-    call.perform(member_client, "hangup")
+    call.perform_action(member_client, "hangup")
 
     refuse_transfer(name, "hangup")
 
@@ -309,10 +309,10 @@ def test_targets_hangup_that_races_the_completion_leaves_the_customer_to_voicema
 
 def test_later_hangup_ends_a_returned_call(call, clock, enter_state, member_client, teammate_client):
     enter_state("warm-member-ringing")
-    call.perform(teammate_client, "decline")
-    clock.advance(2)
+    call.perform_action(teammate_client, "decline")
+    clock.advance_seconds(2)
 
-    assert call.perform(member_client, "hangup")["state"] == "completed"
+    assert call.perform_action(member_client, "hangup")["state"] == "completed"
 
 
 def test_customer_is_held_although_the_dial_fails(call, enter_state, monkeypatch):
@@ -329,7 +329,7 @@ def test_failing_dial_does_not_delay_a_canceled_transfer(
     monkeypatch.setattr(FakeVoiceGateway, "dial", raise_error(VoiceGatewayError))
     enter_state("warm-external-ringing")
 
-    call.perform(member_client, "transfer/cancel")
+    call.perform_action(member_client, "transfer/cancel")
 
     assert call.can_talk(member, CUSTOMER_E164)
     assert not GatewayCommand.objects.exists()

@@ -14,12 +14,12 @@ from tests.helpers import assert_error, create_client
 def call(line, clock):
     """A call after the beep."""
     call = line.receive_call()
-    clock.advance(20)
+    clock.advance_seconds(20)
     return call
 
 
 def test_voicemail_is_stored_and_playable(call, member_client):
-    call.simulate("voicemail", durationSec=12)
+    call.simulate_action("voicemail", durationSec=12)
 
     voicemail = call.get()["voicemail"]
     assert (call.state, voicemail["durationSec"], voicemail["heardBy"]) == ("voicemail", 12, [])
@@ -29,14 +29,14 @@ def test_voicemail_is_stored_and_playable(call, member_client):
 
 
 def test_transcript_follows_the_voicemail(call, member, events):
-    call.simulate("voicemail", durationSec=12)
+    call.simulate_action("voicemail", durationSec=12)
 
     assert events.get_payloads("call:ended", member)[0]["voicemail"]["transcriptState"] == "pending"
     assert "drain cleaning" in events.get_payloads("transcript:ready", member)[0]["voicemail"]["transcript"]
 
 
 def test_transcript_is_searchable(call, member_client):
-    call.simulate("voicemail", durationSec=12)
+    call.simulate_action("voicemail", durationSec=12)
 
     assert len(member_client.get("/api/search", {"q": "drain"}).json()["results"]) == 1
 
@@ -45,7 +45,7 @@ def test_voicemail_sends_one_notification_and_no_auto_reply(call, number, member
     update_row(number, auto_reply_enabled=True)
     inbox = PushInbox(member_client)
 
-    call.simulate("voicemail", durationSec=72)
+    call.simulate_action("voicemail", durationSec=72)
 
     assert [push.body for push in inbox.get_pushes("voicemail", "missedCall")] == ["Voicemail (1:12) on Main"]
     assert not Message.objects.exists()
@@ -55,22 +55,22 @@ def test_voicemail_sends_one_notification_and_no_auto_reply(call, number, member
     ("duration_seconds", "expected_state"), [(0, "missed"), (0.9, "missed"), (1, "voicemail")]
 )
 def test_voicemail_under_one_second_is_a_missed_call(call, duration_seconds, expected_state):
-    call.simulate("voicemail", durationSec=duration_seconds)
+    call.simulate_action("voicemail", durationSec=duration_seconds)
 
     assert (call.state, call.get()["voicemail"] is None) == (expected_state, expected_state == "missed")
 
 
 def test_caller_who_stays_on_the_line_is_hung_up_after_the_limit(call, clock):
-    clock.advance(179)
+    clock.advance_seconds(179)
     assert filter_live_legs().exists()
 
-    clock.advance(6)
+    clock.advance_seconds(6)
 
     assert not filter_live_legs().exists()
 
 
 def test_silent_voicemail_has_an_empty_transcript(call):
-    call.simulate("voicemail", durationSec=4, isSilent=True)
+    call.simulate_action("voicemail", durationSec=4, isSilent=True)
 
     voicemail = call.get()["voicemail"]
     assert (voicemail["transcriptState"], voicemail["transcript"]) == ("ready", "")
@@ -78,12 +78,12 @@ def test_silent_voicemail_has_an_empty_transcript(call):
 
 def test_failed_transcript_has_no_text_and_can_be_retried(call, member_client, monkeypatch):
     with monkeypatch.context() as patch:
-        patch.setattr(FakeTranscriber, "transcribe", raise_error(SpeechServiceError))
-        call.simulate("voicemail", durationSec=5)
+        patch.setattr(FakeTranscriber, "transcribe_audio", raise_error(SpeechServiceError))
+        call.simulate_action("voicemail", durationSec=5)
     voicemail = call.get()["voicemail"]
     assert (voicemail["transcriptState"], voicemail["transcript"]) == ("failed", None)
 
-    assert call.perform(member_client, "transcript")["voicemail"]["transcriptState"] == "pending"
+    assert call.perform_action(member_client, "transcript")["voicemail"]["transcriptState"] == "pending"
 
     assert call.get()["voicemail"]["transcriptState"] == "ready"
 
@@ -91,7 +91,7 @@ def test_failed_transcript_has_no_text_and_can_be_retried(call, member_client, m
 def test_disabled_transcriber_requests_no_transcript(call, settings, member_client):
     settings.TRANSCRIBER = None
 
-    call.simulate("voicemail", durationSec=5)
+    call.simulate_action("voicemail", durationSec=5)
 
     assert call.get()["voicemail"]["transcriptState"] == "none"
     assert_error(call.post(member_client, "transcript"), 409, "transcript_unavailable")
@@ -100,34 +100,34 @@ def test_disabled_transcriber_requests_no_transcript(call, settings, member_clie
 def test_voicemail_survives_a_long_gateway_outage(call, clock, monkeypatch):
     with monkeypatch.context() as patch:
         patch.setattr(FakeVoiceGateway, "fetch_recording", raise_error(VoiceGatewayError))
-        call.simulate("voicemail", durationSec=5)
-        clock.advance(30)
+        call.simulate_action("voicemail", durationSec=5)
+        clock.advance_seconds(30)
     assert call.state == "missed"
 
-    clock.advance(5)
+    clock.advance_seconds(5)
 
     assert (call.state, call.get()["voicemail"]["durationSec"]) == ("voicemail", 5)
 
 
 def test_heard_is_per_member(call, member, member_client, teammate_client):
-    call.simulate("voicemail", durationSec=5)
+    call.simulate_action("voicemail", durationSec=5)
 
-    call.perform(member_client, "heard")
+    call.perform_action(member_client, "heard")
 
-    assert call.perform(member_client, "heard")["voicemail"]["heardBy"] == [str(member.id)]
+    assert call.perform_action(member_client, "heard")["voicemail"]["heardBy"] == [str(member.id)]
     clients = (member_client, teammate_client)
     assert [client.get("/api/voicemails/unheard-count").json()["count"] for client in clients] == [0, 1]
 
 
 def test_voicemail_can_be_marked_unheard(call, member_client):
-    call.simulate("voicemail", durationSec=5)
-    call.perform(member_client, "heard")
+    call.simulate_action("voicemail", durationSec=5)
+    call.perform_action(member_client, "heard")
 
-    assert call.perform(member_client, "heard", isHeard=False)["voicemail"]["heardBy"] == []
+    assert call.perform_action(member_client, "heard", isHeard=False)["voicemail"]["heardBy"] == []
 
 
 def test_unshared_member_cannot_play_the_voicemail(call, unshared_member):
-    call.simulate("voicemail", durationSec=5)
+    call.simulate_action("voicemail", durationSec=5)
 
     response = create_client(unshared_member).get(f"/api/media/{call.get()['voicemail']['mediaKey']}")
 

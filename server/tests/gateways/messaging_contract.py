@@ -9,7 +9,7 @@ from typing import Protocol
 import pytest
 
 from ringfolk.gateways.messaging import Attachment, MessagingGateway, OutboundSms
-from tests.live_server import wait_until
+from tests.helpers import wait_until
 from tests.messaging.helpers import (
     BUSINESS_E164,
     CUSTOMER_E164,

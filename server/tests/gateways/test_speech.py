@@ -67,7 +67,7 @@ def get_sent_texts(peer):
     "build_transcriber", [lambda _: FakeTranscriber(), HttpTranscriber], ids=["fake", "http"]
 )
 def test_transcriber_returns_text_with_times(server, audio, build_transcriber):
-    transcript = build_transcriber(server).transcribe(audio)
+    transcript = build_transcriber(server).transcribe_audio(audio)
 
     assert transcript.text.startswith("Our basement drain")
     assert transcript.segments[0].start_sec == 0
@@ -77,11 +77,11 @@ def test_transcriber_returns_text_with_times(server, audio, build_transcriber):
     "build_summarizer", [lambda *_: FakeSummarizer(), HttpSummarizer], ids=["fake", "http"]
 )
 def test_summarizer_returns_a_sentence(server, build_summarizer):
-    assert build_summarizer(server, 1000).summarize("The heater leaks.").endswith(".")
+    assert build_summarizer(server, 1000).summarize_text("The heater leaks.").endswith(".")
 
 
 def test_transcription_request_has_the_audio_model_and_key(peer, server, audio):
-    HttpTranscriber(server).transcribe(audio)
+    HttpTranscriber(server).transcribe_audio(audio)
 
     [(path, headers, body)] = peer.requests
     assert (path, headers["Authorization"]) == ("/v1/audio/transcriptions", "Bearer key")
@@ -92,13 +92,13 @@ def test_transcription_request_has_the_audio_model_and_key(peer, server, audio):
 def test_transcript_without_segments_is_accepted(peer, server, audio):
     peer.body = {"text": "Hello"}
 
-    assert HttpTranscriber(server).transcribe(audio).segments == ()
+    assert HttpTranscriber(server).transcribe_audio(audio).segments == ()
 
 
 def test_null_characters_are_removed(peer, server, audio):
     peer.body = {"text": "a\x00b", "segments": [{"start": 1.5, "text": "a\x00b"}]}
 
-    transcript = HttpTranscriber(server).transcribe(audio)
+    transcript = HttpTranscriber(server).transcribe_audio(audio)
 
     assert (transcript.text, transcript.segments) == ("ab", (TranscriptSegment(1.5, "ab"),))
 
@@ -110,7 +110,7 @@ def test_unusable_transcription_response_is_an_error(peer, server, audio, status
     peer.status, peer.body = status, body
 
     with pytest.raises(SpeechServiceError):
-        HttpTranscriber(server).transcribe(audio)
+        HttpTranscriber(server).transcribe_audio(audio)
 
 
 @pytest.mark.parametrize(
@@ -121,7 +121,7 @@ def test_refused_or_cut_summary_is_an_error(peer, server, body):
     peer.body = body
 
     with pytest.raises(SpeechServiceError):
-        HttpSummarizer(server, 1000).summarize("The heater leaks.")
+        HttpSummarizer(server, 1000).summarize_text("The heater leaks.")
 
 
 def test_server_that_never_responds_times_out():
@@ -131,13 +131,13 @@ def test_server_that_never_responds_times_out():
         )
 
         with pytest.raises(SpeechServiceError, match="ReadTimeout"):
-            HttpSummarizer(server, 1000).summarize("The heater leaks.")
+            HttpSummarizer(server, 1000).summarize_text("The heater leaks.")
 
 
 def test_long_transcript_is_sent_whole_in_parts_and_merged(peer, server):
     text = " ".join(f"word{index}" for index in range(300))
 
-    HttpSummarizer(server, 1000).summarize(text)
+    HttpSummarizer(server, 1000).summarize_text(text)
 
     *parts, merge_input = get_sent_texts(peer)
     assert " ".join(parts) == text
@@ -149,4 +149,4 @@ def test_summaries_that_do_not_shrink_are_an_error(peer, server):
     peer.body = build_completion("long " * 50)
 
     with pytest.raises(SpeechServiceError, match="not shorter"):
-        HttpSummarizer(server, 100).summarize("word " * 50)
+        HttpSummarizer(server, 100).summarize_text("word " * 50)

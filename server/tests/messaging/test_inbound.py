@@ -23,7 +23,7 @@ from tests.messaging.helpers import (
 from tests.numbers.factories import PhoneNumberFactory
 
 
-def test_inbound_text_is_published_to_everyone_with_access(admin, member, teammate, thread, events):
+def test_inbound_text_is_published_to_every_user_with_access(admin, member, teammate, thread, events):
     receive_text()
 
     recipient_ids = {event.name: event.recipient_ids for event in events.emitted}

@@ -20,14 +20,14 @@ from tests.threads.factories import ThreadFactory
 from tests.timeline.factories import EndedCallFactory
 
 
-def search(client, query, **parameters):
+def request_search(client, query, **parameters):
     response = client.get("/api/search", {"q": query, **parameters})
     assert response.status_code == 200, response.content
     return response.json()
 
 
 def list_types(client, query, **parameters):
-    return [result["type"] for result in search(client, query, **parameters)["results"]]
+    return [result["type"] for result in request_search(client, query, **parameters)["results"]]
 
 
 def create_contact(client, name, e164s=(CUSTOMER_E164,)):
@@ -74,7 +74,7 @@ def format_segments(segments):
 def test_query_finds_and_highlights_text(member_client, number, query, expected_excerpt):
     receive_text(expected_excerpt.replace("[", "").replace("]", ""))
 
-    [result] = search(member_client, query)["results"]
+    [result] = request_search(member_client, query)["results"]
 
     assert format_segments(result["excerpt"]) == expected_excerpt
 
@@ -92,7 +92,7 @@ def test_query_does_not_find_text(member_client, number, query, body):
 def test_excerpt_shows_a_match_deep_in_a_long_text(member_client, number):
     receive_text(f"{'lorem ' * 100}invoice {'ipsum ' * 100}")
 
-    excerpt = format_segments(search(member_client, "invoice")["results"][0]["excerpt"])
+    excerpt = format_segments(request_search(member_client, "invoice")["results"][0]["excerpt"])
 
     assert excerpt.startswith("…lorem lorem lorem lorem [invoice] ipsum")
     assert excerpt.endswith("…")
@@ -101,7 +101,7 @@ def test_excerpt_shows_a_match_deep_in_a_long_text(member_client, number):
 def test_result_names_its_thread_item_and_sender(member_client, member, thread):
     message = send_text(member_client, thread.id, "Invoice sent")
 
-    [result] = search(member_client, "invoice")["results"]
+    [result] = request_search(member_client, "invoice")["results"]
 
     assert (result["id"], result["threadId"], result["userId"]) == (
         message["id"],
@@ -118,7 +118,7 @@ def test_call_text_is_found_with_its_duration(member_client, thread, kind):
         kind=kind, object_id=call.id, thread=thread, text="About the invoice", occurred_at=call.started_at
     )
 
-    [result] = search(member_client, "invoice")["results"]
+    [result] = request_search(member_client, "invoice")["results"]
 
     assert (result["type"], result["id"], result["durationSec"]) == (kind, str(call.id), 45)
 
@@ -132,7 +132,7 @@ def test_digits_find_the_thread_of_an_unsaved_number(member_client, number):
 def test_contact_result_opens_its_latest_thread(member_client, thread):
     create_contact(member_client, "Maria Santos")
 
-    [result] = search(member_client, "santos")["results"]
+    [result] = request_search(member_client, "santos")["results"]
 
     assert (format_segments(result["contactName"]), result["threadId"]) == ("Maria [Santos]", str(thread.id))
 
@@ -140,7 +140,7 @@ def test_contact_result_opens_its_latest_thread(member_client, thread):
 def test_contact_result_hides_an_unshared_thread(member_client, unshared_member, thread):
     create_contact(member_client, "Maria Santos")
 
-    assert search(create_client(unshared_member), "santos")["results"][0]["threadId"] is None
+    assert request_search(create_client(unshared_member), "santos")["results"][0]["threadId"] is None
 
 
 def test_index_follows_a_contact_edit(member_client):
@@ -199,7 +199,9 @@ def test_dates_are_days_in_the_workspace_time_zone(member_client, number):
     for name, seconds in offsets.items():
         receive_text(f"invoice {name}", receivedAt=midnight + timedelta(seconds=seconds))
 
-    results = search(member_client, "invoice", **{"from": "2026-11-01", "to": "2026-11-01"})["results"]
+    results = request_search(member_client, "invoice", **{"from": "2026-11-01", "to": "2026-11-01"})[
+        "results"
+    ]
 
     assert [format_segments(result["excerpt"]) for result in results] == ["[invoice] last", "[invoice] first"]
 
@@ -229,9 +231,9 @@ def test_pages_hold_leading_contacts_then_items_then_other_contacts(
     )
     index_texts(thread, "Smith", message_count)
 
-    pages = [search(member_client, "smith")]
+    pages = [request_search(member_client, "smith")]
     while pages[-1]["next"]:
-        pages.append(search(member_client, "smith", page=pages[-1]["next"]))
+        pages.append(request_search(member_client, "smith", page=pages[-1]["next"]))
 
     results = [result for page in pages for result in page["results"]]
     expected_types = (
@@ -263,7 +265,7 @@ def test_both_strategies_find_every_match(monkeypatch, member_client, thread, qu
     index_texts(thread, "frequent", 50)
     index_texts(thread, "frequent recent", 7)
 
-    assert len(search(member_client, query, page=page)["results"]) == expected_count
+    assert len(request_search(member_client, query, page=page)["results"]) == expected_count
 
 
 @settings(max_examples=150)

@@ -10,8 +10,8 @@ from django.db import OperationalError
 from ringfolk.accounts.sign_in import create_session
 from ringfolk.config.asgi import application
 from ringfolk.events.publisher import get_emitter
-from tests.helpers import JsonClient
-from tests.live_server import serve_application, wait_until
+from tests.helpers import JsonClient, wait_until
+from tests.live_server import serve_application
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -31,7 +31,7 @@ def use_redis_emitter(events, monkeypatch):
 def connect_device(server_url):
     devices = []
 
-    def connect(token):
+    def connect_client(token):
         device = socketio.Client(reconnection=False)
         device.received = []
         device.on("*", lambda name, payload: device.received.append((name, payload)))
@@ -39,7 +39,7 @@ def connect_device(server_url):
         devices.append(device)
         return device
 
-    yield connect
+    yield connect_client
     for device in devices:
         device.disconnect()
 

@@ -7,8 +7,7 @@ from django.db import connection, transaction
 
 from ringfolk.routing.services import lock_routing
 from ringfolk.team.members import remove_member
-from tests.helpers import assert_error, run_concurrently
-from tests.live_server import wait_until
+from tests.helpers import assert_error, run_concurrently, wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

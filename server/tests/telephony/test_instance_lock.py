@@ -1,7 +1,7 @@
 import pytest
 
 from ringfolk.telephony.instance_lock import InstanceLock
-from tests.live_server import wait_until
+from tests.helpers import wait_until
 
 
 @pytest.fixture

@@ -21,7 +21,7 @@ def update_thread(client, thread, **fields):
     return client.patch(f"/api/threads/{thread.id}", fields)
 
 
-def test_inbound_text_is_unread_for_everyone_with_access(
+def test_inbound_text_is_unread_for_every_user_with_access(
     member_client, admin, member, teammate, unshared_member, thread
 ):
     receive_text()
@@ -41,7 +41,7 @@ def test_thread_can_be_marked_unread(member_client, member, thread):
     assert update_thread(member_client, thread, isUnread=True).json()["unreadBy"] == [str(member.id)]
 
 
-def test_reply_clears_unread_for_everyone(member_client, thread):
+def test_reply_clears_unread_for_every_user(member_client, thread):
     receive_text()
     send_text(member_client, thread.id)
 

@@ -4,7 +4,7 @@ import { findBusinessNumber, getBusinessE164, getCustomerNumber } from "./partie
 
 const RECEIPT_LABELS = { delivered: "Delivery confirmed", failed: "Reported as failed" };
 
-// The server lists only what the business sent, so the tab remembers the customer's side.
+// The server lists only what the business sent, so the tab stores the customer's side.
 const ownMessages = JSON.parse(sessionStorage.getItem("ownMessages") ?? "[]");
 const receiptStatuses = JSON.parse(sessionStorage.getItem("receiptStatuses") ?? "{}");
 /** Object URLs by message id. They do not survive a reload. */

@@ -50,28 +50,28 @@ def _set_audio(transition: Transition, leg: Leg, audio: Audio) -> None:
     if leg.notice_ends_at and leg.notice_ends_at > transition.context.now:
         leg.notice_ends_at = None
     if audio == Audio.RINGBACK:
-        transition.send(commands.StartRingback(leg.id))
+        transition.send_command(commands.StartRingback(leg.id))
     elif audio == Audio.HOLD_MUSIC:
-        transition.send(commands.Hold(leg.id))
+        transition.send_command(commands.Hold(leg.id))
     elif audio != Audio.NONE:
         is_conversation = audio == Audio.CONVERSATION
         bridge_id = machine.conversation_bridge_id if is_conversation else machine.consultation_bridge_id
         if bridge_id not in machine.bridge_ids:
             machine.bridge_ids.append(bridge_id)
-        transition.send(commands.Connect(leg.id, bridge_id))
+        transition.send_command(commands.Connect(leg.id, bridge_id))
 
 
 def _start_capture(transition: Transition, legs: list[Leg]) -> None:
     machine = transition.machine
     if not machine.has_recording:
-        transition.send(commands.Record(machine.conversation_bridge_id, machine.call_recording_id))
+        transition.send_command(commands.Record(machine.conversation_bridge_id, machine.call_recording_id))
     elif not machine.is_capturing:
-        transition.send(commands.ResumeRecording(machine.call_recording_id))
+        transition.send_command(commands.ResumeRecording(machine.call_recording_id))
     machine.has_recording = machine.is_capturing = True
 
     if not all(leg.notice_ends_at for leg in legs):
         playback_id = machine.generate_id()
-        transition.send(
+        transition.send_command(
             commands.Announce(machine.conversation_bridge_id, playback_id, Prompt.RECORDING_NOTICE)
         )
         for leg in legs:

@@ -9,7 +9,7 @@ from ringfolk.gateways.voice import Prompt, VoiceGateway
 @dataclass(frozen=True)
 class Command(ABC):
     @abstractmethod
-    def execute(self, gateway: VoiceGateway) -> None: ...
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None: ...
 
 
 @dataclass(frozen=True)
@@ -19,7 +19,7 @@ class Dial(Command):
     to_e164: str
     timeout_seconds: int
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.dial(self.leg_id, self.from_e164, self.to_e164, self.timeout_seconds)
 
 
@@ -27,7 +27,7 @@ class Dial(Command):
 class Answer(Command):
     leg_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.answer(self.leg_id)
 
 
@@ -35,7 +35,7 @@ class Answer(Command):
 class HangUp(Command):
     leg_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.hang_up(self.leg_id)
 
 
@@ -43,7 +43,7 @@ class HangUp(Command):
 class StartRingback(Command):
     leg_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.start_ringback(self.leg_id)
 
 
@@ -51,7 +51,7 @@ class StartRingback(Command):
 class Hold(Command):
     leg_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.hold(self.leg_id)
 
 
@@ -62,15 +62,15 @@ class Play(Command):
     prompt: Prompt
     url: str | None
 
-    def execute(self, gateway: VoiceGateway) -> None:
-        gateway.play(self.leg_id, self.playback_id, self.prompt, self.url)
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
+        gateway.start_playback(self.leg_id, self.playback_id, self.prompt, self.url)
 
 
 @dataclass(frozen=True)
 class StopPlayback(Command):
     playback_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.stop_playback(self.playback_id)
 
 
@@ -79,8 +79,8 @@ class Connect(Command):
     leg_id: str
     bridge_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
-        gateway.connect(self.leg_id, self.bridge_id)
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
+        gateway.connect_leg(self.leg_id, self.bridge_id)
 
 
 @dataclass(frozen=True)
@@ -89,7 +89,7 @@ class Transfer(Command):
     to_leg_id: str
     bridge_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.transfer(self.from_leg_id, self.to_leg_id, self.bridge_id)
 
 
@@ -99,15 +99,15 @@ class Announce(Command):
     playback_id: str
     prompt: Prompt
 
-    def execute(self, gateway: VoiceGateway) -> None:
-        gateway.announce(self.bridge_id, self.playback_id, self.prompt)
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
+        gateway.play_announcement(self.bridge_id, self.playback_id, self.prompt)
 
 
 @dataclass(frozen=True)
 class DestroyBridge(Command):
     bridge_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.destroy_bridge(self.bridge_id)
 
 
@@ -116,7 +116,7 @@ class Record(Command):
     bridge_id: str
     recording_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.record(self.bridge_id, self.recording_id)
 
 
@@ -124,7 +124,7 @@ class Record(Command):
 class PauseRecording(Command):
     recording_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.pause_recording(self.recording_id)
 
 
@@ -132,7 +132,7 @@ class PauseRecording(Command):
 class ResumeRecording(Command):
     recording_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.resume_recording(self.recording_id)
 
 
@@ -142,7 +142,7 @@ class RecordVoicemail(Command):
     recording_id: str
     max_duration_seconds: int
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.record_voicemail(self.leg_id, self.recording_id, self.max_duration_seconds)
 
 
@@ -150,5 +150,5 @@ class RecordVoicemail(Command):
 class DeleteRecording(Command):
     recording_id: str
 
-    def execute(self, gateway: VoiceGateway) -> None:
+    def apply_to_gateway(self, gateway: VoiceGateway) -> None:
         gateway.delete_recording(self.recording_id)

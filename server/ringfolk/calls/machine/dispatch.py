@@ -68,7 +68,7 @@ def _start_inbound_call(transition: Transition, event: events.InboundCallStarted
     if event.is_blocked:
         transition.end_call(CallEndReason.BLOCKED)
         return
-    transition.send(commands.Answer(event.leg_id))
+    transition.send_command(commands.Answer(event.leg_id))
     start_routing(transition)
 
 
@@ -97,7 +97,7 @@ def _handle_deadline(transition: Transition) -> None:
         legs.drop_leg(transition, leg)
     elif machine.active_ring and _is_due(transition, machine.active_ring.deadline_at):
         if machine.transfer:
-            transition.log(PathEntryType.NO_ANSWER)
+            transition.append_path_entry(PathEntryType.NO_ANSWER)
         legs.end_ring(transition)
     elif _is_due(transition, machine.deadline_at):
         if machine.transfer:

@@ -33,7 +33,7 @@ def handle_leg_joined(transition: Transition, leg: Leg) -> None:
     if leg is machine.candidate and leg.e164:
         leg.state = LegState.SCREENING
         leg.deadline_at = transition.compute_deadline(SCREENING_TIMEOUT_SECONDS)
-        transition.play(leg, Prompt.ACCEPT_CALL)
+        transition.play_prompt(leg, Prompt.ACCEPT_CALL)
         return
 
     leg.state, leg.deadline_at = LegState.JOINED, None
@@ -94,7 +94,7 @@ def hang_up_leg(transition: Transition, leg: Leg) -> None:
     """The handler or the candidate left on purpose."""
     machine = transition.machine
     if leg is machine.candidate:
-        transition.log(PathEntryType.DECLINED, leg.user_id, leg.e164)
+        transition.append_path_entry(PathEntryType.DECLINED, leg.user_id, leg.e164)
         _remove_candidate(transition, leg)
     elif machine.transfer:
         transfers.release_initiator(transition, machine.transfer)
@@ -112,7 +112,7 @@ def drop_leg(transition: Transition, leg: Leg) -> None:
         transition.end_call(CallEndReason.NO_ANSWER)
         return
     if leg.user_id or leg.state == LegState.JOINED:
-        transition.log(PathEntryType.CONNECTION_LOST, leg.user_id, leg.e164)
+        transition.append_path_entry(PathEntryType.CONNECTION_LOST, leg.user_id, leg.e164)
     if leg is machine.candidate:
         _remove_candidate(transition, leg)
     elif machine.transfer:
@@ -125,7 +125,7 @@ def drop_leg(transition: Transition, leg: Leg) -> None:
 
 
 def end_ring(transition: Transition) -> None:
-    """Nobody took the call that routing or a transfer offered."""
+    """Handle a ring of a routing step or a transfer that ended unanswered."""
     machine = transition.machine
     machine.ring = None
     if machine.transfer:
@@ -142,7 +142,7 @@ def _connect_candidate(transition: Transition, leg: Leg) -> None:
         return
     machine.handler, machine.candidate = leg, None
     machine.position = machine.ring = None
-    transition.log(PathEntryType.ANSWERED, leg.user_id, leg.e164)
+    transition.append_path_entry(PathEntryType.ANSWERED, leg.user_id, leg.e164)
     _start_conversation(transition)
 
 

@@ -18,7 +18,7 @@ def handle_member_event(transition: Transition, event: events.MemberEvent) -> No
         case events.MemberAnswered(user_id, session_id):
             _answer(transition, user_id, session_id)
         case events.MemberDeclined(user_id, session_id):
-            _decline(transition, user_id, session_id)
+            _decline_ring(transition, user_id, session_id)
         case events.MemberHungUp(user_id):
             _hang_up(transition, user_id)
         case events.MemberLostAccess(user_id):
@@ -48,7 +48,7 @@ def _answer(transition: Transition, user_id: UUID, session_id: UUID) -> None:
     machine = transition.machine
     previous_leg = machine.find_member_leg(user_id)
     if previous_leg and previous_leg.session_id == session_id:
-        _rejoin(transition, previous_leg, transition.create_device_leg(user_id, session_id))
+        _rejoin_call(transition, previous_leg, transition.create_device_leg(user_id, session_id))
     elif user_id in machine.ringing_user_ids:
         machine.candidate = transition.create_device_leg(user_id, session_id)
         if not machine.was_connected:
@@ -61,9 +61,9 @@ def _answer(transition: Transition, user_id: UUID, session_id: UUID) -> None:
         raise ConflictError("call_not_ringing", f"Call {machine.call_id} is not ringing user {user_id}.")
 
 
-def _rejoin(transition: Transition, previous_leg: Leg, leg: Leg) -> None:
+def _rejoin_call(transition: Transition, previous_leg: Leg, leg: Leg) -> None:
     machine = transition.machine
-    transition.send(commands.HangUp(previous_leg.id))
+    transition.send_command(commands.HangUp(previous_leg.id))
     leg.notice_ends_at = previous_leg.notice_ends_at
     if previous_leg is machine.handler:
         machine.handler = leg
@@ -71,7 +71,7 @@ def _rejoin(transition: Transition, previous_leg: Leg, leg: Leg) -> None:
         machine.candidate = leg
 
 
-def _decline(transition: Transition, user_id: UUID, session_id: UUID) -> None:
+def _decline_ring(transition: Transition, user_id: UUID, session_id: UUID) -> None:
     machine = transition.machine
     leg = machine.find_member_leg(user_id)
     if leg is None:
@@ -93,7 +93,7 @@ def _leave_ring(transition: Transition, user_id: UUID, entry_type: PathEntryType
     if ring is None or user_id not in ring.user_ids:
         return
     ring.user_ids.remove(user_id)
-    transition.log(entry_type, user_id)
+    transition.append_path_entry(entry_type, user_id)
     if not ring.user_ids and transition.machine.active_ring:
         legs.end_ring(transition)
 

@@ -13,7 +13,7 @@ LOST_EVENT_MARGIN_SECONDS = 5
 
 
 def start_routing(transition: Transition) -> None:
-    _execute(transition, engine.start_routing(transition.machine.flow, _get_conditions(transition)))
+    _apply_decision(transition, engine.start_routing(transition.machine.flow, _get_conditions(transition)))
 
 
 def continue_routing(transition: Transition) -> None:
@@ -25,7 +25,7 @@ def continue_routing(transition: Transition) -> None:
         transition.end_call(CallEndReason.NO_ANSWER)
         return
     conditions = _get_conditions(transition)
-    _execute(transition, engine.route_after_action(machine.flow, machine.position, conditions))
+    _apply_decision(transition, engine.route_after_action(machine.flow, machine.position, conditions))
 
 
 def route_digit(transition: Transition, digit: str) -> None:
@@ -33,17 +33,17 @@ def route_digit(transition: Transition, digit: str) -> None:
     if machine.position is None:
         return
     if decision := engine.route_digit(machine.flow, machine.position, digit, _get_conditions(transition)):
-        _execute(transition, decision)
+        _apply_decision(transition, decision)
 
 
 def send_to_voicemail(transition: Transition) -> None:
-    """Offer voicemail to a customer whom nobody is handling any more."""
+    """Offer voicemail to a customer whose call no longer has a handling party."""
     transition.machine.is_held = False
-    _execute(transition, engine.route_to_voicemail())
+    _apply_decision(transition, engine.route_to_voicemail())
 
 
 def play_default_greeting(transition: Transition, prompt: Prompt) -> None:
-    _play(transition, prompt, None, MAX_PROMPT_SECONDS)
+    _start_playback(transition, prompt, None, MAX_PROMPT_SECONDS)
 
 
 def _get_conditions(transition: Transition) -> engine.Conditions:
@@ -52,7 +52,7 @@ def _get_conditions(transition: Transition) -> engine.Conditions:
     )
 
 
-def _execute(transition: Transition, decision: engine.Decision) -> None:
+def _apply_decision(transition: Transition, decision: engine.Decision) -> None:
     machine = transition.machine
     transition.stop_playback()
     transition.path.extend(decision.path)
@@ -62,11 +62,11 @@ def _execute(transition: Transition, decision: engine.Decision) -> None:
     match decision.action:
         case engine.PlayGreeting(kind, greeting_id):
             if greeting := machine.greetings.get(str(greeting_id)) or machine.greetings.get(kind):
-                _play(transition, Prompt(kind), greeting.url, greeting.duration_seconds)
+                _start_playback(transition, Prompt(kind), greeting.url, greeting.duration_seconds)
             else:
                 play_default_greeting(transition, Prompt(kind))
         case engine.PlayInvalidDigitPrompt():
-            _play(transition, Prompt.INVALID_DIGIT, None, MAX_PROMPT_SECONDS)
+            _start_playback(transition, Prompt.INVALID_DIGIT, None, MAX_PROMPT_SECONDS)
         case engine.WaitForDigit(timeout_seconds):
             machine.deadline_at = transition.compute_deadline(timeout_seconds)
         case engine.RingMembers(user_ids, timeout_seconds):
@@ -77,7 +77,7 @@ def _execute(transition: Transition, decision: engine.Decision) -> None:
             machine.candidate = transition.dial(e164, timeout_seconds)
         case engine.RecordVoicemail():
             leg_id = machine.get_customer().id
-            transition.send(
+            transition.send_command(
                 commands.RecordVoicemail(leg_id, machine.voicemail_recording_id, MAX_VOICEMAIL_SECONDS)
             )
             machine.has_voicemail_recording = True
@@ -86,6 +86,6 @@ def _execute(transition: Transition, decision: engine.Decision) -> None:
             )
 
 
-def _play(transition: Transition, prompt: Prompt, url: str | None, duration_seconds: int) -> None:
-    transition.play(transition.machine.get_customer(), prompt, url)
+def _start_playback(transition: Transition, prompt: Prompt, url: str | None, duration_seconds: int) -> None:
+    transition.play_prompt(transition.machine.get_customer(), prompt, url)
     transition.machine.deadline_at = transition.compute_deadline(duration_seconds + LOST_EVENT_MARGIN_SECONDS)

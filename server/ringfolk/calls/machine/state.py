@@ -101,7 +101,7 @@ class CallMachine:
     customer: Leg | None = None
     # The member or external party who has the call.
     handler: Leg | None = None
-    # The party who is about to take the call: the winner of a ring, or a transfer target.
+    # The party who is about to take the call: the first to answer a ring, or a transfer target.
     candidate: Leg | None = None
     # Suspended, not cleared, while a candidate joins, so that it can resume if the candidate fails.
     ring: Ring | None = None
@@ -115,13 +115,13 @@ class CallMachine:
     is_capturing: bool = False
     has_voicemail_recording: bool = False
 
-    # The customer has talked to somebody. Until then, an answer can still be withdrawn.
+    # The customer has been bridged with a party. Until then, an answer can still be withdrawn.
     was_connected: bool = False
     answered_at: datetime | None = None
     answered_by_id: UUID | None = None
     ended_at: datetime | None = None
     end_reason: CallEndReason | None = None
-    # The call ended while the customer was waiting for somebody to take it.
+    # The call ended while the customer was waiting for an answer.
     was_abandoned: bool = False
     # Set last: after `ended_at`, a voicemail still has to be measured.
     final_state: CallState | None = None

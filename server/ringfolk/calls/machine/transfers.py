@@ -34,7 +34,7 @@ def start_transfer(transition: Transition, request: TransferRequested) -> None:
         kind="warm", from_user_id=request.user_id, to_user_id=request.to_user_id, to_e164=request.to_e164
     )
     machine.is_held = False
-    transition.log(PathEntryType.TRANSFER_STARTED, request.to_user_id, request.to_e164)
+    transition.append_path_entry(PathEntryType.TRANSFER_STARTED, request.to_user_id, request.to_e164)
     if request.to_user_id:
         transition.ring_members([request.to_user_id], TRANSFER_RING_SECONDS)
     elif request.to_e164:
@@ -61,7 +61,7 @@ def mark_peer_left(transition: Transition) -> None:
 
 
 def is_hangup_race(transition: Transition, leg: Leg) -> bool:
-    """Return whether `leg` hung up too soon after the other party of a transfer to know that it had left."""
+    """Return whether `leg` hung up before it could be notified that the other party had left."""
     return leg.peer_left_at is not None and transition.context.now - leg.peer_left_at < HANGUP_RACE_WINDOW
 
 
@@ -80,13 +80,13 @@ def complete_transfer(transition: Transition, transfer: LiveTransfer) -> None:
     machine = transition.machine
     initiator, target = machine.handler, machine.candidate
     if initiator and target and target.state == LegState.JOINED:
-        transition.send(commands.Transfer(initiator.id, target.id, machine.conversation_bridge_id))
+        transition.send_command(commands.Transfer(initiator.id, target.id, machine.conversation_bridge_id))
         target.audio = Audio.CONVERSATION
     else:
         transition.remove_leg(initiator)
     machine.handler, machine.candidate = target, None
     machine.transfer = machine.deadline_at = None
-    transition.log(PathEntryType.TRANSFERRED, transfer.to_user_id, transfer.to_e164)
+    transition.append_path_entry(PathEntryType.TRANSFERRED, transfer.to_user_id, transfer.to_e164)
     if transfer.kind == "warm":
         transition.committed_transfer = transfer
 
@@ -96,6 +96,6 @@ def abort_transfer(transition: Transition, transfer: LiveTransfer) -> None:
     transition.remove_leg(machine.candidate)
     machine.transfer = machine.ring = machine.deadline_at = None
     if transfer.kind == "warm":
-        transition.log(PathEntryType.TRANSFER_RETURNED, transfer.from_user_id)
+        transition.append_path_entry(PathEntryType.TRANSFER_RETURNED, transfer.from_user_id)
     else:
         send_to_voicemail(transition)

@@ -38,10 +38,12 @@ class Transition:
     # A transfer that became irrevocable in this transition.
     committed_transfer: LiveTransfer | None = None
 
-    def send(self, command: commands.Command) -> None:
+    def send_command(self, command: commands.Command) -> None:
         self.gateway_commands.append(command)
 
-    def log(self, entry_type: PathEntryType, user_id: UUID | None = None, e164: str | None = None) -> None:
+    def append_path_entry(
+        self, entry_type: PathEntryType, user_id: UUID | None = None, e164: str | None = None
+    ) -> None:
         self.path.append(PathEntry(entry_type, user_ids=(user_id,) if user_id else (), e164=e164))
 
     def compute_deadline(self, seconds: float) -> datetime:
@@ -70,25 +72,25 @@ class Transition:
             e164=e164,
             deadline_at=self.compute_deadline(timeout_seconds),
         )
-        self.send(commands.Dial(leg.id, self.machine.business_e164, e164, timeout_seconds))
+        self.send_command(commands.Dial(leg.id, self.machine.business_e164, e164, timeout_seconds))
         return leg
 
-    def play(self, leg: Leg, prompt: Prompt, url: str | None = None) -> None:
+    def play_prompt(self, leg: Leg, prompt: Prompt, url: str | None = None) -> None:
         self.stop_playback()
         self.pause_capture()
         playback = Playback(id=self.machine.generate_id(), leg_id=leg.id, prompt=prompt, url=url)
         self.machine.playback = playback
         leg.audio = Audio.NONE
-        self.send(commands.Play(leg.id, playback.id, prompt, url))
+        self.send_command(commands.Play(leg.id, playback.id, prompt, url))
 
     def stop_playback(self) -> None:
         if self.machine.playback:
-            self.send(commands.StopPlayback(self.machine.playback.id))
+            self.send_command(commands.StopPlayback(self.machine.playback.id))
             self.machine.playback = None
 
     def pause_capture(self) -> None:
         if self.machine.is_capturing:
-            self.send(commands.PauseRecording(self.machine.call_recording_id))
+            self.send_command(commands.PauseRecording(self.machine.call_recording_id))
             self.machine.is_capturing = False
 
     def remove_leg(self, leg: Leg | None) -> None:
@@ -98,7 +100,7 @@ class Transition:
         machine = self.machine
         if machine.playback and machine.playback.leg_id == leg.id:
             self.stop_playback()
-        self.send(commands.HangUp(leg.id))
+        self.send_command(commands.HangUp(leg.id))
         if leg is machine.customer:
             machine.customer = None
         elif leg is machine.handler:
@@ -114,7 +116,7 @@ class Transition:
         for leg in machine.legs:
             self.remove_leg(leg)
         for bridge_id in machine.bridge_ids:
-            self.send(commands.DestroyBridge(bridge_id))
+            self.send_command(commands.DestroyBridge(bridge_id))
         machine.bridge_ids = []
         machine.position = machine.ring = machine.transfer = machine.deadline_at = None
         machine.is_held = machine.is_capturing = False

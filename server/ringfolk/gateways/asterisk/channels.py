@@ -40,7 +40,7 @@ class ChannelDirectory:
         self._channel_ids_by_leg_id: dict[str, str] = {}
 
     def list_channels(self) -> list[JsonObject]:
-        return [channel for channel in self._client.request("GET", "channels") if is_leg(channel)]
+        return [channel for channel in self._client.send_request("GET", "channels") if is_leg(channel)]
 
     def find_channel_id(self, leg_id: str) -> str | None:
         if channel_id := self._channel_ids_by_leg_id.get(leg_id):
@@ -52,17 +52,19 @@ class ChannelDirectory:
         cached_pairs = self._channel_ids_by_leg_id.copy().items()
         return next((leg_id for leg_id, cached_id in cached_pairs if cached_id == channel_id), channel_id)
 
-    def add(self, channel: JsonObject) -> None:
+    def add_channel(self, channel: JsonObject) -> None:
         self._channel_ids_by_leg_id[get_leg_id(channel)] = channel["id"]
 
-    def remove(self, leg_id: str) -> None:
+    def remove_channel(self, leg_id: str) -> None:
         self._channel_ids_by_leg_id.pop(leg_id, None)
-        self._client.request("POST", "asterisk/variable", {"variable": END_TIME_VARIABLE_PREFIX + leg_id})
+        self._client.send_request(
+            "POST", "asterisk/variable", {"variable": END_TIME_VARIABLE_PREFIX + leg_id}
+        )
 
-    def clear(self) -> None:
+    def clear_channels(self) -> None:
         self._channel_ids_by_leg_id.clear()
 
     def read_end_time(self, leg_id: str) -> datetime | None:
         params: dict[str, str | int] = {"variable": END_TIME_VARIABLE_PREFIX + leg_id}
-        variable = self._client.request("GET", "asterisk/variable", params, ignored_statuses=NOT_FOUND)
+        variable = self._client.send_request("GET", "asterisk/variable", params, ignored_statuses=NOT_FOUND)
         return datetime.fromtimestamp(int(variable["value"]), UTC) if variable and variable["value"] else None

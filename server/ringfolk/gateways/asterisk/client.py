@@ -28,7 +28,7 @@ class AriClient:
             base_url=ari_url, auth=(ARI_USERNAME, password), timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False
         )
 
-    def request(
+    def send_request(
         self,
         method: str,
         path: str,
@@ -48,7 +48,7 @@ class AriClient:
             raise VoiceGatewayError(f"ARI {method} {path} returned {response.status_code}: {response.text}")
         return response.json() if response.content else None
 
-    def download(self, path: str, destination: BinaryIO) -> bool:
+    def download_file(self, path: str, destination: BinaryIO) -> bool:
         """Stream the file at `path` to `destination`. Return False if it does not exist."""
         try:
             with self._http.stream("GET", path) as response:

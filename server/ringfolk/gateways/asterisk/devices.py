@@ -72,17 +72,19 @@ class DeviceAccounts:
         """Revoke the credentials. A device that has already joined keeps its call."""
         for object_type in ("auth", "endpoint"):
             path = _get_config_path(object_type, ENDPOINT_PREFIX + leg_id)
-            self._client.request("DELETE", path, ignored_statuses=NOT_FOUND)
+            self._client.send_request("DELETE", path, ignored_statuses=NOT_FOUND)
 
     def delete_expired(self) -> None:
         """Delete the accounts left behind by a process that stopped before they were used."""
-        for endpoint in self._client.request("GET", "endpoints"):
+        for endpoint in self._client.send_request("GET", "endpoints"):
             name: str = endpoint["resource"]
             if name.startswith(ENDPOINT_PREFIX) and self._is_expired(name):
                 self.delete(name.removeprefix(ENDPOINT_PREFIX))
 
     def _is_expired(self, name: str) -> bool:
-        fields = self._client.request("GET", _get_config_path("endpoint", name), ignored_statuses=NOT_FOUND)
+        fields = self._client.send_request(
+            "GET", _get_config_path("endpoint", name), ignored_statuses=NOT_FOUND
+        )
         if fields is None:
             return False
         created_at = next(int(field["value"]) for field in fields if field["attribute"] == "accountcode")
@@ -90,4 +92,4 @@ class DeviceAccounts:
 
     def _put_object(self, object_type: str, name: str, fields: dict[str, str]) -> None:
         body = {"fields": [{"attribute": attribute, "value": value} for attribute, value in fields.items()]}
-        self._client.request("PUT", _get_config_path(object_type, name), body=body)
+        self._client.send_request("PUT", _get_config_path(object_type, name), body=body)

@@ -58,7 +58,7 @@ def translate_arrival(channel: JsonObject, occurred_at: datetime) -> InboundLegA
 
 def _translate_hangup(event: JsonObject, occurred_at: datetime) -> LegEnded:
     channel = event["channel"]
-    # A caller who gives up while the call rings has hung up; only a dialed leg goes unanswered.
+    # A caller who cancels a ringing call has hung up; only a dialed leg goes unanswered.
     was_answered = channel["state"] == "Up" or channel["dialplan"]["context"] == "stasis"
     return LegEnded(
         get_leg_id(channel), get_end_cause(event["cause"], was_answered=was_answered), occurred_at

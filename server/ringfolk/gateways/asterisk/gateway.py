@@ -50,8 +50,8 @@ class AsteriskVoiceGateway:
         self._directory = ChannelDirectory(self._client)
         self._accounts = DeviceAccounts(self._client, config)
 
-    def listen(self, handle_event: VoiceEventHandler, stop_event: threading.Event) -> None:
-        EventListener(self._client, self._directory, self._accounts, handle_event).run(stop_event)
+    def receive_events(self, handle_event: VoiceEventHandler, stop_event: threading.Event) -> None:
+        EventListener(self._client, self._directory, self._accounts, handle_event).receive_events(stop_event)
 
     def list_leg_ids(self) -> set[str]:
         return {get_leg_id(channel) for channel in self._directory.list_channels()}
@@ -70,7 +70,7 @@ class AsteriskVoiceGateway:
             "callerId": f"<{from_e164}>",
             "timeout": timeout_seconds,
         }
-        self._client.request("POST", f"channels/{leg_id}", params, ignored_statuses=ALREADY_EXISTS)
+        self._client.send_request("POST", f"channels/{leg_id}", params, ignored_statuses=ALREADY_EXISTS)
 
     def answer(self, leg_id: str) -> None:
         if channel_id := self._directory.find_channel_id(leg_id):
@@ -79,7 +79,7 @@ class AsteriskVoiceGateway:
     def hang_up(self, leg_id: str) -> None:
         self._accounts.delete(leg_id)
         if channel_id := self._directory.find_channel_id(leg_id):
-            self._client.request("DELETE", f"channels/{channel_id}", ignored_statuses=NOT_FOUND)
+            self._client.send_request("DELETE", f"channels/{channel_id}", ignored_statuses=NOT_FOUND)
 
     def start_ringback(self, leg_id: str) -> None:
         if channel_id := self._isolate_leg(leg_id):
@@ -89,39 +89,39 @@ class AsteriskVoiceGateway:
         if channel_id := self._isolate_leg(leg_id):
             self._send_channel_command("POST", channel_id, "moh")
 
-    def play(self, leg_id: str, playback_id: str, prompt: Prompt, url: str | None) -> None:
+    def start_playback(self, leg_id: str, playback_id: str, prompt: Prompt, url: str | None) -> None:
         if self._find_playback(playback_id) is None and (channel_id := self._isolate_leg(leg_id)):
             media_uri = _get_prompt_uri(prompt) if url is None else f"sound:{url}"
             self._send_channel_command("POST", channel_id, f"play/{playback_id}", {"media": media_uri})
 
     def stop_playback(self, playback_id: str) -> None:
-        self._client.request("DELETE", f"playbacks/{playback_id}", ignored_statuses=NOT_FOUND)
+        self._client.send_request("DELETE", f"playbacks/{playback_id}", ignored_statuses=NOT_FOUND)
 
-    def connect(self, leg_id: str, bridge_id: str) -> None:
+    def connect_leg(self, leg_id: str, bridge_id: str) -> None:
         channel_id = self._directory.find_channel_id(leg_id)
         if channel_id is None or channel_id in self._get_or_create_bridge(bridge_id)["channels"]:
             return
         self._stop_tones(channel_id)
         params: dict[str, str | int] = {"channel": channel_id, "inhibitConnectedLineUpdates": "true"}
         path = f"bridges/{bridge_id}/addChannel"
-        self._client.request("POST", path, params, ignored_statuses=BRIDGE_MEMBER_GONE)
+        self._client.send_request("POST", path, params, ignored_statuses=BRIDGE_MEMBER_GONE)
 
     def transfer(self, from_leg_id: str, to_leg_id: str, bridge_id: str) -> None:
         self.hang_up(from_leg_id)
-        self.connect(to_leg_id, bridge_id)
+        self.connect_leg(to_leg_id, bridge_id)
 
-    def announce(self, bridge_id: str, playback_id: str, prompt: Prompt) -> None:
+    def play_announcement(self, bridge_id: str, playback_id: str, prompt: Prompt) -> None:
         if self._find_playback(playback_id) is None:
             path = f"bridges/{bridge_id}/play/{playback_id}"
-            self._client.request(
+            self._client.send_request(
                 "POST", path, {"media": _get_prompt_uri(prompt)}, ignored_statuses=BRIDGE_GONE
             )
 
     def destroy_bridge(self, bridge_id: str) -> None:
-        self._client.request("DELETE", f"bridges/{bridge_id}", ignored_statuses=BRIDGE_GONE)
+        self._client.send_request("DELETE", f"bridges/{bridge_id}", ignored_statuses=BRIDGE_GONE)
 
     def record(self, bridge_id: str, recording_id: str) -> None:
-        self._client.request(
+        self._client.send_request(
             "POST",
             f"bridges/{bridge_id}/record",
             {"name": recording_id, "format": "wav"},
@@ -134,10 +134,12 @@ class AsteriskVoiceGateway:
         )
 
     def pause_recording(self, recording_id: str) -> None:
-        self._client.request("POST", f"recordings/live/{recording_id}/pause", ignored_statuses=NOT_FOUND)
+        self._client.send_request("POST", f"recordings/live/{recording_id}/pause", ignored_statuses=NOT_FOUND)
 
     def resume_recording(self, recording_id: str) -> None:
-        self._client.request("DELETE", f"recordings/live/{recording_id}/pause", ignored_statuses=NOT_FOUND)
+        self._client.send_request(
+            "DELETE", f"recordings/live/{recording_id}/pause", ignored_statuses=NOT_FOUND
+        )
 
     def record_voicemail(self, leg_id: str, recording_id: str, max_duration_seconds: int) -> None:
         params: dict[str, str | int] = {
@@ -151,21 +153,23 @@ class AsteriskVoiceGateway:
             self._send_channel_command("POST", channel_id, "record", params)
 
     def fetch_recording(self, recording_id: str, destination: BinaryIO) -> bool:
-        self._client.request("POST", f"recordings/live/{recording_id}/stop", ignored_statuses=NOT_FOUND)
+        self._client.send_request("POST", f"recordings/live/{recording_id}/stop", ignored_statuses=NOT_FOUND)
         # The WAV header receives its length when the recording is closed.
         _wait_until(
             lambda: self._get_live_recording_state(recording_id) is None,
             f"recording {recording_id} did not stop",
         )
-        return self._client.download(f"recordings/stored/{recording_id}/file", destination)
+        return self._client.download_file(f"recordings/stored/{recording_id}/file", destination)
 
     def delete_recording(self, recording_id: str) -> None:
-        self._client.request("DELETE", f"recordings/stored/{recording_id}", ignored_statuses=NOT_FOUND)
+        self._client.send_request("DELETE", f"recordings/stored/{recording_id}", ignored_statuses=NOT_FOUND)
 
     def _send_channel_command(
         self, method: str, channel_id: str, action: str, params: dict[str, str | int] | None = None
     ) -> None:
-        self._client.request(method, f"channels/{channel_id}/{action}", params, ignored_statuses=CHANNEL_GONE)
+        self._client.send_request(
+            method, f"channels/{channel_id}/{action}", params, ignored_statuses=CHANNEL_GONE
+        )
 
     def _stop_tones(self, channel_id: str) -> None:
         self._send_channel_command("DELETE", channel_id, "ring")
@@ -178,30 +182,34 @@ class AsteriskVoiceGateway:
             return None
         if bridge_id := self._find_bridge_id(channel_id):
             path = f"bridges/{bridge_id}/removeChannel"
-            self._client.request("POST", path, {"channel": channel_id}, ignored_statuses=BRIDGE_MEMBER_GONE)
+            self._client.send_request(
+                "POST", path, {"channel": channel_id}, ignored_statuses=BRIDGE_MEMBER_GONE
+            )
             _wait_until(lambda: self._find_bridge_id(channel_id) is None, f"leg {leg_id} is still bridged")
         self._stop_tones(channel_id)
         return channel_id
 
     def _find_bridge_id(self, channel_id: str) -> str | None:
-        bridges = self._client.request("GET", "bridges")
+        bridges = self._client.send_request("GET", "bridges")
         return next((bridge["id"] for bridge in bridges if channel_id in bridge["channels"]), None)
 
     def _get_or_create_bridge(self, bridge_id: str) -> JsonObject:
         path = f"bridges/{bridge_id}"
-        bridge: JsonObject | None = self._client.request("GET", path, ignored_statuses=NOT_FOUND)
+        bridge: JsonObject | None = self._client.send_request("GET", path, ignored_statuses=NOT_FOUND)
         if bridge is not None:
             return bridge
-        created_bridge: JsonObject = self._client.request("POST", path, {"type": BRIDGE_TYPE})
+        created_bridge: JsonObject = self._client.send_request("POST", path, {"type": BRIDGE_TYPE})
         return created_bridge
 
     def _find_playback(self, playback_id: str) -> JsonObject | None:
         path = f"playbacks/{playback_id}"
-        playback: JsonObject | None = self._client.request("GET", path, ignored_statuses=NOT_FOUND)
+        playback: JsonObject | None = self._client.send_request("GET", path, ignored_statuses=NOT_FOUND)
         return playback
 
     def _get_live_recording_state(self, recording_id: str) -> str | None:
-        recording = self._client.request("GET", f"recordings/live/{recording_id}", ignored_statuses=NOT_FOUND)
+        recording = self._client.send_request(
+            "GET", f"recordings/live/{recording_id}", ignored_statuses=NOT_FOUND
+        )
         return None if recording is None else str(recording["state"])
 
 

@@ -33,21 +33,21 @@ class EventListener:
         self._accounts = accounts
         self._handle_event = handle_event
 
-    def run(self, stop_event: threading.Event) -> None:
+    def receive_events(self, stop_event: threading.Event) -> None:
         while not stop_event.is_set():
             try:
                 with self._client.open_event_socket() as socket:
-                    self._synchronize()
+                    self._synchronize_legs()
                     self._receive_events(socket, stop_event)
             except (OSError, WebSocketException, VoiceGatewayError) as error:
                 logger.warning("The ARI event connection failed: %r", error)
                 stop_event.wait(RECONNECT_DELAY_SECONDS)
 
-    def _synchronize(self) -> None:
+    def _synchronize_legs(self) -> None:
         """Repeat the arrival of each live leg, whose first event may have been lost."""
         event_filter = {"allowed": [{"type": event_type} for event_type in ("StasisStart", *EVENT_TYPES)]}
-        self._client.request("PUT", f"applications/{APPLICATION_NAME}/eventFilter", body=event_filter)
-        self._directory.clear()
+        self._client.send_request("PUT", f"applications/{APPLICATION_NAME}/eventFilter", body=event_filter)
+        self._directory.clear_channels()
         for channel in self._directory.list_channels():
             if channel["dialplan"]["app_name"] == "Stasis":
                 self._handle_arrival(channel, datetime.now(UTC))
@@ -62,18 +62,18 @@ class EventListener:
             except TimeoutError:
                 continue
             # A caller's display name reaches the event unvalidated.
-            self._dispatch(json.loads(message.decode(errors="replace")))
+            self._dispatch_event(json.loads(message.decode(errors="replace")))
 
-    def _dispatch(self, ari_event: JsonObject) -> None:
+    def _dispatch_event(self, ari_event: JsonObject) -> None:
         if ari_event["type"] == "StasisStart" and is_leg(ari_event["channel"]):
             self._handle_arrival(ari_event["channel"], datetime.fromisoformat(ari_event["timestamp"]))
         elif event := translate_event(ari_event, self._directory.get_leg_id):
             self._handle_event(event)
             if isinstance(event, LegEnded):
-                self._directory.remove(event.leg_id)
+                self._directory.remove_channel(event.leg_id)
 
     def _handle_arrival(self, channel: JsonObject, occurred_at: datetime) -> None:
-        self._directory.add(channel)
+        self._directory.add_channel(channel)
         self._handle_event(translate_arrival(channel, occurred_at))
         if is_device(channel):
             self._accounts.delete(get_leg_id(channel))

@@ -8,7 +8,7 @@ from ringfolk.gateways.carrier import CarrierGateway, read_mm7_config, read_smpp
 from ringfolk.messaging.handler import DatabaseInboundHandler
 from tests.gateways.carrier.mmsc import INBOUND_PASSWORD, INBOUND_USERNAME, Mmsc
 from tests.gateways.carrier.smsc import Smsc
-from tests.gateways.messaging_contract import wait_until
+from tests.helpers import wait_until
 
 
 @pytest.fixture(scope="session")
@@ -20,7 +20,7 @@ def smsc_process():
 
 @pytest.fixture
 def smsc(smsc_process, monkeypatch):
-    monkeypatch.setenv("SMPP_PORT", str(smsc_process.run_command("listen", {})))
+    monkeypatch.setenv("SMPP_PORT", str(smsc_process.run_command("startServer", {})))
     return smsc_process
 
 

@@ -77,7 +77,7 @@ function handleSession(newSession) {
 
 const COMMANDS = {
   /** Starts afresh and returns the port. `tlsOptions` has `key` and `cert`, or neither. */
-  listen(tlsOptions) {
+  startServer(tlsOptions) {
     dropConnection();
     server?.close();
     deliveryQueue = [];
@@ -99,8 +99,8 @@ const COMMANDS = {
     );
   },
   getState: () => ({ ...state, pendingDeliveryCount: deliveryQueue.length }),
-  configure: (changes) => void Object.assign(state, changes),
-  deliver(deliveries) {
+  updateConfig: (changes) => void Object.assign(state, changes),
+  sendDeliveries(deliveries) {
     deliveryQueue.push(...deliveries);
     deliveries.forEach(sendDelivery);
   },

@@ -30,16 +30,16 @@ class Smsc:
     def get_state(self, name):
         return self.run_command("getState")[name]
 
-    def configure(self, **changes):
-        self.run_command("configure", changes)
+    def update_config(self, **changes):
+        self.run_command("updateConfig", changes)
 
-    def deliver(self, deliveries):
-        self.run_command("deliver", deliveries)
+    def send_deliveries(self, deliveries):
+        self.run_command("sendDeliveries", deliveries)
 
     def deliver_receipt(self, message_id, state):
         dates = "submit date:2703151230 done date:2703151231"
         text = f"id:{message_id} sub:001 dlvrd:001 {dates} stat:{state} err:000"
-        self.deliver([build_delivery(text, esm_class=ESM_DELIVERY_RECEIPT)])
+        self.send_deliveries([build_delivery(text, esm_class=ESM_DELIVERY_RECEIPT)])
 
     def list_submissions(self):
         """Join the segments as a phone does. An incomplete text is omitted."""

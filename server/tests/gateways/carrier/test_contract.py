@@ -17,7 +17,7 @@ class RealCarrierPeer:
 
     def deliver_message(self, from_address, to_addresses, body, attachments):
         if not attachments:
-            self.smsc.deliver(build_segments(body, from_address, to_addresses[0]))
+            self.smsc.send_deliveries(build_segments(body, from_address, to_addresses[0]))
             return
         parts = [*((item.mime, item.content) for item in attachments), ("text/plain", body.encode())]
         assert (

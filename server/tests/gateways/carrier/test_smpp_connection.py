@@ -10,7 +10,7 @@ from ringfolk.gateways.messaging import OutboundSms, UnconfirmedSendError
 from ringfolk.gateways.smpp.config import MessageIdFormat
 from tests.gateways.carrier.helpers import RecordingHandler
 from tests.gateways.carrier.smsc import build_delivery
-from tests.gateways.messaging_contract import wait_until
+from tests.helpers import wait_until
 from tests.messaging.helpers import BUSINESS_E164, CUSTOMER_E164
 
 HELLO = OutboundSms("key", BUSINESS_E164, CUSTOMER_E164, "Hello")
@@ -30,7 +30,9 @@ def certificate_path(smsc, tmp_path, monkeypatch):
     )
     options = ["-addext", "subjectAltName=IP:127.0.0.1", "-keyout", key_path, "-out", certificate_path]
     subprocess.run([*command, *options], check=True, capture_output=True)
-    port = smsc.run_command("listen", {"key": key_path.read_text(), "cert": certificate_path.read_text()})
+    port = smsc.run_command(
+        "startServer", {"key": key_path.read_text(), "cert": certificate_path.read_text()}
+    )
     monkeypatch.setenv("SMPP_PORT", str(port))
     return str(certificate_path)
 
@@ -39,7 +41,7 @@ def test_delivery_is_acknowledged_only_after_it_is_stored(smsc, start_gateway):
     handler = RecordingHandler(failure_count=1)
     start_gateway(handler)
 
-    smsc.deliver([build_delivery("Hello")])
+    smsc.send_deliveries([build_delivery("Hello")])
 
     wait_until(lambda: smsc.get_state("pendingDeliveryCount") == 0)
     assert smsc.get_state("deliveryStatuses") == [consts.SMPP_ESME_RX_T_APPN, consts.SMPP_ESME_ROK]
@@ -49,7 +51,9 @@ def test_delivery_is_acknowledged_only_after_it_is_stored(smsc, start_gateway):
 def test_invalid_delivery_is_rejected_and_the_next_is_stored(smsc, start_gateway, handler):
     start_gateway(handler)
 
-    smsc.deliver([build_delivery("The header is longer than this", esm_class=0x40), build_delivery("Hello")])
+    smsc.send_deliveries(
+        [build_delivery("The header is longer than this", esm_class=0x40), build_delivery("Hello")]
+    )
 
     wait_until(lambda: smsc.get_state("pendingDeliveryCount") == 0)
     assert smsc.get_state("deliveryStatuses") == [consts.SMPP_ESME_RX_P_APPN, consts.SMPP_ESME_ROK]
@@ -58,7 +62,7 @@ def test_invalid_delivery_is_rejected_and_the_next_is_stored(smsc, start_gateway
 def test_long_text_in_message_payload_is_read(smsc, start_gateway, handler):
     start_gateway(handler)
 
-    smsc.deliver([build_delivery("", message_payload="x" * 2000)])
+    smsc.send_deliveries([build_delivery("", message_payload="x" * 2000)])
 
     assert wait_until(lambda: handler.events)[0].body == "x" * 2000
 
@@ -66,7 +70,7 @@ def test_long_text_in_message_payload_is_read(smsc, start_gateway, handler):
 def test_unexpected_optional_parameter_is_ignored(smsc, start_gateway, handler):
     start_gateway(handler)
 
-    smsc.deliver([build_delivery("Hello", source_bearer_type=1, dest_telematics_id=2)])
+    smsc.send_deliveries([build_delivery("Hello", source_bearer_type=1, dest_telematics_id=2)])
 
     assert wait_until(lambda: handler.events)[0].body == "Hello"
 
@@ -82,7 +86,7 @@ def test_unexpected_optional_parameter_is_ignored(smsc, start_gateway, handler):
 def test_16_bit_concatenation_is_read(smsc, start_gateway, handler, fields):
     start_gateway(handler)
 
-    smsc.deliver([build_delivery("Hello", **fields)])
+    smsc.send_deliveries([build_delivery("Hello", **fields)])
 
     [segment] = wait_until(lambda: handler.events)
     assert (segment.reference, segment.segment_count, segment.segment_number, segment.text) == (
@@ -110,7 +114,7 @@ def test_submission_requests_a_receipt(smsc, start_gateway, handler):
 
 def test_response_timeout_is_unconfirmed(smsc, start_gateway, handler):
     gateway = start_gateway(handler, response_timeout_seconds=0.5)
-    smsc.configure(submitOutcomes=["silence"])
+    smsc.update_config(submitOutcomes=["silence"])
 
     with pytest.raises(UnconfirmedSendError):
         list(gateway.send_sms(HELLO))
@@ -139,7 +143,7 @@ def test_unsupported_request_gets_generic_nack(smsc, start_gateway, handler):
 
 
 def test_unanswered_enquire_link_causes_a_reconnection(smsc, start_gateway, handler):
-    smsc.configure(answersEnquireLink=False)
+    smsc.update_config(answersEnquireLink=False)
 
     start_gateway(
         handler, expects_bind=False, enquire_link_interval_seconds=0.01, response_timeout_seconds=0.5

@@ -8,7 +8,7 @@ from django.utils import timezone
 from ringfolk.messaging.models import MultipartText
 from ringfolk.messaging.reassembly import publish_expired_texts
 from tests.gateways.carrier.smsc import build_delivery, build_segments
-from tests.gateways.messaging_contract import wait_until
+from tests.helpers import wait_until
 from tests.messaging.helpers import dispatch_messages, get_latest_item, list_items, send_text
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -38,7 +38,7 @@ def test_reordered_segments_give_one_text(smsc, start_gateway, member_client, th
     body = "Leak under the sink 🚰💧 " * 4
     first, second, third = build_segments(body)
 
-    smsc.deliver([third, first, second])
+    smsc.send_deliveries([third, first, second])
 
     wait_for_acknowledgements(smsc)
     assert list_bodies(member_client, thread) == [body]
@@ -47,7 +47,7 @@ def test_reordered_segments_give_one_text(smsc, start_gateway, member_client, th
 def test_surrogate_pair_that_the_sender_split_is_joined(smsc, start_gateway, member_client, thread):
     start_gateway()
 
-    smsc.deliver(
+    smsc.send_deliveries(
         [
             build_delivery("Thanks \ud83d", header=[5, 0, 3, 7, 2, 1]),
             build_delivery("\ude4f again", header=[5, 0, 3, 7, 2, 2]),
@@ -60,7 +60,7 @@ def test_surrogate_pair_that_the_sender_split_is_joined(smsc, start_gateway, mem
 
 def test_incomplete_text_is_published_after_the_timeout(smsc, start_gateway, member_client, thread):
     start_gateway()
-    smsc.deliver([build_delivery("Only the start", header=[5, 0, 3, 7, 2, 1])])
+    smsc.send_deliveries([build_delivery("Only the start", header=[5, 0, 3, 7, 2, 1])])
     wait_for_acknowledgements(smsc)
 
     MultipartText.objects.update(deadline_at=timezone.now() - timedelta(seconds=1))
@@ -72,9 +72,9 @@ def test_incomplete_text_is_published_after_the_timeout(smsc, start_gateway, mem
 def test_dropped_connection_loses_no_inbound_text(smsc, start_gateway, member_client, thread):
     start_gateway()
     bodies = [f"Text {index}" for index in range(20)]
-    smsc.configure(acknowledgementsUntilDrop=5)
+    smsc.update_config(acknowledgementsUntilDrop=5)
 
-    smsc.deliver([build_delivery(body) for body in bodies])
+    smsc.send_deliveries([build_delivery(body) for body in bodies])
 
     wait_for_acknowledgements(smsc)
     assert set(list_bodies(member_client, thread)) == set(bodies)
@@ -85,9 +85,9 @@ def test_segment_that_is_redelivered_after_a_lost_acknowledgement_is_stored_once
     smsc, start_gateway, member_client, thread
 ):
     start_gateway()
-    smsc.configure(acknowledgementsUntilDrop=2)
+    smsc.update_config(acknowledgementsUntilDrop=2)
 
-    smsc.deliver(build_segments(THREE_SEGMENT_BODY))
+    smsc.send_deliveries(build_segments(THREE_SEGMENT_BODY))
 
     wait_for_acknowledgements(smsc)
     assert list_bodies(member_client, thread) == [THREE_SEGMENT_BODY]
@@ -109,7 +109,7 @@ def test_text_is_delivered_when_every_segment_has_a_receipt(smsc, start_gateway,
 
 def test_throttled_text_resumes_at_the_refused_segment(smsc, start_gateway, member_client, thread):
     gateway = start_gateway()
-    smsc.configure(submitOutcomes=["ESME_ROK", "ESME_RTHROTTLED"])
+    smsc.update_config(submitOutcomes=["ESME_ROK", "ESME_RTHROTTLED"])
     send_text(member_client, thread.id, THREE_SEGMENT_BODY)
 
     assert dispatch_until_final(gateway, member_client, thread)["status"] == "sent"
@@ -126,7 +126,7 @@ def test_text_waits_for_the_connection(smsc, start_gateway, member_client, threa
 
 def test_lost_response_fails_the_text_without_sending_it_again(smsc, start_gateway, member_client, thread):
     gateway = start_gateway()
-    smsc.configure(submitOutcomes=["drop"])
+    smsc.update_config(submitOutcomes=["drop"])
     send_text(member_client, thread.id)
 
     item = dispatch_until_final(gateway, member_client, thread)
@@ -137,7 +137,7 @@ def test_lost_response_fails_the_text_without_sending_it_again(smsc, start_gatew
 
 def test_refused_destination_is_the_failure_reason(smsc, start_gateway, member_client, thread):
     gateway = start_gateway()
-    smsc.configure(submitOutcomes=["ESME_RINVDSTADR"])
+    smsc.update_config(submitOutcomes=["ESME_RINVDSTADR"])
     send_text(member_client, thread.id)
 
     assert dispatch_until_final(gateway, member_client, thread)["failureReason"] == "invalid_destination"

@@ -10,7 +10,7 @@ from pathlib import Path
 import httpx
 
 from ringfolk.gateways.asterisk.config import AsteriskConfig
-from tests.gateways.voice.events import wait_until
+from tests.helpers import wait_until
 
 IS_AVAILABLE = "IN_TELEPHONY_NAMESPACE" in os.environ
 SCRIPT_DIRECTORY = Path(__file__).resolve().parents[4] / "test" / "telephony" / "scripts"

@@ -55,7 +55,7 @@ def recorder(gateway, parties, received_events):
         recorder.wait_for_event(GatewayConnected)
         yield recorder
     finally:
-        recorder.stop()
+        recorder.stop_receiving()
 
 
 @pytest.fixture

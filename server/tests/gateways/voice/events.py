@@ -1,29 +1,18 @@
 import threading
-import time
 
-TIMEOUT_SECONDS = 30
-POLL_INTERVAL_SECONDS = 0.02
-
-
-def wait_until(get_result):
-    """Return the first truthy value of `get_result()`."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not (result := get_result()):
-        assert time.monotonic() < deadline, f"{get_result} stayed false for {TIMEOUT_SECONDS} s"
-        time.sleep(POLL_INTERVAL_SECONDS)
-    return result
+from tests.helpers import wait_until
 
 
 class VoiceEventRecorder:
-    """Runs `gateway.listen` in a thread and collects its events."""
+    """Runs `gateway.receive_events` in a thread and collects its events."""
 
     def __init__(self, gateway, events):
         self.events = events
         self._stop_event = threading.Event()
-        self._thread = threading.Thread(target=gateway.listen, args=[events.append, self._stop_event])
+        self._thread = threading.Thread(target=gateway.receive_events, args=[events.append, self._stop_event])
         self._thread.start()
 
-    def stop(self):
+    def stop_receiving(self):
         self._stop_event.set()
         self._thread.join()
 

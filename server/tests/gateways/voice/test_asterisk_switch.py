@@ -20,7 +20,8 @@ from ringfolk.gateways.voice import (
 )
 from tests.gateways.voice.addresses import BUSINESS_E164, CALLEE_E164
 from tests.gateways.voice.asterisk import CONFIG, request_ari
-from tests.gateways.voice.events import VoiceEventRecorder, wait_until
+from tests.gateways.voice.events import VoiceEventRecorder
+from tests.helpers import wait_until
 
 
 @pytest.fixture
@@ -35,7 +36,7 @@ def restart_listener():
 
     yield start_listener
     for recorder in recorders:
-        recorder.stop()
+        recorder.stop_receiving()
 
 
 def has_device_account(leg_id):
@@ -55,13 +56,13 @@ def test_voicemail_finishes_at_its_maximum_duration(gateway, recorder, inbound_l
 
 
 def test_unreachable_greeting_is_a_failed_playback(gateway, recorder, inbound_leg_id):
-    gateway.play(inbound_leg_id, str(uuid4()), Prompt.MAIN, "http://127.0.0.1:8088/missing.wav")
+    gateway.start_playback(inbound_leg_id, str(uuid4()), Prompt.MAIN, "http://127.0.0.1:8088/missing.wav")
 
     assert recorder.wait_for_event(PlaybackFinished).has_failed
 
 
 def test_live_leg_arrives_again_after_a_restart(recorder, inbound_leg_id, restart_listener):
-    recorder.stop()
+    recorder.stop_receiving()
 
     assert restart_listener().events[0].leg_id == inbound_leg_id
 
@@ -76,7 +77,7 @@ def test_call_placed_during_a_restart_waits_for_the_listener(gateway, parties, r
 def test_call_placed_while_another_outlives_the_listener_waits(
     gateway, parties, recorder, dialed_leg_id, restart_listener
 ):
-    recorder.stop()
+    recorder.stop_receiving()
     parties.place_call(BUSINESS_E164)
     wait_until(lambda: len(gateway.list_leg_ids()) == 2)
 
@@ -84,7 +85,7 @@ def test_call_placed_while_another_outlives_the_listener_waits(
 
 
 def test_end_time_is_kept_while_nothing_listens(gateway, parties, recorder, inbound_leg_id):
-    recorder.stop()
+    recorder.stop_receiving()
     earliest_time = datetime.now(UTC).replace(microsecond=0)
     parties.hang_up_caller(inbound_leg_id)
 
@@ -94,7 +95,7 @@ def test_end_time_is_kept_while_nothing_listens(gateway, parties, recorder, inbo
 def test_end_time_is_deleted_once_the_hangup_is_handled(gateway, parties, recorder, inbound_leg_id):
     parties.hang_up_caller(inbound_leg_id)
     recorder.wait_for_event(LegEnded)
-    recorder.stop()
+    recorder.stop_receiving()
 
     assert gateway.get_leg_end_time(inbound_leg_id) is None
 

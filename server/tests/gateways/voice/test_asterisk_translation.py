@@ -28,7 +28,7 @@ def build_channel(
     }
 
 
-def translate(event_type, **fields):
+def translate_ari_event(event_type, **fields):
     event = {"type": event_type, "timestamp": "2027-03-15T08:30:00.000-0400", **fields}
     return translate_event(event, lambda channel_id: channel_id)
 
@@ -45,7 +45,7 @@ def test_device_leg_is_identified_by_its_channel_name():
 
 
 def test_event_keeps_the_time_of_the_switch():
-    assert translate("ChannelDtmfReceived", channel=build_channel(), digit="1").occurred_at == NOW
+    assert translate_ari_event("ChannelDtmfReceived", channel=build_channel(), digit="1").occurred_at == NOW
 
 
 @pytest.mark.parametrize(
@@ -63,15 +63,18 @@ def test_event_keeps_the_time_of_the_switch():
 def test_end_cause(state, context, cause_code, expected_cause):
     channel = build_channel(state=state, context=context)
 
-    assert translate("ChannelDestroyed", channel=channel, cause=cause_code).cause == expected_cause
+    assert translate_ari_event("ChannelDestroyed", channel=channel, cause=cause_code).cause == expected_cause
 
 
 def test_recorder_channel_is_not_a_leg():
-    assert translate("ChannelDestroyed", channel=build_channel(name="Recorder/ARI-01;1"), cause=16) is None
+    assert (
+        translate_ari_event("ChannelDestroyed", channel=build_channel(name="Recorder/ARI-01;1"), cause=16)
+        is None
+    )
 
 
 def test_bridge_recording_is_not_a_voicemail():
-    assert translate("RecordingFinished", recording={"target_uri": "bridge:1"}) is None
+    assert translate_ari_event("RecordingFinished", recording={"target_uri": "bridge:1"}) is None
 
 
 def test_there_is_no_default_ice_server():

@@ -55,7 +55,7 @@ def test_digit_is_reported(gateway, parties, recorder, inbound_leg_id):
 
 
 def test_playback_finishes(gateway, recorder, inbound_leg_id):
-    gateway.play(inbound_leg_id, "playback-1", Prompt.MAIN, None)
+    gateway.start_playback(inbound_leg_id, "playback-1", Prompt.MAIN, None)
 
     event = recorder.wait_for_event(PlaybackFinished, playback_id="playback-1")
 
@@ -63,7 +63,7 @@ def test_playback_finishes(gateway, recorder, inbound_leg_id):
 
 
 def test_stopped_playback_finishes_without_failure(gateway, recorder, inbound_leg_id):
-    gateway.play(inbound_leg_id, "playback-2", Prompt.IVR, None)
+    gateway.start_playback(inbound_leg_id, "playback-2", Prompt.IVR, None)
     gateway.stop_playback("playback-2")
 
     assert not recorder.wait_for_event(PlaybackFinished, playback_id="playback-2").has_failed
@@ -102,8 +102,8 @@ def test_each_device_leg_has_its_own_credentials(gateway, recorder):
 
 def test_destroyed_bridge_leaves_its_legs_live(gateway, inbound_leg_id, dialed_leg_id):
     bridge_id = generate_id()
-    gateway.connect(inbound_leg_id, bridge_id)
-    gateway.connect(dialed_leg_id, bridge_id)
+    gateway.connect_leg(inbound_leg_id, bridge_id)
+    gateway.connect_leg(dialed_leg_id, bridge_id)
 
     gateway.destroy_bridge(bridge_id)
 
@@ -112,7 +112,7 @@ def test_destroyed_bridge_leaves_its_legs_live(gateway, inbound_leg_id, dialed_l
 
 def test_transfer_ends_only_the_first_leg(gateway, recorder, inbound_leg_id, dialed_leg_id):
     bridge_id = generate_id()
-    gateway.connect(inbound_leg_id, bridge_id)
+    gateway.connect_leg(inbound_leg_id, bridge_id)
 
     gateway.transfer(inbound_leg_id, dialed_leg_id, bridge_id)
 
@@ -122,7 +122,7 @@ def test_transfer_ends_only_the_first_leg(gateway, recorder, inbound_leg_id, dia
 
 def test_recording_is_fetched_as_wav_until_it_is_deleted(gateway, inbound_leg_id):
     bridge_id, recording_id = generate_id(), generate_id()
-    gateway.connect(inbound_leg_id, bridge_id)
+    gateway.connect_leg(inbound_leg_id, bridge_id)
     gateway.record(bridge_id, recording_id)
     destination = io.BytesIO()
 
@@ -137,9 +137,9 @@ def test_every_command_can_be_repeated(gateway, inbound_leg_id):
     commands = [
         lambda: gateway.answer(inbound_leg_id),
         lambda: gateway.start_ringback(inbound_leg_id),
-        lambda: gateway.connect(inbound_leg_id, bridge_id),
+        lambda: gateway.connect_leg(inbound_leg_id, bridge_id),
         lambda: gateway.record(bridge_id, recording_id),
-        lambda: gateway.announce(bridge_id, "playback-3", Prompt.RECORDING_NOTICE),
+        lambda: gateway.play_announcement(bridge_id, "playback-3", Prompt.RECORDING_NOTICE),
         lambda: gateway.pause_recording(recording_id),
         lambda: gateway.hold(inbound_leg_id),
         lambda: gateway.resume_recording(recording_id),
@@ -160,11 +160,11 @@ def test_every_command_can_be_repeated(gateway, inbound_leg_id):
         ("hang_up", ["missing"]),
         ("start_ringback", ["missing"]),
         ("hold", ["missing"]),
-        ("play", ["missing", "missing", Prompt.MAIN, None]),
+        ("start_playback", ["missing", "missing", Prompt.MAIN, None]),
         ("stop_playback", ["missing"]),
-        ("connect", ["missing", "missing"]),
+        ("connect_leg", ["missing", "missing"]),
         ("transfer", ["missing", "missing", "missing"]),
-        ("announce", ["missing", "missing", Prompt.RECORDING_NOTICE]),
+        ("play_announcement", ["missing", "missing", Prompt.RECORDING_NOTICE]),
         ("destroy_bridge", ["missing"]),
         ("record", ["missing", "missing"]),
         ("pause_recording", ["missing"]),
