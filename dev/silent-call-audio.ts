@@ -12,11 +12,11 @@ export function createSilentCallAudio(): CallAudio {
   return {
     getMicrophonePermission: async () => "granted",
     requestMicrophonePermission: async () => "granted",
-    join(callId) {
+    joinCall(callId) {
       emitEvent({ type: "connectionStateChanged", callId, state: "connecting" });
       emitEvent({ type: "connectionStateChanged", callId, state: "connected" });
     },
-    leave() {},
+    leaveCall() {},
     setMuted() {},
     setHeld() {},
     sendDtmf() {},

@@ -20,7 +20,7 @@ export interface SocketServer {
   close(): Promise<void>;
 }
 
-/** Starts an in-process stand-in for the server's Socket.IO endpoint on a free loopback port. */
+/** Starts an in-process fake of the server's Socket.IO endpoint on a free loopback port. */
 export async function startSocketServer(tokens: string[]): Promise<SocketServer> {
   const httpServer = createServer();
   const server = new Server(httpServer, { transports: ["websocket"], serveClient: false });

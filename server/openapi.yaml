@@ -3761,7 +3761,7 @@ components:
       - steps
     FlowTest:
       type: object
-      description: The path of a call that nobody answers.
+      description: The path of an unanswered call.
       properties:
         isOpen:
           type: boolean
@@ -4740,7 +4740,7 @@ components:
           - open
           - done
           type: string
-          description: '`done` also clears unread for everyone.'
+          description: '`done` also clears unread for every user.'
         assigneeId:
           type: string
           format: uuid

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { useCallBack } from "@/components/call/use-call-back";
+import { CallBackButton } from "@/components/call/call-back-button";
 import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
@@ -47,7 +47,6 @@ function CounterpartRow({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation("calls");
   const router = useRouter();
   const { country } = useWorkspace();
-  const callBack = useCallBack(call);
   const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
   const { title, name, colorKey } = describeCounterpart(call, country);
 
@@ -74,15 +73,7 @@ function CounterpartRow({ call }: { call: Call }): ReactElement {
         variant="tinted"
         onPress={() => router.navigate(`/threads/${call.threadId}`)}
       />
-      {callBack && !isLiveCall(call) && (
-        <IconButton
-          icon="call"
-          label={t("actions.callName", { name: title })}
-          variant="tinted"
-          tone="success"
-          onPress={callBack}
-        />
-      )}
+      <CallBackButton call={call} name={title} />
     </View>
   );
 }

@@ -6,7 +6,6 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
 import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { TONES } from "@/components/ui/tones";
@@ -16,15 +15,14 @@ import { useCallOutcome } from "@/lib/calls/use-call-outcome";
 import { formatTime } from "@/lib/format/date";
 import { formatDuration } from "@/lib/format/duration";
 
+import { CallBackButton } from "./call-back-button";
 import { CallDayList, type CallRowProps } from "./call-day-list";
 import { CALL_KIND_STYLES } from "./call-kinds";
-import { useCallBack } from "./use-call-back";
 
 const CallRow = memo(function CallRow({ call, onOpen }: CallRowProps): ReactElement {
   const { t } = useTranslation("calls");
   const { title, name, colorKey } = describeCounterpart(call, useWorkspace().country);
   const outcome = useCallOutcome(call);
-  const callBack = useCallBack(call);
   const kind = getCallKind(call);
   const { icon, tone } = CALL_KIND_STYLES[kind];
 
@@ -69,16 +67,7 @@ const CallRow = memo(function CallRow({ call, onOpen }: CallRowProps): ReactElem
           </View>
         </View>
       </Pressable>
-      {callBack && !isLiveCall(call) && (
-        <IconButton
-          icon="call"
-          label={t("actions.callName", { name: title })}
-          variant="tinted"
-          tone="success"
-          onPress={callBack}
-          className="mr-1"
-        />
-      )}
+      <CallBackButton call={call} name={title} className="mr-1" />
       <View className="absolute bottom-0 left-20 right-0 h-px bg-border" />
     </View>
   );

@@ -44,7 +44,7 @@ type RecorderPanelProps = { recorder: VoiceRecorder; script: string; onUpload: (
 export function RecorderPanel({ recorder, script, onUpload }: RecorderPanelProps): ReactElement {
   const { t } = useTranslation(["greetings", "common"]);
   const isOnCall = usePlaybackStore((state) => state.isSuspended);
-  const { status, stop: stopRecording } = recorder;
+  const { status, startRecording, stopRecording } = recorder;
   const isRecording = status === "recording";
   const isBusy = status === "starting" || status === "stopping";
 
@@ -56,7 +56,7 @@ export function RecorderPanel({ recorder, script, onUpload }: RecorderPanelProps
   function toggleRecording(): void {
     playHaptic("impact");
     stopPlayback();
-    void (isRecording ? stopRecording() : recorder.start());
+    void (isRecording ? stopRecording() : startRecording());
   }
 
   return (

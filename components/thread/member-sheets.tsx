@@ -61,7 +61,7 @@ export function AssignSheet({ thread, onClose }: MemberSheetProps): ReactElement
     ...teammates.map((member) => ({ id: member.id, ...getMemberRow(member) })),
     {
       id: null,
-      label: t("assign.nobody"),
+      label: t("assign.unassigned"),
       leading: <IconTile icon="person-remove" tone="neutral" shape="circle" size={AVATAR_SIZE} />,
     },
   ];

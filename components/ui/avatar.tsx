@@ -11,7 +11,7 @@ import { TONES, type Tone } from "./tones";
 const AVATAR_TONES: Tone[] = ["primary", "success", "violet", "warning", "cyan"];
 const MIN_SIZE_FOR_TWO_INITIALS = 32;
 
-export function getAvatarTone(colorKey: string): Tone {
+function getAvatarTone(colorKey: string): Tone {
   const hash = [...colorKey].reduce(
     (sum, character) => (sum * 31 + character.charCodeAt(0)) % 65521,
     0,

@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { TranscriptCard } from "@/components/call-detail/speech-cards";
 import { buildAudioTrack } from "@/components/player/audio-track";
 import { Player } from "@/components/player/player";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
@@ -13,7 +12,8 @@ import type { Call, Voicemail } from "@/lib/calls/types";
 import { formatList, getFirstName } from "@/lib/format/name";
 import { useMemberName } from "@/lib/members";
 
-import { useHeardState, useMarkHeardOnFinish } from "./use-heard-state";
+import { HeardButton } from "./heard-button";
+import { useMarkHeardOnFinish } from "./use-heard-state";
 
 /** A voicemail's player, its heard state and its transcript. */
 export function VoicemailCards({
@@ -25,7 +25,6 @@ export function VoicemailCards({
 }): ReactElement {
   const { t } = useTranslation("voicemail");
   const getMemberName = useMemberName();
-  const { isHeard, isSaving, toggleHeard } = useHeardState(call);
   useMarkHeardOnFinish(call);
   const names = formatList(voicemail.heardBy.map((userId) => getFirstName(getMemberName(userId))));
 
@@ -36,16 +35,9 @@ export function VoicemailCards({
         <Divider />
         <View className="flex-row items-center gap-3">
           <Text variant="secondary" color="muted" className="flex-1">
-            {voicemail.heardBy.length > 0 ? t("heardBy", { names }) : t("heardByNobody")}
+            {voicemail.heardBy.length > 0 ? t("heardBy", { names }) : t("notHeardYet")}
           </Text>
-          <Button
-            variant="secondary"
-            size="small"
-            icon={isHeard ? "undo" : "check"}
-            label={t(isHeard ? "markUnheard" : "markHeard")}
-            isLoading={isSaving}
-            onPress={toggleHeard}
-          />
+          <HeardButton call={call} />
         </View>
       </Card>
       <TranscriptCard callId={call.id} mediaKey={voicemail.mediaKey} transcribed={voicemail} />

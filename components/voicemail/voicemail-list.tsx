@@ -22,11 +22,11 @@ import { formatTime } from "@/lib/format/date";
 import { formatDuration } from "@/lib/format/duration";
 import { usePlayback } from "@/lib/playback/use-playback";
 
+import { HeardButton } from "./heard-button";
 import { useHeardState, useMarkHeardOnFinish } from "./use-heard-state";
 
 function RowActions({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation(["voicemail", "calls"]);
-  const { isHeard, isSaving, toggleHeard } = useHeardState(call);
   const callBack = useCallBack(call);
   useMarkHeardOnFinish(call);
 
@@ -42,15 +42,7 @@ function RowActions({ call }: { call: Call }): ReactElement {
           className="px-3"
         />
       )}
-      <Button
-        variant="secondary"
-        size="small"
-        icon={isHeard ? "undo" : "check"}
-        label={t(isHeard ? "markUnheard" : "markHeard")}
-        isLoading={isSaving}
-        onPress={toggleHeard}
-        className="px-3"
-      />
+      <HeardButton call={call} className="px-3" />
     </View>
   );
 }

@@ -15,7 +15,7 @@ export type AnalyticsFilter = DateRange & { numberId?: string };
 
 export const DEFAULT_RANGE_DAY_COUNT = 7;
 
-export const analyticsKeys = {
+const analyticsKeys = {
   all: ["analytics"] as const,
   report: (filter: AnalyticsFilter) => [...analyticsKeys.all, filter] as const,
 };

@@ -3,7 +3,7 @@ import { create, isAxiosError, isCancel } from "axios";
 import { convertAxiosError } from "./api-error";
 import { setServerReachable } from "./reachability";
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** The timeout of uploads and downloads, which can be megabytes over a mobile connection. */
 export const FILE_TRANSFER_TIMEOUT_MS = 180_000;

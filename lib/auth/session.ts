@@ -112,7 +112,7 @@ export async function signOut(): Promise<void> {
 }
 
 /** Ends the session after a 401. The outbox stays, for the same user's next sign-in. */
-export async function expireSession(): Promise<void> {
+async function expireSession(): Promise<void> {
   const { user } = useSessionStore.getState();
   if (!user) return;
   setSignedOut(true);

@@ -297,7 +297,7 @@ describe("a lost connection", () => {
     expect(getPhase()).toBe("connected");
   });
 
-  it("gives up after 30 s without hanging up on the caller", async () => {
+  it("stops rejoining after 30 s without hanging up on the caller", async () => {
     await joinCall();
     apiMock.onPost(`${CALL_PATH}/answer`).networkError();
     audio.emitState(CALL_ID, "failed");

@@ -67,7 +67,7 @@ function connectLeg({ call: joinedCall, legId, credentials }: JoinedCall): void 
   // A newer snapshot may have ended the call already.
   const deviceCall = findDeviceCall(callId);
   if (!deviceCall) return;
-  callAudio.join(callId, credentials);
+  callAudio.joinCall(callId, credentials);
   callAudio.setMuted(callId, deviceCall.isMuted);
   callAudio.setHeld(callId, deviceCall.isHeld);
 }

@@ -35,7 +35,7 @@ export function removeCall(callId: string, reason: SystemCallEndReason): void {
   const { callAudio, systemCallScreen, pushedCallIds } = getRuntime();
   clearCallTimer(callId);
   pushedCallIds.delete(callId);
-  callAudio.leave(callId);
+  callAudio.leaveCall(callId);
   systemCallScreen.reportEnded(callId, reason);
   useCallStore.setState(({ calls }) => ({ calls: calls.filter(({ call }) => call.id !== callId) }));
 }

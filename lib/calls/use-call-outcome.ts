@@ -7,7 +7,7 @@ import { useMemberName } from "@/lib/members";
 import { isLiveCall } from "./call-summary";
 import type { Call } from "./types";
 
-/** Who took part in a call, or why nobody did: "Answered by Dana", "You called", "No answer". */
+/** The member who handled a call, or why it was unanswered: "Answered by Dana", "You called", "No answer". */
 export function useCallOutcome(call: Call): string {
   const { t } = useTranslation("calls");
   const { id: userId } = useCurrentUser();

@@ -1,8 +1,1 @@
-export {
-  type Contact,
-  contactKeys,
-  useContact,
-  useContactByNumber,
-  useContacts,
-  useContactSearch,
-} from "./queries";
+export { type Contact, useContact, useContactByNumber, useContacts } from "./queries";

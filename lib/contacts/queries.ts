@@ -7,13 +7,11 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 
-import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { fetchJson, type Page, type Schemas } from "@/lib/api";
 import { cursorPagination, flattenPages, type PagedList } from "@/lib/query";
 
 export type Contact = Schemas["Contact"];
 
-const NO_CONTACTS: Contact[] = [];
 const TRANSIENT_QUERY_OPTIONS = { gcTime: 60_000, meta: { persist: false } };
 
 export const contactKeys = {
@@ -25,7 +23,7 @@ export const contactKeys = {
 };
 
 /** The contacts in name order. While a new search loads, the previous results remain. */
-export function useContacts(searchText: string, isEnabled = true) {
+export function useContacts(searchText: string) {
   return useInfiniteQuery({
     ...cursorPagination,
     ...(searchText ? TRANSIENT_QUERY_OPTIONS : {}),
@@ -34,15 +32,7 @@ export function useContacts(searchText: string, isEnabled = true) {
       fetchJson<Page<Contact>>("/contacts", { q: searchText || undefined, cursor }, signal),
     select: flattenPages<Contact>,
     placeholderData: keepPreviousData,
-    enabled: isEnabled,
   });
-}
-
-/** The first contacts whose name, company or number matches what the user is typing. */
-export function useContactSearch(text: string): Contact[] {
-  const searchText = useDebouncedValue(text.trim());
-  const { data } = useContacts(searchText, searchText !== "");
-  return searchText && text.trim() && data ? data : NO_CONTACTS;
 }
 
 function findListedContact(

@@ -1,1 +1,1 @@
-export { type Member, memberKeys, useMemberName, useMembers } from "./queries";
+export { type Member, useMemberName, useMembers } from "./queries";

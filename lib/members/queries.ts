@@ -8,7 +8,7 @@ import { upsertById } from "@/lib/query/upsert-by-id";
 
 export type Member = Schemas["Member"];
 
-export const memberKeys = {
+const memberKeys = {
   all: ["members"] as const,
   list: () => [...memberKeys.all, "list"] as const,
   flows: (memberId: string) => [...memberKeys.all, "flows", memberId] as const,

@@ -10,4 +10,4 @@ export {
   unloadOutbox,
 } from "./outbox-store";
 export type { AcceptedItem } from "./send-entry";
-export type { OutboxAttachment, OutboxEntry } from "./types";
+export type { OutboxEntry } from "./types";

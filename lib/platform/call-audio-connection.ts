@@ -55,7 +55,7 @@ export class SipConnection {
     this.onStateChange("connecting");
     Promise.all([this.connectSocket(), this.openMicrophone()])
       .then(([userAgent, microphone]) => this.sendInvite(userAgent, microphone))
-      .catch(() => this.fail());
+      .catch(() => this.reportFailure());
   }
 
   close(): void {
@@ -89,7 +89,7 @@ export class SipConnection {
       session_timers: false,
     });
     this.userAgent = userAgent;
-    userAgent.on("disconnected", () => this.fail());
+    userAgent.on("disconnected", () => this.reportFailure());
     return new Promise((resolve) => {
       userAgent.on("connected", () => resolve(userAgent));
       userAgent.start();
@@ -116,7 +116,7 @@ export class SipConnection {
         peerconnection: ({ peerconnection }) => this.observePeerConnection(peerconnection),
         icecandidate: (event) => this.handleIceCandidate(event),
         ended: (event) => this.handleSessionEnd(event),
-        failed: () => this.fail(),
+        failed: () => this.reportFailure(),
       },
     });
   }
@@ -144,7 +144,7 @@ export class SipConnection {
         this.failAfter(INTERRUPTION_TIMEOUT_MS);
         this.onStateChange("interrupted");
       } else if (peerConnection.connectionState === "failed") {
-        this.fail();
+        this.reportFailure();
       }
     });
   }
@@ -165,10 +165,10 @@ export class SipConnection {
 
   private failAfter(timeoutMs: number): void {
     clearTimeout(this.failureTimer);
-    this.failureTimer = setTimeout(() => this.fail(), timeoutMs);
+    this.failureTimer = setTimeout(() => this.reportFailure(), timeoutMs);
   }
 
-  private fail(): void {
+  private reportFailure(): void {
     if (this.isClosed) return;
     if (this.session?.isEstablished()) {
       // Raises the session's `ended` event, which closes this connection.

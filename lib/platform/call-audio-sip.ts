@@ -47,7 +47,7 @@ export function createSipCallAudio(platform: CallAudioPlatform): CallAudio {
     getMicrophonePermission: platform.getMicrophonePermission,
     requestMicrophonePermission: platform.requestMicrophonePermission,
 
-    join(callId, credentials) {
+    joinCall(callId, credentials) {
       const connection = new SipConnection(credentials, platform, (state) =>
         emitEvent({ type: "connectionStateChanged", callId, state }),
       );
@@ -62,7 +62,7 @@ export function createSipCallAudio(platform: CallAudioPlatform): CallAudio {
       connection.open();
     },
 
-    leave(callId) {
+    leaveCall(callId) {
       legsByCallId.get(callId)?.connection.close();
       legsByCallId.delete(callId);
       if (legsByCallId.size === 0 && stopRouter) {

@@ -25,10 +25,10 @@ export interface LegCredentials {
 }
 
 /**
- * - `connecting`: `join` was called and media does not flow yet.
+ * - `connecting`: `joinCall` was called and media does not flow yet.
  * - `connected`: media flows.
  * - `interrupted`: media stopped and may recover by itself.
- * - `failed`: the leg is lost. The caller may `join` again with new credentials.
+ * - `failed`: the leg is lost. The caller may `joinCall` again with new credentials.
  * - `ended`: the server hung up the leg.
  */
 export type AudioConnectionState = "connecting" | "connected" | "interrupted" | "failed" | "ended";
@@ -48,9 +48,9 @@ export interface CallAudio {
    * Connects the leg and reports progress as `connectionStateChanged` events. Joining the same
    * `callId` again replaces its connection and keeps its mute and hold flags.
    */
-  join(callId: string, credentials: LegCredentials): void;
+  joinCall(callId: string, credentials: LegCredentials): void;
   /** Closes the connection and releases its microphone track. Emits no event. */
-  leave(callId: string): void;
+  leaveCall(callId: string): void;
   setMuted(callId: string, isMuted: boolean): void;
   /** Silences both directions on this device while the server holds the call. */
   setHeld(callId: string, isHeld: boolean): void;

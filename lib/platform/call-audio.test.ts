@@ -49,7 +49,7 @@ async function flushEvents(): Promise<void> {
 }
 
 async function startJoin(credentials = CREDENTIALS, callId = CALL_ID): Promise<FakeSipWebSocket> {
-  callAudio.join(callId, credentials);
+  callAudio.joinCall(callId, credentials);
   await flushEvents();
   emitIceCandidate();
   await flushEvents();
@@ -74,7 +74,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  callAudio.leave(CALL_ID);
+  callAudio.leaveCall(CALL_ID);
   jest.clearAllTimers();
 });
 
@@ -122,7 +122,7 @@ describe("joining", () => {
     webRtcModule.getUserMedia.mockImplementationOnce((_constraints, _succeed, fail) =>
       fail("NotReadableError", "The device is in use."),
     );
-    callAudio.join(CALL_ID, CREDENTIALS);
+    callAudio.joinCall(CALL_ID, CREDENTIALS);
     await flushEvents();
 
     expect(states).toEqual(["connecting", "failed"]);
@@ -144,7 +144,7 @@ describe("during a call", () => {
     const { pcId, microphoneTrackId } = getLastConnectionIds();
     await connectCall("call-2");
     callAudio.setHeld(CALL_ID, true);
-    callAudio.leave("call-2");
+    callAudio.leaveCall("call-2");
 
     expect(webRtcModule.mediaStreamTrackSetEnabled.mock.calls).toEqual([
       [LOCAL_TRACK_PC_ID, microphoneTrackId, false],
@@ -207,15 +207,15 @@ describe("ending", () => {
 
   it("leaves with a BYE and without an event", async () => {
     const socket = await connectCall();
-    callAudio.leave(CALL_ID);
+    callAudio.leaveCall(CALL_ID);
 
     expect(socket.findLastRequest("BYE")).toBeDefined();
     expect(states).toEqual(["connecting", "connected"]);
   });
 
   it("releases a microphone that opens after the leave", async () => {
-    callAudio.join(CALL_ID, CREDENTIALS);
-    callAudio.leave(CALL_ID);
+    callAudio.joinCall(CALL_ID, CREDENTIALS);
+    callAudio.leaveCall(CALL_ID);
     await flushEvents();
 
     expect(webRtcModule.mediaStreamRelease).toHaveBeenCalledTimes(1);
@@ -227,9 +227,9 @@ describe("ending", () => {
     await connectCall();
     await connectCall("call-2");
 
-    callAudio.leave("call-2");
+    callAudio.leaveCall("call-2");
     expect(stopInCallMode).not.toHaveBeenCalled();
-    callAudio.leave(CALL_ID);
+    callAudio.leaveCall(CALL_ID);
     expect(stopInCallMode).toHaveBeenCalledTimes(1);
   });
 });

@@ -28,7 +28,7 @@ async function getMicrophonePermission(): Promise<MicrophonePermission> {
     const { state } = await navigator.permissions.query({ name: "microphone" });
     return state === "prompt" ? "undetermined" : state;
   } catch {
-    // Firefox before version 132 does not know the permission's name.
+    // Firefox before version 132 does not support the permission's name.
     return "undetermined";
   }
 }

@@ -296,7 +296,7 @@ if (IS_IOS) {
     await waitFor(() => expect(findDeviceCall(CALL_ID)?.isMuted).toBe(true));
   });
 } else {
-  it("keeps the background task alive until the ring ends", async () => {
+  it("keeps the background task running until the ring ends", async () => {
     const onTaskFinished = jest.fn();
     startJavaScript();
     void deliverRingPush().then(onTaskFinished);

@@ -30,7 +30,7 @@ const INCOMING_OPTIONS = { ios: { supportsGrouping: false, supportsUngrouping: f
  * event, so a command or an event that matches this state is dropped.
  */
 interface TrackedCall {
-  /** `pushed`: an Android push has arrived, and Telecom does not know the call yet. */
+  /** `pushed`: an Android push has arrived, and the call is not registered with Telecom yet. */
   status: "pushed" | "ringing" | "answered" | "dialing" | "connected";
   isMuted: boolean;
   isHeld: boolean;
@@ -46,7 +46,7 @@ class CallKeepScreen implements SystemCallScreen {
   showIncomingCall(display: SystemCall): void {
     const status = this.calls.get(display.callId)?.status;
     if (status && status !== "pushed") return;
-    this.track(display.callId, "ringing", display);
+    this.trackCall(display.callId, "ringing", display);
     RNCallKeep.displayIncomingCall(
       display.callId,
       display.e164 ?? display.title,
@@ -59,7 +59,7 @@ class CallKeepScreen implements SystemCallScreen {
 
   showOutgoingCall(display: SystemCall): void {
     if (this.calls.has(display.callId)) return;
-    this.track(display.callId, "dialing", display);
+    this.trackCall(display.callId, "dialing", display);
     RNCallKeep.startCall(display.callId, display.e164 ?? display.title, display.title);
   }
 
@@ -89,7 +89,7 @@ class CallKeepScreen implements SystemCallScreen {
   reportEnded(callId: string, reason: SystemCallEndReason): void {
     const status = this.calls.get(callId)?.status;
     if (!status) return;
-    this.untrack(callId);
+    this.untrackCall(callId);
     if (status !== "pushed") RNCallKeep.reportEndCallWithUUID(callId, END_REASON_CODES[reason]);
   }
 
@@ -167,7 +167,7 @@ class CallKeepScreen implements SystemCallScreen {
   };
 
   private handlePush(push: RingPush, status: "pushed" | "ringing"): void {
-    if (!this.calls.has(push.callId)) this.track(push.callId, status);
+    if (!this.calls.has(push.callId)) this.trackCall(push.callId, status);
     this.emit({ type: "ringPushReceived", ...push });
   }
 
@@ -195,7 +195,7 @@ class CallKeepScreen implements SystemCallScreen {
 
   private handleEnd = ({ callUUID }: EventsPayload["endCall"]): void => {
     if (!this.calls.has(callUUID)) return;
-    this.untrack(callUUID);
+    this.untrackCall(callUUID);
     this.emit({ type: "endRequested", callId: callUUID });
   };
 
@@ -238,11 +238,11 @@ class CallKeepScreen implements SystemCallScreen {
     delete call?.stopRing;
   }
 
-  private track(callId: string, status: TrackedCall["status"], display?: SystemCall): void {
+  private trackCall(callId: string, status: TrackedCall["status"], display?: SystemCall): void {
     this.calls.set(callId, { status, display, isMuted: false, isHeld: false });
   }
 
-  private untrack(callId: string): void {
+  private untrackCall(callId: string): void {
     this.stopRing(callId);
     this.calls.delete(callId);
     if (this.calls.size === 0) this.idleCallbacks.splice(0).forEach((callback) => callback());

@@ -32,8 +32,8 @@ type Progress = Omit<Recording, "file">;
 
 export interface VoiceRecorder extends Progress {
   status: "idle" | "starting" | "recording" | "stopping" | "denied" | "failed";
-  start: () => Promise<void>;
-  stop: () => Promise<void>;
+  startRecording: () => Promise<void>;
+  stopRecording: () => Promise<void>;
 }
 
 const INITIAL_PROGRESS: Progress = { durationSec: 0, peaks: [] };
@@ -42,7 +42,7 @@ function convertDbfsToPeak(dbfs = SILENCE_DBFS): number {
   return Math.round(100 * Math.min(1, Math.max(0, 1 - dbfs / SILENCE_DBFS)));
 }
 
-/** Records from the microphone until `stop` is called or `maxDurationSec` has passed. */
+/** Records from the microphone until `stopRecording` is called or `maxDurationSec` has passed. */
 export function useVoiceRecorder(
   maxDurationSec: number,
   onRecorded: (recording: Recording) => void,
@@ -52,7 +52,7 @@ export function useVoiceRecorder(
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const isMountedRef = useRef(true);
 
-  async function start(): Promise<void> {
+  async function startRecording(): Promise<void> {
     setStatus("starting");
     setProgress(INITIAL_PROGRESS);
     try {
@@ -68,7 +68,7 @@ export function useVoiceRecorder(
     }
   }
 
-  const stop = useCallback(async (): Promise<void> => {
+  const stopRecording = useCallback(async (): Promise<void> => {
     setStatus("stopping");
     try {
       await recorder.stop();
@@ -93,8 +93,8 @@ export function useVoiceRecorder(
   }, [recorder, status]);
 
   useEffect(() => {
-    if (status === "recording" && progress.durationSec >= maxDurationSec) void stop();
-  }, [status, progress.durationSec, maxDurationSec, stop]);
+    if (status === "recording" && progress.durationSec >= maxDurationSec) void stopRecording();
+  }, [status, progress.durationSec, maxDurationSec, stopRecording]);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -105,5 +105,5 @@ export function useVoiceRecorder(
     };
   }, [recorder]);
 
-  return { status, ...progress, start, stop };
+  return { status, ...progress, startRecording, stopRecording };
 }

@@ -164,11 +164,11 @@ export function subscribeToPlaybackFinish(
   source: PlaybackSource,
   onFinish: () => void,
 ): () => void {
-  const listener = (): void => {
+  const handleFinish = (): void => {
     if (usePlaybackStore.getState().sourceId === getSourceId(source)) onFinish();
   };
-  finishListeners.add(listener);
-  return () => void finishListeners.delete(listener);
+  finishListeners.add(handleFinish);
+  return () => void finishListeners.delete(handleFinish);
 }
 
 export function stopPlayback(): void {

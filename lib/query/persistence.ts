@@ -46,7 +46,7 @@ function trimQuery(query: StoredQuery): StoredQuery {
 }
 
 /** Serializes the most recently fetched queries that fit in `MAX_STORED_CHARACTERS`. */
-export function serializeCache(client: PersistedClient): string {
+function serializeCache(client: PersistedClient): string {
   let characterCount = 0;
   const queries = client.clientState.queries
     .map(trimQuery)

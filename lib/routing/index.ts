@@ -1,2 +1,2 @@
-export { flowKeys, useFlows } from "./queries";
+export { useFlows } from "./queries";
 export type { Flow } from "./types";

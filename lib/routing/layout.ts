@@ -16,7 +16,7 @@ export interface FlowNode {
   branches: FlowNode[][];
 }
 
-/** The steps that follow `stepId` while nobody answers. */
+/** The steps that follow `stepId` on the unanswered path. */
 function listFallbackIds(graph: FlowGraph, stepId: string | null): string[] {
   const fallbackIds: string[] = [];
   let step = findStep(graph, stepId);

@@ -1,7 +1,6 @@
 export { clearDrafts } from "./drafts";
 export { useInboxFilterStore } from "./inbox-filter-store";
 export { threadKeys } from "./keys";
-export { useEnsureThread } from "./mutations";
 export { useUnreadCounts } from "./queries";
 export type { Thread } from "./types";
 export { useOpenThread } from "./use-open-thread";

@@ -7,7 +7,7 @@ export function getAddressKey({ numberId, counterpartE164s }: ThreadAddress): st
   return [numberId, ...[...counterpartE164s].sort()].join(",");
 }
 
-/** Whether `entry` belongs in `thread`. A first text knows only its address. */
+/** Whether `entry` belongs in `thread`. A first text has only its address. */
 export function isEntryOfThread(entry: OutboxEntry, thread: Thread): boolean {
   return entry.threadId === null
     ? getAddressKey(entry) === getAddressKey(thread)

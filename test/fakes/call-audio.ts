@@ -19,7 +19,7 @@ interface FakeConnection {
 export class FakeCallAudio implements CallAudio {
   readonly connections = new Map<string, FakeConnection>();
   permission: MicrophonePermission = "granted";
-  /** The state that follows a `join`. */
+  /** The state that follows a `joinCall`. */
   joinResult: AudioConnectionState = "connected";
   routeState: AudioRouteState = { current: "earpiece", available: ["earpiece", "speaker"] };
   private listener: (event: CallAudioEvent) => void = () => {};
@@ -28,12 +28,12 @@ export class FakeCallAudio implements CallAudio {
   requestMicrophonePermission = async () => this.permission;
   getRouteState = () => this.routeState;
 
-  join(callId: string, { username }: LegCredentials): void {
+  joinCall(callId: string, { username }: LegCredentials): void {
     this.connections.set(callId, { username, isMuted: false, isHeld: false, digits: "" });
     this.emitState(callId, this.joinResult);
   }
 
-  leave(callId: string): void {
+  leaveCall(callId: string): void {
     this.connections.delete(callId);
   }
 

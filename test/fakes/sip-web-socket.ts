@@ -36,13 +36,13 @@ export class FakeSipWebSocket {
     this.requests.push(message);
     if (message.startsWith("ACK")) return;
     if (!message.startsWith("INVITE")) {
-      this.respond(message, "200 OK");
+      this.sendResponse(message, "200 OK");
     } else if (readHeader(message, "Authorization")) {
       const headers = ["Contact: <sip:switch@192.0.2.1>", "Content-Type: application/sdp"];
-      this.respond(message, "200 OK", headers, FAKE_SDP);
+      this.sendResponse(message, "200 OK", headers, FAKE_SDP);
     } else {
       const challenge = 'WWW-Authenticate: Digest realm="asterisk", nonce="1", algorithm=MD5';
-      this.respond(message, "401 Unauthorized", [challenge]);
+      this.sendResponse(message, "401 Unauthorized", [challenge]);
     }
   }
 
@@ -68,7 +68,7 @@ export class FakeSipWebSocket {
     this.onmessage({ data });
   }
 
-  private respond(request: string, status: string, headers: string[] = [], body = ""): void {
+  private sendResponse(request: string, status: string, headers: string[] = [], body = ""): void {
     const copiedHeaders = ["Via", "From", "Call-ID", "CSeq"].map(
       (name) => `${name}: ${readHeader(request, name)}`,
     );

@@ -1,7 +1,6 @@
 /** The server's processes with their own PostgreSQL and Redis, all in a temporary directory. */
-import { type ChildProcess, execFileSync, spawn, type SpawnOptions } from "node:child_process";
-import { once } from "node:events";
-import { chownSync, mkdirSync, mkdtempSync, openSync, rmSync } from "node:fs";
+import { type ChildProcess, execFileSync, type SpawnOptions } from "node:child_process";
+import { chownSync, mkdirSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
@@ -9,6 +8,7 @@ import { setTimeout as delay } from "node:timers/promises";
 import { expect } from "@playwright/test";
 
 import { SERVER_PORT, SERVER_URL } from "../e2e/support/environment";
+import { killProcessGroup, spawnProcessGroup } from "../process-group";
 
 const PYTHON = path.resolve("server/.venv/bin/python");
 const LOG_DIRECTORY = path.resolve("build/fault-logs");
@@ -32,23 +32,16 @@ class Service {
   }
 
   private start(): void {
-    const [program, ...args] = this.command;
-    const log = openSync(path.join(LOG_DIRECTORY, `${this.name}.log`), "a");
-    this.child = spawn(program, args, {
-      ...this.options,
-      detached: true,
-      stdio: ["ignore", log, log],
-    });
+    const logPath = path.join(LOG_DIRECTORY, `${this.name}.log`);
+    this.child = spawnProcessGroup(this.command, logPath, this.options);
     this.child.once("exit", async () => {
       await delay(RESTART_DELAY_MS);
       if (!this.isStopped) this.start();
     });
   }
 
-  async kill(): Promise<void> {
-    if (this.child.exitCode !== null || this.child.signalCode !== null) return;
-    process.kill(-this.child.pid!, "SIGKILL");
-    await once(this.child, "exit");
+  kill(): Promise<void> {
+    return killProcessGroup(this.child);
   }
 
   stop(): Promise<void> {

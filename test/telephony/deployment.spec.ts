@@ -13,7 +13,7 @@ test("a text arrives over SMPP and its reply is submitted", async ({
   await dana.page.getByText("Are you open today?").click();
 
   await dana.page.getByRole("textbox", { name: "Write a text" }).fill("Until five.");
-  await dana.press("Send");
+  await dana.pressButton("Send");
 
   await expect
     .poll(() => deployment.smsc.submittedTexts)

@@ -19,7 +19,7 @@ test("a ring moves to its next step after run_telephony is killed and restarted"
   await deployment.services.telephony.kill();
   await deployment.startTelephony();
 
-  await marcus.press("Answer");
+  await marcus.pressButton("Answer");
   await expectConversation(customer, marcus);
 });
 
@@ -58,14 +58,15 @@ test("routing resumes when the member who answered gets no audio", async ({
 }) => {
   // Without a TURN server, this policy leaves the browser no path for its media.
   await dana.page.evaluate(() => {
-    window.RTCPeerConnection = RTCPeerConnection.bind(null, { iceTransportPolicy: "relay" });
+    const RelayOnlyConnection = RTCPeerConnection.bind(null, { iceTransportPolicy: "relay" });
+    Object.assign(window, { RTCPeerConnection: RelayOnlyConnection });
   });
   await customer.dial(number.e164);
   await expect(marcus.getButton("Answer")).toBeVisible();
-  await dana.press("Answer");
+  await dana.pressButton("Answer");
   await expect(marcus.getButton("Answer")).toBeHidden();
 
-  await marcus.press("Answer");
+  await marcus.pressButton("Answer");
 
   await expectConversation(customer, marcus);
 });

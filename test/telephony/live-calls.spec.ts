@@ -5,10 +5,10 @@ import type { Member } from "./support/member";
 const RECORD_EVERY_CALL = { recordingEnabled: true, recordEveryCall: true };
 
 async function startTransfer(member: Member, kind: "Talk first" | "Transfer now"): Promise<void> {
-  await member.press("Transfer");
+  await member.pressButton("Transfer");
   await member.page.getByText(kind, { exact: true }).click();
   await member.page.getByRole("radio", { name: /Marcus/ }).click();
-  await member.press(kind === "Talk first" ? "Talk to Marcus first" : "Transfer to Marcus");
+  await member.pressButton(kind === "Talk first" ? "Talk to Marcus first" : "Transfer to Marcus");
 }
 
 test("a held caller hears only music until the call is resumed", async ({
@@ -18,10 +18,10 @@ test("a held caller hears only music until the call is resumed", async ({
 }) => {
   await connectCall();
 
-  await dana.press("Hold");
+  await dana.pressButton("Hold");
   await Promise.all([expectToHear(customer, "other sound"), expectToHear(dana, "silence")]);
 
-  await dana.press("Resume");
+  await dana.pressButton("Resume");
   await expectConversation(customer, dana);
 });
 
@@ -56,10 +56,10 @@ test("neither the caller nor the recording hears a consultation", async ({
   await connectCall();
 
   await startTransfer(dana, "Talk first");
-  await marcus.press("Answer");
+  await marcus.pressButton("Answer");
   await expectConversation(dana, marcus);
   await expectToHear(customer, "other sound");
-  await marcus.press("Decline transfer");
+  await marcus.pressButton("Decline transfer");
   await expectConversation(customer, dana);
   await customer.hangUp();
 
@@ -82,8 +82,8 @@ test("after a warm transfer, the caller talks to the target, who hears the notic
   await connectCall();
 
   await startTransfer(dana, "Talk first");
-  await marcus.press("Answer");
-  await marcus.press("Accept transfer");
+  await marcus.pressButton("Answer");
+  await marcus.pressButton("Accept transfer");
 
   await expectToHaveHeard(marcus, "notice");
   await expectConversation(customer, marcus);
@@ -99,7 +99,7 @@ test("after a cold transfer, the caller talks to the target", async ({
   await connectCall();
 
   await startTransfer(dana, "Transfer now");
-  await marcus.press("Answer");
+  await marcus.pressButton("Answer");
 
   await expectConversation(customer, marcus);
 });
@@ -115,11 +115,11 @@ test("a member holds one call, answers and ends another, and resumes", async ({
   await expectConversation(external, dana);
 
   await customer.dial(number.e164);
-  await dana.press("Hold and answer");
+  await dana.pressButton("Hold and answer");
   await expectConversation(customer, dana);
   await expectToHear(external, "other sound");
-  await dana.press("Hang up");
-  await dana.press("Resume");
+  await dana.pressButton("Hang up");
+  await dana.pressButton("Resume");
 
   await expectConversation(external, dana);
 });

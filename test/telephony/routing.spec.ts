@@ -21,10 +21,10 @@ test("a caller hears an uploaded greeting, presses 1 and reaches that group", as
 
   await customer.dial(number.e164);
   await expectToHear(customer, "greeting");
-  await customer.press("1");
+  await customer.pressDigit("1");
 
   await workspace.waitForCall(number, { ringingUserIds: [marcus.id] });
-  await marcus.press("Answer");
+  await marcus.pressButton("Answer");
   await expectConversation(customer, marcus);
 });
 
@@ -39,11 +39,11 @@ test("a traversal reaches an external number that accepts with 1", async ({
   await workspace.assignFlow(number, [{ id: "order", type: "traversal", config: { targets } }]);
 
   await customer.dial(number.e164);
-  await dana.press("Decline");
+  await dana.pressButton("Decline");
   await external.answer();
   await expectToHear(external, "other sound");
   expect(detectTones(await customer.readAudio())).toEqual([]);
-  await external.press("1");
+  await external.pressDigit("1");
 
   await expectConversation(customer, external);
 });

@@ -11,7 +11,7 @@ test("two members ring, and the first to answer talks to the caller", async ({
   await customer.dial(number.e164);
   await expect(marcus.getButton("Answer")).toBeVisible();
 
-  await dana.press("Answer");
+  await dana.pressButton("Answer");
 
   await expect(marcus.getButton("Answer")).toBeHidden();
   await expectConversation(customer, dana);
@@ -41,7 +41,7 @@ test("a member calls out and talks", async ({ workspace, number, dana, external 
   await external.answer();
 
   await expectConversation(external, dana);
-  await dana.press("Hang up");
+  await dana.pressButton("Hang up");
   await external.waitForHangup();
   await workspace.waitForCall(number, { state: "completed", direction: "out" });
 });
@@ -49,8 +49,8 @@ test("a member calls out and talks", async ({ workspace, number, dana, external 
 test("a member's keypad digit reaches the other party", async ({ dana, customer, connectCall }) => {
   await connectCall();
 
-  await dana.press("Keypad");
-  await dana.press("5");
+  await dana.pressButton("Keypad");
+  await dana.pressButton("5");
 
   await customer.waitForDigit("5");
 });
@@ -58,7 +58,7 @@ test("a member's keypad digit reaches the other party", async ({ dana, customer,
 test("a muted member is not heard", async ({ dana, customer, connectCall }) => {
   await connectCall();
 
-  await dana.press("Mute");
+  await dana.pressButton("Mute");
 
   await expectToHear(customer, "silence");
 });

@@ -104,7 +104,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   connectCall: ({ number, dana, customer }, provide) =>
     provide(async () => {
       await customer.dial(number.e164);
-      await dana.press("Answer");
+      await dana.pressButton("Answer");
       await expectConversation(customer, dana);
     }),
 });

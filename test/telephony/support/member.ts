@@ -20,7 +20,7 @@ export class Member implements Listener {
     const member = new Member(name, user.id, await launchPhoneBrowser(name));
     await member.page.goto("/sign-in");
     await member.page.getByLabel("Work email").fill(user.email);
-    await member.press("Email me a code");
+    await member.pressButton("Email me a code");
     await member.page.getByLabel("6-digit code").fill(await mailServer.takeSignInCode(user.email));
     await member.waitForTabs();
     return member;
@@ -30,7 +30,7 @@ export class Member implements Listener {
     return this.page.getByRole("button", { name, exact: true }).last();
   }
 
-  async press(name: string): Promise<void> {
+  async pressButton(name: string): Promise<void> {
     await this.getButton(name).click();
   }
 
@@ -43,7 +43,7 @@ export class Member implements Listener {
     await this.openApp("/keypad");
     await this.getButton("Call").waitFor();
     await this.page.keyboard.type(e164);
-    await this.press("Call");
+    await this.pressButton("Call");
   }
 
   readAudio(): Promise<Float32Array> {

@@ -1,9 +1,10 @@
-import { type ChildProcess, execFileSync, spawn, type SpawnOptions } from "node:child_process";
-import { once } from "node:events";
-import { appendFileSync, mkdirSync, openSync, readFileSync } from "node:fs";
+import { type ChildProcess, execFileSync, type SpawnOptions } from "node:child_process";
+import { appendFileSync, mkdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { expect } from "@playwright/test";
+
+import { killProcessGroup, spawnProcessGroup } from "../../process-group";
 
 export const REPOSITORY = path.resolve(__dirname, "../../..");
 export const SCRIPT_DIRECTORY = path.join(REPOSITORY, "test/telephony/scripts");
@@ -45,14 +46,8 @@ export class BackgroundProcess {
 
   start(): this {
     if (this.child) return this;
-    const [command = "", ...args] = this.commandLine;
-    const log = openSync(this.logPath, "a");
     this.logStartIndex = this.readLog().length;
-    this.child = spawn(command, args, {
-      ...this.options,
-      detached: true,
-      stdio: ["ignore", log, log],
-    });
+    this.child = spawnProcessGroup(this.commandLine, this.logPath, this.options);
     return this;
   }
 
@@ -60,9 +55,7 @@ export class BackgroundProcess {
   async kill(): Promise<void> {
     const { child } = this;
     this.child = null;
-    if (!child?.pid || child.exitCode !== null || child.signalCode !== null) return;
-    process.kill(-child.pid, "SIGKILL");
-    await once(child, "exit");
+    if (child) await killProcessGroup(child);
   }
 
   readResourceUsage(): { cpuSeconds: number; residentMegabytes: number } {

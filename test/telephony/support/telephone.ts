@@ -46,7 +46,7 @@ export class Telephone implements Listener {
     await this.sendCommand("accept");
   }
 
-  async press(digit: string): Promise<void> {
+  async pressDigit(digit: string): Promise<void> {
     await this.sendCommand("sndcode", digit);
   }
 
