@@ -70,15 +70,15 @@ def answer_call(session: Session, call_id: UUID) -> CallJoin:
 
 
 def decline_call(session: Session, call_id: UUID) -> Call:
-    return _advance(session.user, call_id, events.MemberDeclined(session.user_id, session.id))
+    return _advance_visible_call(session.user, call_id, events.MemberDeclined(session.user_id, session.id))
 
 
 def hang_up_call(user: User, call_id: UUID) -> Call:
-    return _advance(user, call_id, events.MemberHungUp(user.id))
+    return _advance_visible_call(user, call_id, events.MemberHungUp(user.id))
 
 
 def hold_call(user: User, call_id: UUID) -> Call:
-    return _advance(user, call_id, events.HoldChanged(user.id, is_held=True))
+    return _advance_visible_call(user, call_id, events.HoldChanged(user.id, is_held=True))
 
 
 def resume_call(user: User, call_id: UUID) -> Call:
@@ -87,7 +87,7 @@ def resume_call(user: User, call_id: UUID) -> Call:
 
 
 def set_recording(user: User, call_id: UUID, *, is_recording: bool) -> Call:
-    return _advance(user, call_id, events.RecordingToggled(user.id, is_recording))
+    return _advance_visible_call(user, call_id, events.RecordingToggled(user.id, is_recording))
 
 
 def transfer_call(
@@ -111,11 +111,11 @@ def transfer_call(
 
 
 def confirm_transfer(user: User, call_id: UUID) -> Call:
-    return _advance(user, call_id, events.TransferConfirmed(user.id))
+    return _advance_visible_call(user, call_id, events.TransferConfirmed(user.id))
 
 
 def cancel_transfer(user: User, call_id: UUID) -> Call:
-    return _advance(user, call_id, events.TransferCanceled(user.id))
+    return _advance_visible_call(user, call_id, events.TransferCanceled(user.id))
 
 
 @transaction.atomic
@@ -132,7 +132,7 @@ def stop_number_recordings(number_id: UUID) -> None:
 
 
 @transaction.atomic
-def _advance(user: User, call_id: UUID, event: events.MemberEvent) -> Call:
+def _advance_visible_call(user: User, call_id: UUID, event: events.MemberEvent) -> Call:
     call = lock_visible_call(user, call_id)
     advance_call(call, event)
     return call

@@ -127,7 +127,7 @@ class Simulation:
             assert customer_bridge_id == self.bridge_ids_by_leg[machine.handler.id], "the call has no audio"
         if self.is_capturing:
             assert customer_bridge_id, "a hold or a consultation is recorded"
-            assert all(leg.has_heard_notice for leg in machine.legs), "a party is recorded without the notice"
+            assert all(leg.notice_ends_at for leg in machine.legs), "a party is recorded without the notice"
 
 
 def list_progress_events(simulation):

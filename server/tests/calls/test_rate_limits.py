@@ -7,7 +7,7 @@ from tests.helpers import assert_error
 @pytest.fixture(autouse=True)
 def exhaust_dial_limit(settings, line, member_client):
     settings.RATE_LIMITS = settings.RATE_LIMITS | {"dial_per_member": (1, 3600)}
-    line.place_call(member_client).perform(member_client, "hangup")
+    line.place_call(member_client).perform_action(member_client, "hangup")
 
 
 def test_outbound_call_above_limit_is_refused(line, member_client):

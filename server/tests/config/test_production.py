@@ -33,14 +33,14 @@ REQUIRED_VARIABLES = {
 def load_settings(monkeypatch):
     """Return a function that imports the production settings, without the changes of the test settings."""
 
-    def load(**overrides):
+    def import_settings(**overrides):
         for name, value in (REQUIRED_VARIABLES | overrides).items():
             monkeypatch.setenv(name, value)
         monkeypatch.delitem(sys.modules, "ringfolk.config.base")
         sys.modules.pop("ringfolk.config.production", None)
         return importlib.import_module("ringfolk.config.production")
 
-    return load
+    return import_settings
 
 
 @pytest.mark.parametrize("name", REQUIRED_VARIABLES)
