@@ -1,6 +1,8 @@
 """Writes contacts together with their revisions, search entries and events."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from datetime import datetime
+from itertools import islice
 from typing import TypedDict, Unpack
 from uuid import UUID
 
@@ -19,7 +21,7 @@ from ringfolk.core.phone_numbers import find_e164
 from ringfolk.events.publisher import publish_event
 from ringfolk.search_index.services import ContactDocument, index_contacts, remove_contacts
 
-WRITE_BATCH_SIZE = 5000
+WRITE_BATCH_SIZE = 1000
 # `bulk_create` prepares each value in Python, which took a third of a large import's time.
 UPSERT_SQL = """
     INSERT INTO contacts_contact SELECT * FROM json_populate_recordset(NULL::contacts_contact, %s::json)
@@ -43,17 +45,26 @@ def lock_contacts(workspace_id: UUID) -> RevisionCounter:
     return counter
 
 
-def save_contacts(counter: RevisionCounter, contacts: Sequence[Contact]) -> None:
-    """Insert or update `contacts`. `counter` comes from `lock_contacts`."""
-    if not contacts:
-        return
-    now = timezone.now()
+def save_contacts(counter: RevisionCounter, contacts: Iterable[Contact]) -> None:
+    """Insert or update `contacts`, holding one batch in memory. `counter` comes from `lock_contacts`."""
+    initial_revision, now = counter.last_revision, timezone.now()
+    remaining_contacts = iter(contacts)
+    while batch := list(islice(remaining_contacts, WRITE_BATCH_SIZE)):
+        save_batch(counter, batch, now)
+    if counter.last_revision != initial_revision:
+        commit_revision(counter)
+
+
+def save_batch(counter: RevisionCounter, contacts: Sequence[Contact], now: datetime) -> None:
     for contact in contacts:
         counter.last_revision += 1
         contact.revision = counter.last_revision
         contact.sort_name = build_sort_name(contact.name)
         contact.updated_at = now
-    upsert_rows(contacts)
+    column_names = [field.attname for field in Contact._meta.fields]
+    rows = [{name: getattr(contact, name) for name in column_names} for contact in contacts]
+    with connection.cursor() as cursor:
+        cursor.execute(UPSERT_SQL, [encode_json(rows).decode()])
     index_contacts(
         counter.workspace_id,
         (
@@ -61,16 +72,6 @@ def save_contacts(counter: RevisionCounter, contacts: Sequence[Contact]) -> None
             for contact in contacts
         ),
     )
-    commit_revision(counter)
-
-
-def upsert_rows(contacts: Sequence[Contact]) -> None:
-    column_names = [field.attname for field in Contact._meta.fields]
-    with connection.cursor() as cursor:
-        for start in range(0, len(contacts), WRITE_BATCH_SIZE):
-            batch = contacts[start : start + WRITE_BATCH_SIZE]
-            rows = [{name: getattr(contact, name) for name in column_names} for contact in batch]
-            cursor.execute(UPSERT_SQL, [encode_json(rows).decode()])
 
 
 def remove_contact(counter: RevisionCounter, contact: Contact) -> None:

@@ -1,13 +1,9 @@
-from uuid import uuid4
-
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from ringfolk.contacts.importing.merge import merge_records
 from ringfolk.contacts.importing.records import ContactRecord
 from tests.contacts.helpers import generate_e164s
-
-WORKSPACE_ID = uuid4()
 
 # Few distinct values, so that records overlap in every way.
 record_lists = st.lists(
@@ -24,7 +20,7 @@ record_lists = st.lists(
 
 
 def apply_records(contacts, records):
-    result = merge_records(WORKSPACE_ID, "csv", contacts, records)
+    result = merge_records(contacts, records)
     return contacts + result.created, result
 
 

@@ -30,7 +30,7 @@ class SkipReason(models.TextChoices):
     EXTRA_CELLS = "extra_cells"
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class ContactRecord:
     row: int
     name: str
@@ -40,7 +40,7 @@ class ContactRecord:
     external_id: str | None = None
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class SkippedValue:
     row: int
     reason: SkipReason

@@ -1,6 +1,6 @@
 """Previews and applies an import. An import is one transaction, so it is all or nothing."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from typing import TypedDict
 
@@ -14,7 +14,7 @@ from ringfolk.contacts.importing.csv_records import (
     get_cell,
     map_columns,
 )
-from ringfolk.contacts.importing.merge import MergeResult, merge_records
+from ringfolk.contacts.importing.merge import ContactDraft, MergeResult, merge_records
 from ringfolk.contacts.importing.records import ContactRecord, RecordCollector, SkippedValue
 from ringfolk.contacts.importing.table import read_table
 from ringfolk.contacts.limits import MAX_TEXT_LENGTH
@@ -58,7 +58,7 @@ class ImportReport:
     skipped_number_count: int
     skipped_rows: list[SkippedValue]
     skipped_numbers: list[SkippedValue]
-    sample_contacts: list[Contact]
+    sample_contacts: list[ContactDraft]
     columns: Sequence[ColumnReport]
     missing_fields: Sequence[ContactField]
 
@@ -83,6 +83,8 @@ def import_csv(
         sample = next(filter(None, (get_cell(row, column) for row in sample_rows)), "")
         column_reports.append(ColumnReport(column.name, column.field, clean_text(sample)[:MAX_TEXT_LENGTH]))
     collector = collect_records(table, columns, workspace.country)
+    # Frees the cells before the merge, which needs the most memory.
+    del table
     result = apply_records(workspace, collector.records, ContactSource.CSV, dry_run=dry_run)
     return build_report(collector, result, dry_run, column_reports, missing_fields)
 
@@ -104,20 +106,38 @@ def apply_records(
     workspace: Workspace, records: list[ContactRecord], source: ContactSource, *, dry_run: bool
 ) -> MergeResult:
     counter = None if dry_run else lock_contacts(workspace.id)
-    result = merge_records(workspace.id, source, load_merge_candidates(workspace, records), records)
+    result = merge_records(load_merge_candidates(workspace, records), records)
     if counter is not None:
-        save_contacts(counter, result.created + result.updated)
+        drafts = result.created + result.updated
+        save_contacts(counter, (build_contact(workspace, source, draft) for draft in drafts))
     return result
 
 
-def load_merge_candidates(workspace: Workspace, records: list[ContactRecord]) -> set[Contact]:
-    contacts = workspace.contacts.all()
-    if len(records) > MAX_FILTERED_RECORD_COUNT:
-        return set(contacts)
-    return {
-        *contacts.filter(external_id__in=[record.external_id for record in records if record.external_id]),
-        *contacts.filter(e164s__overlap=[e164 for record in records for e164 in record.e164s]),
-    }
+def load_merge_candidates(workspace: Workspace, records: list[ContactRecord]) -> Iterator[ContactDraft]:
+    """Yield the contacts that share an external id or a number with one of `records`."""
+    record_ids = {record.external_id for record in records if record.external_id}
+    record_e164s = {e164 for record in records for e164 in record.e164s}
+    rows = workspace.contacts.values_list("id", "name", "company", "external_id", "e164s", "external_e164s")
+    if len(records) <= MAX_FILTERED_RECORD_COUNT:
+        # A union, so that each condition uses its index.
+        rows = rows.filter(external_id__in=record_ids).union(rows.filter(e164s__overlap=list(record_e164s)))
+    for contact_id, name, company, external_id, e164s, external_e164s in rows.iterator():
+        if external_id in record_ids or not record_e164s.isdisjoint(e164s):
+            yield ContactDraft(contact_id, name, company, external_id, tuple(e164s), tuple(external_e164s))
+
+
+def build_contact(workspace: Workspace, source: ContactSource, draft: ContactDraft) -> Contact:
+    """`source` applies only to a new contact: `save_contacts` keeps that of an existing one."""
+    return Contact(
+        id=draft.id,
+        workspace_id=workspace.id,
+        source=source,
+        name=draft.name,
+        company=draft.company,
+        external_id=draft.external_id,
+        e164s=list(draft.e164s),
+        external_e164s=list(draft.external_e164s),
+    )
 
 
 def build_report(

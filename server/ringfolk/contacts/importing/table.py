@@ -24,7 +24,7 @@ MAX_COLUMN_COUNT = 1_000
 PHONE_LIKE_CELL = re.compile(r"\W*(?:\d\W*){7,}")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Row:
     # As a spreadsheet numbers it: from 1, counting the header and blank rows.
     number: int

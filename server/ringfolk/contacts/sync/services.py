@@ -50,6 +50,7 @@ def authenticate_sync_key(secret: str) -> SyncKey | None:
     return key
 
 
+@transaction.atomic
 def upsert_external_contact(
     workspace: Workspace, external_id: str, *, name: str, e164s: list[str], company: str | None = None
 ) -> tuple[Contact, bool]:
@@ -61,8 +62,8 @@ def upsert_external_contact(
         raise InvalidInputError(
             "too_many_numbers", f"The contact would exceed {MAX_NUMBERS_PER_CONTACT} numbers."
         )
-    [contact] = result.created + result.updated + result.unchanged
-    return contact, bool(result.created)
+    [draft] = result.created + result.updated + result.unchanged
+    return workspace.contacts.get(id=draft.id), bool(result.created)
 
 
 @transaction.atomic
