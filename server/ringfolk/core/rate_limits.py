@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from django.conf import settings
-from django.db import transaction
+from django.db import connection
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.request import Request
@@ -10,27 +10,32 @@ from rest_framework.throttling import BaseThrottle
 from ringfolk.core.errors import RateLimitError
 from ringfolk.core.models import RateLimitWindow
 
+# One statement, because every send and every call is counted. An ended window starts again.
+COUNT_REQUEST_SQL = """
+    INSERT INTO core_ratelimitwindow AS stored (key, request_count, ends_at) VALUES (%(key)s, 1, %(ends_at)s)
+    ON CONFLICT (key) DO UPDATE
+    SET request_count = CASE WHEN stored.ends_at <= %(now)s THEN 1 ELSE stored.request_count + 1 END,
+        ends_at = CASE WHEN stored.ends_at <= %(now)s THEN excluded.ends_at ELSE stored.ends_at END
+    RETURNING request_count
+"""
+
 
 def get_client_address(request: Request) -> str:
     """Return the client's IP address, trusting only as many proxies as `PROXY_COUNT` states."""
     return str(BaseThrottle().get_ident(request))
 
 
-@transaction.atomic
 def enforce_rate_limit(limit_name: str, subject: str) -> None:
     """Count one request of `subject` against `settings.RATE_LIMITS[limit_name]`."""
     max_count, window_seconds = settings.RATE_LIMITS[limit_name]
     now = timezone.now()
-    window, _ = RateLimitWindow.objects.select_for_update().get_or_create(
-        key=salted_hmac(limit_name, subject, algorithm="sha256").hexdigest(), defaults={"ends_at": now}
-    )
-    if window.ends_at <= now:
-        window.request_count = 0
-        window.ends_at = now + timedelta(seconds=window_seconds)
-    if window.request_count >= max_count:
+    key = salted_hmac(limit_name, subject, algorithm="sha256").hexdigest()
+    ends_at = now + timedelta(seconds=window_seconds)
+    with connection.cursor() as cursor:
+        cursor.execute(COUNT_REQUEST_SQL, {"key": key, "now": now, "ends_at": ends_at})
+        [request_count] = cursor.fetchone()
+    if request_count > max_count:
         raise RateLimitError("rate_limited", f"{limit_name} allows {max_count} per {window_seconds} s.")
-    window.request_count += 1
-    window.save()
 
 
 def delete_expired_rate_limit_windows() -> None:

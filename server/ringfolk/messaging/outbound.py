@@ -8,7 +8,7 @@ from django.db import IntegrityError, transaction
 
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_workspace
-from ringfolk.core.errors import ConflictError, InvalidInputError, NotFoundError
+from ringfolk.core.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
 from ringfolk.core.loops import notify_channel
 from ringfolk.core.rate_limits import enforce_rate_limit
 from ringfolk.media.models import Media
@@ -39,12 +39,10 @@ def send_message(user: User, thread_id: UUID, draft: MessageDraft) -> tuple[Mess
     try:
         with transaction.atomic():
             thread = lock_visible_thread(user, thread_id)
-            # A repeat succeeds even if the thread has become restricted since the first request.
-            if message := _find_sent_message(user, draft.client_id):
-                return message, False
             return _create_message(user, ThreadChange(thread), draft), True
-    except IntegrityError:
-        # A concurrent request used the client id in another thread, so under another lock.
+    except (IntegrityError, ConflictError, InvalidInputError, RateLimitError):
+        # A repeated client id violates its unique constraint, unless a check refuses the request first.
+        # A repeat succeeds in both cases, even if the thread has become restricted since the first request.
         if message := _find_sent_message(user, draft.client_id):
             return message, False
         raise

@@ -164,4 +164,4 @@ def test_upload_of_another_member_cannot_be_attached(member_client, teammate_cli
 def test_send_query_count_is_constant(member_client, thread, message_count):
     MessageFactory.create_batch(message_count, thread=thread)
 
-    assert count_queries(lambda: post_message(member_client, thread.id)) == 14
+    assert count_queries(lambda: post_message(member_client, thread.id)) == 11
