@@ -145,6 +145,9 @@ class Call(UuidModel):
         return recording.transcript_state if recording else JobState.NONE
 
     def find_recording(self, kind: RecordingKind) -> "Recording | None":
+        """Recordings are created when the call ends, so a live call needs no query."""
+        if self.ended_at is None:
+            return None
         return next((recording for recording in self.recordings.all() if recording.kind == kind), None)
 
 

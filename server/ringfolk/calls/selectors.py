@@ -58,9 +58,10 @@ def load_call_details(calls: Iterable[Call]) -> list[Call]:
     calls = list(calls)
     if not calls:
         return calls
-    prefetch_related_objects(
-        calls, "number", Prefetch("recordings", Recording.objects.select_related("media"))
-    )
+    prefetch_related_objects(calls, "number")
+    if ended_calls := [call for call in calls if call.ended_at]:
+        recordings = Recording.objects.select_related("media")
+        prefetch_related_objects(ended_calls, Prefetch("recordings", recordings))
     e164s = [call.counterpart_e164 for call in calls if call.counterpart_e164]
     contacts = get_contacts_by_e164(calls[0].workspace_id, e164s)
     for call in calls:

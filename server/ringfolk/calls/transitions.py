@@ -40,8 +40,8 @@ def advance_call(call: Call, event: CallEvent) -> Transfer | None:
         refuse_action_after_end(call.id, event)
         return None
 
-    audience = list(filter_number_audience(call.number))
-    transition = apply_event(previous, event, _build_context(call, audience))
+    statuses_by_user_id = dict(filter_number_audience(call.number).values_list("id", "status"))
+    transition = apply_event(previous, event, _build_context(call, statuses_by_user_id))
     enqueue_commands(call.id, transition.gateway_commands)
     if transition.machine == previous:
         return None
@@ -51,7 +51,7 @@ def advance_call(call: Call, event: CallEvent) -> Transfer | None:
         effects.request_recordings(call, machine)
     _save_transition(call, transition)
     if not call.is_blocked:
-        effects.publish_transition(call, previous, machine, [user.id for user in audience])
+        effects.publish_transition(call, previous, machine, list(statuses_by_user_id))
     return (
         effects.record_transfer(call, transition.committed_transfer)
         if transition.committed_transfer
@@ -59,8 +59,10 @@ def advance_call(call: Call, event: CallEvent) -> Transfer | None:
     )
 
 
-def _build_context(call: Call, audience: list[User]) -> Context:
-    available_ids = {user.id for user in audience if user.status == UserStatus.AVAILABLE}
+def _build_context(call: Call, statuses_by_user_id: dict[UUID, str]) -> Context:
+    available_ids = {
+        user_id for user_id, status in statuses_by_user_id.items() if status == UserStatus.AVAILABLE
+    }
     return Context(
         now=timezone.now(),
         available_user_ids=frozenset(available_ids - get_busy_user_ids(call)),
