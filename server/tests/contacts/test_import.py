@@ -1,5 +1,6 @@
 import pytest
 
+from ringfolk.contacts.importing.services import MAX_FILTERED_RECORD_COUNT
 from ringfolk.contacts.models import Contact
 from tests.contacts.helpers import (
     generate_e164s,
@@ -182,6 +183,17 @@ def test_query_count_does_not_depend_on_the_row_count(member_client, django_asse
 
     with django_assert_max_num_queries(12):
         import_file(member_client, content)
+
+
+def test_large_import_matches_existing_contacts_by_number_and_by_external_id(member_client):
+    old_e164, *e164s = generate_e164s(MAX_FILTERED_RECORD_COUNT + 2)
+    post_contact(member_client, e164s=[e164s[0]])
+    post_contact(member_client, e164s=[old_e164], externalId="1")
+    rows = (f"Customer,{e164},{index}" for index, e164 in enumerate(e164s))
+
+    report = import_file(member_client, "\n".join(["Name,Phone,External ID", *rows])).json()
+
+    assert (report["updatedCount"], report["createdCount"]) == (2, len(e164s) - 2)
 
 
 @pytest.mark.django_db(transaction=True)
