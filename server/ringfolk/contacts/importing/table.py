@@ -79,7 +79,7 @@ def read_table(content: bytes) -> Table:
 
 def read_rows(text: str, delimiter: str) -> list[Row]:
     """Return the rows that are not blank."""
-    # Without strict, an unclosed quote would swallow the remaining rows silently.
+    # Without strict, an unclosed quote would consume the remaining rows without an error.
     reader = csv.reader(
         io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
     )
