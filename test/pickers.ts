@@ -3,9 +3,9 @@ import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-/** The picker's sheet can be nested in another sheet, whose own "Done" button follows it. */
+/** The picker's sheet is the top layer, so its "Done" button follows any other. */
 function confirmPickerSheet(): void {
-  const [doneButton] = screen.getAllByRole("button", { name: "Done" });
+  const doneButton = screen.getAllByRole("button", { name: "Done" }).at(-1);
   if (doneButton) fireEvent.press(doneButton);
 }
 

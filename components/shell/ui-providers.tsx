@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { ModalHost } from "@/components/ui/modal-layer";
 import { ToastHost } from "@/components/ui/toast";
 import { useSystemColorScheme, useThemeColors } from "@/hooks/use-theme-colors";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "@/lib/navigation";
@@ -19,6 +20,7 @@ export function UiProviders({ children }: { children: ReactNode }): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+        <ModalHost />
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,6 +7,7 @@ import { useSystemColorScheme } from "@/hooks/use-theme-colors";
 import { joinClassNames } from "@/lib/class-names";
 
 import { ColorSchemeScope } from "./color-scheme-scope";
+import { ModalLayer } from "./modal-layer";
 import { SlideIn } from "./slide-in";
 
 const TOP_GAP = 24;
@@ -20,7 +21,7 @@ type OverlayProps = {
   children: ReactNode;
 };
 
-/** The modal layer under sheets and dialogs. It follows the system scheme, also over a call screen. */
+/** The backdrop of sheets and dialogs. It follows the system scheme, also over a call screen. */
 export function Overlay({
   label,
   position,
@@ -33,13 +34,7 @@ export function Overlay({
   const isCentered = position === "center";
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} onClose={onClose}>
       <ColorSchemeScope scheme={scheme} className="flex-1 bg-scrim/50">
         <KeyboardAvoidingView behavior="padding" style={styles.keyboardView}>
           <View
@@ -61,7 +56,7 @@ export function Overlay({
           </View>
         </KeyboardAvoidingView>
       </ColorSchemeScope>
-    </Modal>
+    </ModalLayer>
   );
 }
 
