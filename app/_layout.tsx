@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { PageMessage } from "@/components/shell/page-message";
 import { UiProviders } from "@/components/shell/ui-providers";
 import { useSessionStore } from "@/lib/auth";
+import { useStorePendingLink } from "@/lib/auth/pending-link";
 import { QueryProvider } from "@/lib/query";
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
@@ -28,6 +29,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 export default function RootLayout(): ReactNode {
   const status = useSessionStore((session) => session.status);
   const hasWorkspace = useSessionStore((session) => Boolean(session.user?.workspace));
+  useStorePendingLink();
 
   useEffect(() => {
     if (status !== "restoring") SplashScreen.hide();

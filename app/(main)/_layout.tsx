@@ -4,11 +4,13 @@ import { View } from "react-native";
 
 import { CallBannerFrame } from "@/components/call/call-banner";
 import { CallOverlay } from "@/components/call/call-overlay";
+import { InboxSplitView } from "@/components/inbox/inbox-split-view";
 import { NotificationSession } from "@/components/notifications/notification-session";
 import { Sidebar } from "@/components/shell/sidebar";
 import { MessagingSession } from "@/components/thread/messaging-session";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { useSessionStore } from "@/lib/auth";
+import { useOpenPendingLink } from "@/lib/auth/pending-link";
 import { useCurrentUserRefresh } from "@/lib/auth/queries";
 import { QueryProvider } from "@/lib/query";
 import { RealtimeConnection } from "@/lib/realtime/realtime-connection";
@@ -16,12 +18,17 @@ import { RealtimeConnection } from "@/lib/realtime/realtime-connection";
 function MainContent(): ReactNode {
   const isWideLayout = useIsWideLayout();
   useCurrentUserRefresh();
+  useOpenPendingLink();
   return (
     <View className="flex-1 flex-row bg-background">
       {isWideLayout && <Sidebar />}
       <View role="main" className="flex-1">
         <CallBannerFrame>
-          <Stack screenOptions={{ headerShown: false }} />
+          <InboxSplitView>
+            <Stack
+              screenOptions={{ headerShown: false, animation: isWideLayout ? "none" : "default" }}
+            />
+          </InboxSplitView>
         </CallBannerFrame>
       </View>
     </View>

@@ -20,7 +20,6 @@ import { findThreadByAddress, useThread } from "@/lib/threads/queries";
 import { isPhoneNumber } from "@/lib/threads/thread-address";
 import type { Thread } from "@/lib/threads/types";
 import { useMarkThreadRead } from "@/lib/threads/use-mark-thread-read";
-import { useOpenThread } from "@/lib/threads/use-open-thread";
 
 import { ConversationLayout } from "./conversation-layout";
 import { getContactHref } from "./thread-details-sheet";
@@ -39,7 +38,6 @@ interface ThreadScreenProps {
 function useSwitchNumber(thread: Thread): (numberId: string) => Promise<void> {
   const queryClient = useQueryClient();
   const router = useRouter();
-  const openThread = useOpenThread();
   const { mutateAsync: ensureThread } = useEnsureThread();
   const { counterpartE164s } = thread;
 
@@ -48,7 +46,7 @@ function useSwitchNumber(thread: Thread): (numberId: string) => Promise<void> {
     try {
       const target = findThreadByAddress(queryClient, address) ?? (await ensureThread(address));
       moveDraft(thread.id, target.id);
-      openThread(target.id);
+      router.setParams({ id: target.id, itemId: undefined });
     } catch (error) {
       if (!isTransientError(error)) return showErrorToast(error);
       // Offline, a text can still be queued for the address.

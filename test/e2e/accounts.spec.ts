@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { createEmail, expect, signIn, simulator, test } from "./support/fixtures";
+import { getTimeline, receiveText } from "./support/messaging";
 
 const EMPTY_INBOX_MESSAGE = "No conversations yet. Get a number or start a text.";
 
@@ -70,4 +71,14 @@ test("the last admin deletes the workspace", async ({ workspace, openApp }) => {
 
   await expect(page.getByLabel("Work email")).toBeVisible();
   await expect(workspace.admin.api.get("/me")).rejects.toThrow("401");
+});
+
+test("a link opened while signed out opens after sign-in", async ({ workspace, openApp }) => {
+  const number = await workspace.buyNumber();
+  const { path } = await receiveText({ to: number.e164, body: "Are you open today?" });
+  const page = await openApp(null, path);
+
+  await signInWithForm(page, workspace.admin.email);
+
+  await expect(getTimeline(page)).toContainText("Are you open today?");
 });

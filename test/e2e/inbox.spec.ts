@@ -155,7 +155,7 @@ test("the wide layout keeps the list beside the thread across a reload, and Ente
   await simulator.sendText({ to: number.e164, body: "Are you open today?" });
   const page = await openApp(workspace.admin, "/", DESKTOP);
   await pressButton(page, CUSTOMER_ROW);
-  await expect(page).toHaveURL(/threadId=/);
+  await expect(page).toHaveURL(/\/threads\//);
   await page.reload();
 
   await getTextField(page).fill("Yes.");
@@ -165,4 +165,19 @@ test("the wide layout keeps the list beside the thread across a reload, and Ente
 
   await expect(page.getByRole("button", { name: /You: Yes\.\sUntil 5\./ })).toBeVisible();
   await expect.poll(() => listCarrierTexts(number)).toEqual(["Yes.\nUntil 5."]);
+});
+
+test("in the wide layout, Back returns to the previous thread", async ({ workspace, openApp }) => {
+  const number = await workspace.buyNumber();
+  await simulator.sendText({ to: number.e164, body: "Are you open today?" });
+  await simulator.sendText({ from: "+12125550277", to: number.e164, body: "Is the part in?" });
+  const page = await openApp(workspace.admin, "/", DESKTOP);
+  await pressButton(page, CUSTOMER_ROW);
+  await expect(getTimeline(page)).toContainText("Are you open today?");
+  await pressButton(page, /^\(212\)\s555-0277,/);
+  await expect(getTimeline(page)).toContainText("Is the part in?");
+
+  await page.goBack();
+
+  await expect(getTimeline(page)).toContainText("Are you open today?");
 });

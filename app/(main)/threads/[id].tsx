@@ -1,14 +1,15 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { InboxSplitView } from "@/components/inbox/inbox-split-view";
 import { ThreadScreen } from "@/components/thread/thread-screen";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
+import { useIsFocused } from "@/lib/navigation";
 
-export default function ThreadRoute(): ReactElement {
+export default function ThreadRoute(): ReactElement | null {
   const { id, itemId } = useLocalSearchParams<{ id: string; itemId?: string }>();
-  return (
-    <InboxSplitView selectedThreadId={id}>
-      <ThreadScreen key={id} threadId={id} itemId={itemId} />
-    </InboxSplitView>
-  );
+  const isFocused = useIsFocused();
+  const isWideLayout = useIsWideLayout();
+  // The wide layout's history grows by one route per thread, so only the focused one is mounted.
+  if (isWideLayout && !isFocused) return null;
+  return <ThreadScreen key={id} threadId={id} itemId={itemId} />;
 }
