@@ -141,3 +141,30 @@ it("returns to the built-in greeting after the default is deleted", async () => 
     await screen.findByRole("button", { name: "Play Standard closed greeting" }),
   ).toBeOnTheScreen();
 });
+
+describe("an upload over the size limit", () => {
+  async function pickAudioFile(size: number | undefined): Promise<void> {
+    const asset = { uri: "file:///long.wav", name: "long.wav", size, lastModified: 0 };
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+    await pressButton("Record or upload: Closed greeting");
+    await pressButton("Upload an audio file");
+  }
+
+  it("is refused with the limit when it is picked", async () => {
+    await renderGreetings();
+
+    await pickAudioFile(6_000_000);
+
+    expect(await screen.findByText(/over 5 MB\. Choose a shorter one/)).toBeOnTheScreen();
+  });
+
+  it("states the limit when the server refuses a file of unknown size", async () => {
+    await renderGreetings();
+    apiMock.onPost("/media").reply(413, buildErrorBody("payload_too_large"));
+    await pickAudioFile(undefined);
+
+    await pressButton("Save greeting");
+
+    expect(await screen.findByText(/over 5 MB\. Choose a shorter one/)).toBeOnTheScreen();
+  });
+});

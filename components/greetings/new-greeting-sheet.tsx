@@ -11,9 +11,10 @@ import { FieldError } from "@/components/ui/field-error";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
-import { getErrorMessage } from "@/lib/api";
+import { getErrorMessage, hasErrorCode } from "@/lib/api";
 import { useWorkspace } from "@/lib/auth";
 import {
+  MAX_GREETING_BYTES,
   MAX_GREETING_NAME_LENGTH,
   MAX_GREETING_SEC,
   useCreateGreeting,
@@ -76,7 +77,7 @@ export function NewGreetingSheet({
   const workspace = useWorkspace();
   const [audio, setAudio] = useState<PendingAudio | null>(null);
   const [name, setName] = useState("");
-  const [hasPickerFailed, setHasPickerFailed] = useState(false);
+  const [pickerError, setPickerError] = useState<string | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const recorder = useVoiceRecorder(MAX_RECORDING_SEC, setAudio);
   const createGreeting = useCreateGreeting();
@@ -84,12 +85,14 @@ export function NewGreetingSheet({
     recorder.status === "recording" || (audio !== null && "peaks" in audio);
 
   async function pickFile(): Promise<void> {
-    setHasPickerFailed(false);
+    setPickerError(null);
     try {
       const file = await pickDocument(["audio/*"]);
-      if (file) setAudio({ file });
+      if (!file) return;
+      if (file.byteCount > MAX_GREETING_BYTES) setPickerError(t("new.tooLarge"));
+      else setAudio({ file });
     } catch {
-      setHasPickerFailed(true);
+      setPickerError(t("new.pickerFailed"));
     }
   }
 
@@ -103,6 +106,11 @@ export function NewGreetingSheet({
         },
       },
     );
+  }
+
+  /** A file of unknown size passes the check in `pickFile`, so the server may still refuse it. */
+  function describeSaveError(error: Error): string {
+    return hasErrorCode(error, "payload_too_large") ? t("new.tooLarge") : getErrorMessage(error);
   }
 
   function discardAudio(): void {
@@ -136,7 +144,7 @@ export function NewGreetingSheet({
       {audio ? (
         <>
           <AudioPreview audio={audio} />
-          <FieldError message={createGreeting.error && getErrorMessage(createGreeting.error)} />
+          <FieldError message={createGreeting.error && describeSaveError(createGreeting.error)} />
           <TextField
             label={t("name")}
             placeholder={t(`kinds.${kind}.title`)}
@@ -152,7 +160,7 @@ export function NewGreetingSheet({
             script={script ?? t(`kinds.${kind}.script`, { business: workspace.name })}
             onUpload={() => void pickFile()}
           />
-          <FieldError message={hasPickerFailed ? t("new.pickerFailed") : null} />
+          <FieldError message={pickerError} />
         </>
       )}
       <ConfirmDialog

@@ -5,6 +5,7 @@ import type { PlaybackSource } from "@/lib/playback/playback-store";
 import type { Greeting, GreetingKind } from "./queries";
 
 export const MAX_GREETING_SEC = 120;
+export const MAX_GREETING_BYTES = 5 * 1024 * 1024;
 export const MAX_GREETING_NAME_LENGTH = 80;
 
 export function getGreetingName(greeting: Greeting): string {

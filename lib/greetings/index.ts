@@ -2,6 +2,7 @@ export {
   findEffectiveGreeting,
   getGreetingName,
   getGreetingSource,
+  MAX_GREETING_BYTES,
   MAX_GREETING_NAME_LENGTH,
   MAX_GREETING_SEC,
 } from "./greeting";
