@@ -20,13 +20,18 @@ interface SwipeActionsProps {
   children: (isSwiping: boolean) => ReactNode;
 }
 
-function ActionPanel({ action }: { action: ThreadAction }): ReactElement {
+/** Empty without an `action`, so that a scrolled row renders no hidden icons and labels. */
+function ActionPanel({ action }: { action: ThreadAction | null }): ReactElement {
   return (
     <View aria-hidden className="w-28 items-center justify-center gap-1 bg-primary">
-      <Icon name={action.icon} size={22} color="on-primary" />
-      <Text variant="caption" weight="semibold" color="on-primary" maxFontSizeMultiplier={1.2}>
-        {action.label}
-      </Text>
+      {action && (
+        <>
+          <Icon name={action.icon} size={22} color="on-primary" />
+          <Text variant="caption" weight="semibold" color="on-primary" maxFontSizeMultiplier={1.2}>
+            {action.label}
+          </Text>
+        </>
+      )}
     </View>
   );
 }
@@ -53,8 +58,8 @@ export function SwipeActions({
       rightThreshold={SWIPE_THRESHOLD}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={() => <ActionPanel action={leftAction} />}
-      renderRightActions={() => <ActionPanel action={rightAction} />}
+      renderLeftActions={() => <ActionPanel action={isSwiping ? leftAction : null} />}
+      renderRightActions={() => <ActionPanel action={isSwiping ? rightAction : null} />}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={runAction}
       onSwipeableClose={() => setIsSwiping(false)}

@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 
-import { isPagedList } from "./paged-list";
+import { isPagedList, type PagedList } from "./paged-list";
 
 function getId(item: unknown): unknown {
   return typeof item === "object" && item !== null && "id" in item ? item.id : undefined;
@@ -14,23 +14,33 @@ function shareItems(oldItemsById: Map<unknown, unknown>, items: unknown[]): unkn
   return items.map((item) => replaceEqualDeep(oldItemsById.get(getId(item)), item));
 }
 
+/** Compares no items by index: after a move, that would traverse every item in between. */
+function shareList(oldItems: unknown[], items: unknown[]): unknown[] {
+  const sharedItems = shareItems(indexById(oldItems), items);
+  const isUnchanged =
+    items.length === oldItems.length &&
+    sharedItems.every((item, index) => item === oldItems[index]);
+  return isUnchanged ? oldItems : sharedItems;
+}
+
+function sharePages(oldList: PagedList<unknown>, list: PagedList<unknown>): PagedList<unknown> {
+  if (replaceEqualDeep(oldList, list) === oldList) return oldList;
+  const oldItemsById = indexById(oldList.pages.flatMap((page) => page.results));
+  const pages = list.pages.map((page) => ({
+    ...page,
+    results: shareItems(oldItemsById, page.results),
+  }));
+  return { ...list, pages };
+}
+
 /**
  * Keeps the identity of every unchanged list item, so that a memoized row does not rerender.
  * TanStack Query's default pairs items by index, which copies all of them when one moves.
  */
 export function shareStructure(oldData: unknown, data: unknown): unknown {
-  const sharedByIndex = replaceEqualDeep(oldData, data);
-  if (sharedByIndex === oldData) return oldData;
-  if (isPagedList(oldData) && isPagedList(data)) {
-    const oldItemsById = indexById(oldData.pages.flatMap((page) => page.results));
-    const pages = data.pages.map((page) => ({
-      ...page,
-      results: shareItems(oldItemsById, page.results),
-    }));
-    return { ...data, pages };
-  }
+  if (isPagedList(oldData) && isPagedList(data)) return sharePages(oldData, data);
   if (Array.isArray(oldData) && Array.isArray(data) && getId(data[0]) !== undefined) {
-    return shareItems(indexById(oldData), data);
+    return shareList(oldData, data);
   }
-  return sharedByIndex;
+  return replaceEqualDeep(oldData, data);
 }
