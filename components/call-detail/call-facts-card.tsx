@@ -27,7 +27,7 @@ type FactProps = { label: string; value?: string; children?: ReactNode };
 
 function Fact({ label, value, children }: FactProps): ReactElement {
   return (
-    <View accessible role="group" className="w-1/3 gap-0.5 pr-2">
+    <View accessible role="group" className="w-1/3 min-w-24 gap-0.5 pr-2">
       <Text variant="caption" color="muted">
         {label}
       </Text>

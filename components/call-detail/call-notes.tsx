@@ -17,6 +17,7 @@ import { useAddCallNote, useCallNotes } from "@/lib/calls/queries";
 import type { Call } from "@/lib/calls/types";
 import { formatListTimestamp } from "@/lib/format/date";
 import { getFirstName } from "@/lib/format/name";
+import { joinDetails } from "@/lib/format/text-direction";
 import { useMemberName } from "@/lib/members";
 import { useNumber } from "@/lib/numbers";
 
@@ -31,7 +32,7 @@ function NoteCard({ note }: { note: Schemas["Note"] }): ReactElement {
           {t("notes.private")}
         </Text>
         <Text variant="caption" color="warning-text">
-          {[authorName, formatListTimestamp(note.createdAt)].filter(Boolean).join(" · ")}
+          {joinDetails([authorName, formatListTimestamp(note.createdAt)])}
         </Text>
       </View>
       <Text selectable>{note.body}</Text>

@@ -14,6 +14,7 @@ import { describeCounterpart, getCallKind, isLiveCall } from "@/lib/calls/call-s
 import { useCallOutcome } from "@/lib/calls/use-call-outcome";
 import { formatTime } from "@/lib/format/date";
 import { formatDuration } from "@/lib/format/duration";
+import { joinDetails } from "@/lib/format/text-direction";
 
 import { CallBackButton } from "./call-back-button";
 import { CallDayList, type CallRowProps } from "./call-day-list";
@@ -28,9 +29,7 @@ const CallRow = memo(function CallRow({ call, onOpen }: CallRowProps): ReactElem
 
   const duration = isLiveCall(call) ? t("outcomes.inProgress") : formatDuration(call.durationSec);
   const voicemailDuration = call.voicemail && formatDuration(call.voicemail.durationSec);
-  const detail = [outcome, call.answeredAt ? duration : voicemailDuration]
-    .filter(Boolean)
-    .join(" · ");
+  const detail = joinDetails([outcome, call.answeredAt ? duration : voicemailDuration]);
   const time = formatTime(call.startedAt);
 
   return (

@@ -19,6 +19,7 @@ import type { Call } from "@/lib/calls/types";
 import { useCallOutcome } from "@/lib/calls/use-call-outcome";
 import { formatTime } from "@/lib/format/date";
 import { formatDuration } from "@/lib/format/duration";
+import { joinDetails } from "@/lib/format/text-direction";
 
 import { CALL_KIND_STYLES } from "./call-kinds";
 import { useCallBack } from "./use-call-back";
@@ -87,7 +88,7 @@ export const CallTimelineItem = memo(function CallTimelineItem({
               {t(`kinds.${kind}`)}
             </Text>
             <Text variant="caption" color="muted">
-              {details.filter(Boolean).join(" · ")}
+              {joinDetails(details)}
             </Text>
           </View>
         </Pressable>

@@ -142,7 +142,7 @@ export function IncomingCallScreen({ call }: { call: Call }): ReactElement {
         >
           {counterpart.title}
         </Text>
-        <Text color="muted" numberOfLines={2} className="text-center">
+        <Text color="muted" numberOfLines={3} className="text-center">
           {counterpart.subtitle || t("incoming.title")}
         </Text>
         <View className="mt-3 min-h-10 max-w-full flex-row items-center gap-2 rounded-sheet bg-foreground/10 px-4 py-2">

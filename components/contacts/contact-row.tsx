@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { useWorkspace } from "@/lib/auth";
 import type { Contact } from "@/lib/contacts";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
+import { joinDetails } from "@/lib/format/text-direction";
 
 interface ContactRowProps {
   contact: Contact;
@@ -25,7 +26,7 @@ export function describeContact(
 ): string {
   const [firstE164 = "", ...otherE164s] = e164s;
   const otherCount = otherE164s.length > 0 ? `\u00A0+${otherE164s.length}` : "";
-  return [formatPhoneNumber(firstE164, country) + otherCount, company].filter(Boolean).join(" · ");
+  return joinDetails([formatPhoneNumber(firstE164, country) + otherCount, company]);
 }
 
 export const ContactRow = memo(function ContactRow({

@@ -22,7 +22,7 @@ function IntervalFields({ name, interval, onChange }: IntervalFieldsProps): Reac
   const { open, close } = interval;
   const isOvernight = close < open && close !== "00:00";
   return (
-    <View className="flex-1 gap-1">
+    <View className="flex-1 gap-1 pr-2">
       <View className="flex-row flex-wrap items-center gap-y-1">
         <DateTimeField
           mode="time"

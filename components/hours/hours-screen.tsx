@@ -67,6 +67,7 @@ function HoursEditor({ hours }: { hours: Hours }): ReactElement {
     <DetailHeader
       title={t("title")}
       subtitle={isDirty ? t("unsaved") : <OpenStatus hours={hours} />}
+      maxSubtitleLines={2}
       backHref="/settings"
     >
       <Button

@@ -5,6 +5,7 @@ import { useThreadActions } from "@/components/thread/use-thread-actions";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { useCurrentUser } from "@/lib/auth";
 import { getFirstName } from "@/lib/format/name";
+import { isolateRtlText } from "@/lib/format/text-direction";
 import { useOutboxEntries } from "@/lib/outbox";
 import { useDraft } from "@/lib/threads/drafts";
 import { isEntryOfThread } from "@/lib/threads/thread-address";
@@ -39,7 +40,7 @@ function useSnippetLine(thread: Thread, isUnread: boolean, isSelected: boolean):
     if (userId) return getMemberLabel(userId);
     if (!fromAddress || thread.counterparts.length < 2) return null;
     const name = thread.counterparts.find(({ address }) => address === fromAddress)?.name;
-    return name ? getFirstName(name) : formatAddress(fromAddress);
+    return name ? isolateRtlText(getFirstName(name)) : formatAddress(fromAddress);
   }
 
   if (entry && !isUnread) return describeOutboxEntry(t, entry);

@@ -11,6 +11,7 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useWorkspace } from "@/lib/auth";
 import { type Contact, useContacts } from "@/lib/contacts";
 import { parsePhoneNumber } from "@/lib/format/phone-number";
+import { joinDetails } from "@/lib/format/text-direction";
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
 
 const AVATAR_SIZE = 40;
@@ -37,8 +38,8 @@ export function RecipientSuggestions({ text, onChoose }: RecipientSuggestionsPro
 
   function describeContact({ e164s, company }: Contact): string {
     const numbers =
-      e164s.length > 1 ? t("new.numberCount", { count: e164s.length }) : e164s.map(formatAddress);
-    return [numbers, company].filter(Boolean).join(" · ");
+      e164s.length > 1 ? [t("new.numberCount", { count: e164s.length })] : e164s.map(formatAddress);
+    return joinDetails([...numbers, company]);
   }
 
   return (

@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { formatListTimestamp } from "@/lib/format/date";
 import { formatDuration } from "@/lib/format/duration";
 import { getFirstName } from "@/lib/format/name";
+import { joinDetails } from "@/lib/format/text-direction";
 import { useMemberName } from "@/lib/members";
 import { useNumber } from "@/lib/numbers";
 import type { SearchResult } from "@/lib/search";
@@ -54,7 +55,7 @@ function ResultSource({ result }: { result: SearchResult }): ReactElement {
         color={result.type === "summary" ? "violet-text" : "muted"}
       />
       <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
-        {parts.filter(Boolean).join(" · ")}
+        {joinDetails(parts)}
       </Text>
     </View>
   );

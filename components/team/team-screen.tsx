@@ -14,6 +14,7 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { Text } from "@/components/ui/text";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useCurrentUser, useWorkspace } from "@/lib/auth";
+import { joinDetails } from "@/lib/format/text-direction";
 import { type Member, useMembers } from "@/lib/members";
 import { useInvites } from "@/lib/members/invites";
 import { useActiveNumbers } from "@/lib/numbers";
@@ -41,7 +42,7 @@ function MemberRow({ member }: { member: Member }): ReactNode {
         needsNumber ? (
           <Text color="warning-text">{t("noNumbersShared")}</Text>
         ) : (
-          [status, labels.join(", ")].filter(Boolean).join(" · ")
+          joinDetails([status, labels.join(", ")])
         )
       }
       trailing={member.role === "admin" && <Badge label={t("roles.admin.label")} />}

@@ -10,6 +10,7 @@ import { MAX_NOTE_CHARACTERS } from "@/constants/message-limits";
 import { getErrorMessage } from "@/lib/api";
 import { useCurrentUser } from "@/lib/auth";
 import { formatTime } from "@/lib/format/date";
+import { joinDetails } from "@/lib/format/text-direction";
 import { useDeleteNote, useEditNote } from "@/lib/threads/mutations";
 import type { Note } from "@/lib/threads/types";
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
@@ -94,7 +95,7 @@ export function NoteItem({ note }: { note: Note }): ReactElement {
     <>
       <NoteCard
         body={note.body}
-        byline={byline.filter(Boolean).join(" · ")}
+        byline={joinDetails(byline)}
         onOpenMenu={() => setDialog("menu")}
       />
       {dialog === "menu" && (

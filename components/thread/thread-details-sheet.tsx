@@ -11,6 +11,7 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { Sheet } from "@/components/ui/sheet";
 import { getErrorMessage } from "@/lib/api";
 import { useStartCall } from "@/lib/calls/use-start-call";
+import { joinDetails } from "@/lib/format/text-direction";
 import { useNumber } from "@/lib/numbers";
 import { useSetBlocked } from "@/lib/threads/mutations";
 import { canCallCounterpart, isPhoneNumber } from "@/lib/threads/thread-address";
@@ -64,7 +65,7 @@ function CounterpartDetails({
     <View className="pb-3">
       <SettingsRow
         label={getCounterpartName(counterpart)}
-        detail={facts.filter(Boolean).join(" · ")}
+        detail={joinDetails(facts)}
         leading={<CounterpartAvatar counterparts={[counterpart]} size={44} />}
       />
       <View className="flex-row flex-wrap gap-2 px-4">

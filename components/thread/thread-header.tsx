@@ -5,6 +5,7 @@ import { DetailHeader } from "@/components/ui/detail-header";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { useStartCall } from "@/lib/calls/use-start-call";
+import { joinDetails } from "@/lib/format/text-direction";
 import { useNumber } from "@/lib/numbers";
 import { canCallCounterpart } from "@/lib/threads/thread-address";
 import type { Counterpart, Thread } from "@/lib/threads/types";
@@ -26,7 +27,7 @@ function useSubtitle({ counterparts, numberId, assigneeId, state }: Thread): str
       ? t("people", { count: counterparts.length })
       : counterpart?.name && formatAddress(counterpart.address);
   const owner = assigneeId ? getMemberLabel(assigneeId) : numberLabel;
-  return [recipients, state === "done" ? t("done") : owner].filter(Boolean).join(" · ");
+  return joinDetails([recipients, state === "done" ? t("done") : owner]);
 }
 
 export function ThreadHeader({ thread }: { thread: Thread }): ReactElement {

@@ -15,6 +15,8 @@ type DetailHeaderProps = {
   title: string;
   /** A string, or nested `Text` elements. */
   subtitle?: ReactNode;
+  /** Defaults to 1. */
+  maxSubtitleLines?: number;
   leading?: ReactNode;
   /** The back button's destination when there is no history, as after a reload or a deep link. */
   backHref?: Href;
@@ -31,6 +33,7 @@ type DetailHeaderProps = {
 export function DetailHeader({
   title,
   subtitle,
+  maxSubtitleLines = 1,
   leading,
   backHref = "/",
   onBack,
@@ -64,7 +67,12 @@ export function DetailHeader({
         {onTitlePress && <Icon name="chevron-down" size={16} color="muted" />}
       </View>
       {subtitle ? (
-        <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={maxSubtitleLines}
+          maxFontSizeMultiplier={1.5}
+        >
           {subtitle}
         </Text>
       ) : null}

@@ -1,5 +1,6 @@
 import { getFirstName } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
+import { joinDetails } from "@/lib/format/text-direction";
 import { i18n } from "@/lib/i18n";
 
 import type { Call } from "./types";
@@ -42,7 +43,7 @@ export function describeCounterpart(call: Call, country: string): CounterpartLab
     name,
     title: name || number,
     shortName: name ? getFirstName(name) : number,
-    subtitle: name ? [company, number].filter(Boolean).join(" · ") : "",
+    subtitle: name ? joinDetails([company, number]) : "",
     colorKey: contactId ?? e164 ?? "",
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useCurrentUser, useWorkspace } from "@/lib/auth";
 import { getFirstName } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
+import { isolateRtlText } from "@/lib/format/text-direction";
 import { useMemberName } from "@/lib/members";
 
 import type { NamedAddress } from "./types";
@@ -28,7 +29,7 @@ export function useThreadLabels(): ThreadLabels {
 
   function getMemberLabel(userId: string | null): string {
     if (userId === null) return t("deletedMember");
-    return userId === user.id ? t("you") : getFirstName(getMemberName(userId));
+    return userId === user.id ? t("you") : isolateRtlText(getFirstName(getMemberName(userId)));
   }
 
   return {
