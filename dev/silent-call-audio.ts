@@ -1,4 +1,12 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
 import type { AudioRouteState, CallAudio, CallAudioEvent } from "@/lib/platform/call-audio-types";
+
+/** Granted, unless the storage key `dev-microphone-permission` has the value `denied`. */
+async function readMicrophonePermission(): Promise<"granted" | "denied"> {
+  const storedValue = await AsyncStorage.getItem("dev-microphone-permission");
+  return storedValue === "denied" ? "denied" : "granted";
+}
 
 /** Call audio for the fake gateway: every leg connects at once and carries no sound. */
 export function createSilentCallAudio(): CallAudio {
@@ -10,8 +18,8 @@ export function createSilentCallAudio(): CallAudio {
   }
 
   return {
-    getMicrophonePermission: async () => "granted",
-    requestMicrophonePermission: async () => "granted",
+    getMicrophonePermission: readMicrophonePermission,
+    requestMicrophonePermission: readMicrophonePermission,
     joinCall(callId) {
       emitEvent({ type: "connectionStateChanged", callId, state: "connecting" });
       emitEvent({ type: "connectionStateChanged", callId, state: "connected" });

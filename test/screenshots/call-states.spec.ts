@@ -1,0 +1,66 @@
+import type { Page as ApiPage } from "@/lib/api";
+import type { Call } from "@/lib/calls/types";
+
+import { answerInboundCall, getButton } from "../e2e/support/calls";
+import { expect, test } from "../e2e/support/fixtures";
+import { captureScreen } from "./capture";
+import { captureQueryStates } from "./query-states";
+
+const CALL_ID = "00000000-0000-4000-8000-000000000000";
+
+test("a reconnecting call", async ({ workspace, openApp }) => {
+  const number = await workspace.buyNumber();
+  const page = await openApp(workspace.admin);
+  await expect(page.getByText("No conversations yet.")).toBeVisible();
+  await answerInboundCall(page, number.e164);
+
+  // The next poll reports a lost leg, and the request for a new leg stays pending.
+  await page.route("**/api/calls/*/answer", () => {});
+  await page.route("**/api/calls?state=live", async (route) => {
+    const response = await route.fetch();
+    const liveCalls = (await response.json()) as ApiPage<Call>;
+    for (const leg of liveCalls.results.flatMap((call) => call.participants)) {
+      leg.state = "reconnecting";
+    }
+    await route.fulfill({ response, json: liveCalls });
+  });
+
+  await expect(page.getByText("Reconnecting…")).toBeVisible();
+  await captureScreen(page, "in-call-reconnecting");
+});
+
+test("a denied microphone", async ({ workspace, openApp }) => {
+  await workspace.buyNumber();
+  const page = await openApp(workspace.admin, "/keypad");
+  await page.evaluate(() => localStorage.setItem("dev-microphone-permission", "denied"));
+  await expect(page.getByRole("combobox", { name: "Call from" })).toBeAttached();
+
+  await page.keyboard.type("7185550242");
+  await getButton(page, "Call").click();
+
+  await expect(page.getByText("Microphone is off")).toBeVisible();
+  await captureScreen(page, "keypad-microphone-denied");
+});
+
+test("loading call and voicemail lists", async ({ workspace, openApp }) => {
+  await workspace.buyNumber();
+  const page = await openApp(workspace.admin);
+  await page.route(
+    (url) => url.pathname === "/api/calls",
+    () => {},
+  );
+
+  for (const [name, tabName] of [
+    ["call-list", "Calls"],
+    ["voicemail-list", "Voicemail"],
+  ]) {
+    await page.getByRole("tab", { name: tabName }).click();
+    await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+  }
+});
+
+test("a loading call detail", async ({ workspace, openApp }) => {
+  const page = await openApp(workspace.admin, "/keypad");
+  await captureQueryStates(page, `/calls/${CALL_ID}`, `/calls/${CALL_ID}`, "call-detail-request");
+});
