@@ -1,16 +1,14 @@
 """Merges a thread's messages, calls, notes and transfers into one keyset-paginated sequence."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from typing import Any
 from uuid import UUID
-
-from django.db.models import F, QuerySet
 
 from ringfolk.calls.models import Call
 from ringfolk.calls.selectors import load_call_details
 from ringfolk.core.errors import NotFoundError
-from ringfolk.core.pagination import build_cursor_error, build_keyset_filter, decode_cursor, encode_cursor
+from ringfolk.core.pagination import build_cursor_error, decode_cursor, encode_cursor
 from ringfolk.messaging.models import Message
 from ringfolk.notes.models import Note
 from ringfolk.threads.models import Thread, Transfer
@@ -18,10 +16,16 @@ from ringfolk.threads.models import Thread, Transfer
 PAGE_SIZE = 30
 OLDER = "older"
 NEWER = "newer"
-ORDERINGS = {OLDER: ("-created_at", "-id"), NEWER: ("created_at", "id")}
 
 Item = Message | Call | Note | Transfer
 SortKey = tuple[datetime, UUID]
+
+TIME_COLUMN_BY_MODEL: dict[type[Item], str] = {
+    Message: "created_at",
+    Call: "started_at",
+    Note: "created_at",
+    Transfer: "created_at",
+}
 
 
 @dataclass(frozen=True)
@@ -43,7 +47,8 @@ def get_timeline_page(thread: Thread, cursor: str | None) -> TimelinePage:
 
 
 def get_timeline_page_around(thread: Thread, item_id: UUID) -> TimelinePage:
-    matches = (item for items in _filter_item_tables(thread) for item in items.filter(id=item_id))
+    tables = (model.objects.filter(thread=thread, id=item_id) for model in TIME_COLUMN_BY_MODEL)
+    matches: Iterator[Item] = (item for rows in tables for item in rows)
     item = next(matches, None)
     if item is None:
         raise NotFoundError("item_not_found", f"Thread {thread.id} has no item with id {item_id}.")
@@ -63,30 +68,41 @@ def find_latest_item(thread: Thread) -> Item | None:
     return items[0] if items else None
 
 
-def _filter_item_tables(thread: Thread) -> list[QuerySet[Any]]:
-    return [
-        Message.objects.filter(thread=thread),
-        Call.objects.filter(thread=thread).alias(created_at=F("started_at")),
-        Note.objects.filter(thread=thread),
-        Transfer.objects.filter(thread=thread),
-    ]
-
-
 def _list_items(
     thread: Thread, direction: str, start_key: SortKey | None, limit: int
 ) -> tuple[list[Item], bool]:
     """Return up to `limit` items after `start_key`, nearest first, and whether more follow."""
-    ordering = ORDERINGS[direction]
     items: list[Item] = []
-    for table in _filter_item_tables(thread):
-        rows = table if start_key is None else table.filter(build_keyset_filter(ordering, start_key))
-        if len(items) > limit:
-            # The page is full, so a row beyond its end need not be loaded.
-            bound = "created_at__gte" if direction == OLDER else "created_at__lte"
-            rows = rows.filter(**{bound: get_item_time(items[limit])})
-        items += rows.order_by(*ordering)[: limit + 1]
+    for model in TIME_COLUMN_BY_MODEL:
+        # Once the page is full, a row beyond its end need not be loaded.
+        end_key = _get_sort_key(items[limit]) if len(items) > limit else None
+        items += _fetch_range(model, thread, direction, start_key, end_key, limit + 1)
         items.sort(key=_get_sort_key, reverse=direction == OLDER)
     return items[:limit], len(items) > limit
+
+
+def _fetch_range(
+    model: type[Item],
+    thread: Thread,
+    direction: str,
+    start_key: SortKey | None,
+    end_key: SortKey | None,
+    limit: int,
+) -> list[Item]:
+    """Return the rows between the exclusive keys. Compiling a QuerySet would cost more than the query."""
+    time_column = TIME_COLUMN_BY_MODEL[model]
+    order, start_operator, end_operator = ("DESC", "<", ">") if direction == OLDER else ("ASC", ">", "<")
+    conditions = ["thread_id = %s"]
+    parameters: list[object] = [thread.id]
+    for key, operator in [(start_key, start_operator), (end_key, end_operator)]:
+        if key is not None:
+            conditions.append(f"({time_column}, id) {operator} (%s, %s)")
+            parameters += key
+    statement = f"""
+        SELECT * FROM {model._meta.db_table} WHERE {" AND ".join(conditions)}
+        ORDER BY {time_column} {order}, id {order} LIMIT %s
+    """
+    return list(model.objects.raw(statement, [*parameters, limit]))
 
 
 def get_item_time(item: Item) -> datetime:
@@ -115,6 +131,6 @@ def _parse_cursor(cursor: str) -> tuple[str, SortKey]:
         sort_key = (datetime.fromisoformat(created_at).astimezone(UTC), UUID(item_id))
     except (ValueError, OverflowError) as error:
         raise build_cursor_error() from error
-    if direction not in ORDERINGS:
+    if direction not in {OLDER, NEWER}:
         raise build_cursor_error()
     return direction, sort_key
