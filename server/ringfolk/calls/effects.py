@@ -20,7 +20,8 @@ from ringfolk.notifications.services import NotificationKind, RingPush, send_not
 from ringfolk.numbers.selectors import get_number_audience_ids
 from ringfolk.threads.assignment import record_call_transfer
 from ringfolk.threads.models import ItemType, Transfer
-from ringfolk.threads.services import UnreadChange, record_activity
+from ringfolk.threads.selectors import lock_thread
+from ringfolk.threads.services import ThreadChange, UnreadChange, record_activity
 from ringfolk.threads.snippets import Snippet
 
 RECORDING_CHANNEL = "call_recordings"
@@ -49,7 +50,7 @@ def publish_transition(
     if machine.was_abandoned and machine.final_state:
         report_unanswered_call(call, audience_ids)
     elif call.version == 1 or machine.call_state != previous.call_state:
-        _record_progress(call)
+        _record_progress(call, audience_ids)
 
 
 def publish_change(call: Call, event: Event = events.CALL_UPDATED) -> None:
@@ -118,17 +119,19 @@ def build_snippet(call: Call) -> Snippet:
     )
 
 
-def _record_progress(call: Call) -> None:
+def _record_progress(call: Call, audience_ids: Sequence[UUID]) -> None:
     is_inbound = call.direction == CallDirection.INBOUND
     # Reaching the customer is a reply, which clears the thread's unread state like a text.
     has_replied = not is_inbound and call.state == CallState.ACTIVE
-    record_activity(
-        call.thread,
+    contacts = {call.counterpart_e164: call.contact} if call.counterpart_e164 else {}
+    change = ThreadChange(lock_thread(call.thread_id), contacts=contacts, audience_ids=audience_ids)
+    change.add_activity(
         build_snippet(call),
         call.started_at,
         reopen=is_inbound and call.version == 1,
         unread=UnreadChange.CLEAR if has_replied else UnreadChange.KEEP,
     )
+    change.save()
 
 
 def _push_ring(call: Call, ring: Ring) -> None:

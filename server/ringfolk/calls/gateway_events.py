@@ -62,7 +62,7 @@ def receive_inbound_call(event: InboundLegArrived) -> Call | None:
         is_open=is_open_at(get_schedule(number.workspace), event.occurred_at),
     )
     call.machine_json = MACHINE_ADAPTER.dump_python(machine, mode="json")
-    call.save(force_insert=True)
+    # The first transition always changes the machine, so it inserts the row.
     advance_call(call, events.InboundCallStarted(event.leg_id, call.is_blocked))
     return call
 

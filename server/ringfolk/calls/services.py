@@ -160,7 +160,7 @@ def _advance_as_current_call(
 
 def _lock_member(user: User) -> None:
     """Serialize the requests that change which of a member's calls is the current one."""
-    User.objects.select_for_update(no_key=True).get(id=user.id)
+    User.objects.select_for_update(no_key=True).values_list("id").get(id=user.id)
 
 
 def _parse_target(text: str, number: PhoneNumber) -> str:

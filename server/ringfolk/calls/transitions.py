@@ -1,5 +1,6 @@
 """Runs the state machine on a stored call. A transition needs the call's row lock."""
 
+from functools import cached_property
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -19,9 +20,26 @@ from ringfolk.numbers.selectors import filter_number_audience
 from ringfolk.threads.models import Transfer
 
 
+class AvailableUserIds:
+    """The members who can take `call`. Most transitions ring nobody, so the first lookup runs the query."""
+
+    def __init__(self, call: Call, statuses_by_user_id: dict[UUID, str]) -> None:
+        self._call = call
+        self._statuses_by_user_id = statuses_by_user_id
+
+    def __contains__(self, user_id: object) -> bool:
+        return user_id in self._user_ids
+
+    @cached_property
+    def _user_ids(self) -> set[UUID]:
+        statuses = self._statuses_by_user_id.items()
+        available_ids = {user_id for user_id, status in statuses if status == UserStatus.AVAILABLE}
+        return available_ids - get_busy_user_ids(self._call)
+
+
 def lock_calls(calls: QuerySet[Call], *, skip_locked: bool = False) -> list[Call]:
     """Lock in id order, so that two transactions that lock the same calls cannot deadlock."""
-    calls = calls.select_related("number__workspace", "thread").order_by("id")
+    calls = calls.select_related("number__workspace").order_by("id")
     return list(calls.select_for_update(of=["self"], no_key=True, skip_locked=skip_locked))
 
 
@@ -60,12 +78,9 @@ def advance_call(call: Call, event: CallEvent) -> Transfer | None:
 
 
 def _build_context(call: Call, statuses_by_user_id: dict[UUID, str]) -> Context:
-    available_ids = {
-        user_id for user_id, status in statuses_by_user_id.items() if status == UserStatus.AVAILABLE
-    }
     return Context(
         now=timezone.now(),
-        available_user_ids=frozenset(available_ids - get_busy_user_ids(call)),
+        available_user_ids=AvailableUserIds(call, statuses_by_user_id),
         is_recording_enabled=call.number.recording_enabled,
         records_every_call=call.number.record_every_call,
     )

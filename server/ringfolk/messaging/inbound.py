@@ -20,9 +20,10 @@ from ringfolk.messaging.models import Message, MessageStatus
 from ringfolk.messaging.store import build_message_snippet, insert_message
 from ringfolk.notifications.services import NotificationKind, send_notification
 from ringfolk.numbers.models import NumberStatus, PhoneNumber
+from ringfolk.threads.counterparts import Counterpart
 from ringfolk.threads.models import Direction, Thread, ThreadState
 from ringfolk.threads.restrictions import apply_consent_keyword
-from ringfolk.threads.selectors import is_blocked, lock_thread
+from ringfolk.threads.selectors import is_blocked, lock_existing_thread, lock_thread
 from ringfolk.threads.services import ThreadChange, UnreadChange, create_withheld_thread, get_or_create_thread
 from ringfolk.threads.snippets import shorten_text
 
@@ -84,12 +85,13 @@ def _receive_on_number(number: PhoneNumber, inbound: InboundMessage, recipients:
     if duplicate := _find_duplicate(number, provider_id):
         return duplicate
     body = clean_text(inbound.body)
-    is_sender_blocked = is_blocked(number.workspace_id, sender)
     other_recipients = (address for address in recipients if not _is_address_of(number, address))
     participants = {sender, *(normalize_inbound_address(address, country) for address in other_recipients)}
     apply_consent_keyword(number.workspace_id, sender, body, inbound.received_at)
-    thread = _get_inbound_thread(number, participants, is_sender_blocked=is_sender_blocked)
-    change = ThreadChange(lock_thread(thread.id))
+    change = ThreadChange(_lock_inbound_thread(number, participants, sender))
+    # The sender is not a counterpart if it is withheld or is the business number itself.
+    author = change.details.find_counterpart(sender)
+    is_sender_blocked = author.is_blocked if author else is_blocked(number.workspace_id, sender)
     message = Message(
         direction=Direction.INBOUND,
         status=MessageStatus.RECEIVED,
@@ -104,7 +106,7 @@ def _receive_on_number(number: PhoneNumber, inbound: InboundMessage, recipients:
         insert_message(change, message, reopen=False, unread=UnreadChange.KEEP)
     else:
         insert_message(change, message, reopen=True, unread=UnreadChange.MARK)
-        _notify_members(change, message, country)
+        _notify_members(change, message, author, country)
     return message
 
 
@@ -119,12 +121,14 @@ def _find_duplicate(number: PhoneNumber, provider_id: str | None) -> Message | N
         return None
 
 
-def _get_inbound_thread(number: PhoneNumber, participants: set[str], *, is_sender_blocked: bool) -> Thread:
+def _lock_inbound_thread(number: PhoneNumber, participants: set[str], sender: str) -> Thread:
     addresses = participants - {number.e164, ""}
     if not addresses:
-        return create_withheld_thread(number)
-    initial_state = ThreadState.DONE if is_sender_blocked else ThreadState.OPEN
-    return get_or_create_thread(number, addresses, initial_state=initial_state)
+        return lock_thread(create_withheld_thread(number).id)
+    if thread := lock_existing_thread(number, addresses):
+        return thread
+    initial_state = ThreadState.DONE if is_blocked(number.workspace_id, sender) else ThreadState.OPEN
+    return lock_thread(get_or_create_thread(number, addresses, initial_state=initial_state).id)
 
 
 def _store_attachment(number: PhoneNumber, attachment: Attachment) -> MediaDescriptor:
@@ -146,12 +150,11 @@ def _build_filename(attachment: Attachment) -> str:
     return (attachment.filename or "attachment") + (mimetypes.guess_extension(attachment.mime) or "")
 
 
-def _notify_members(change: ThreadChange, message: Message, country: str) -> None:
-    authors = [party for party in change.details.counterparts if party.address == message.from_address]
+def _notify_members(change: ThreadChange, message: Message, author: Counterpart | None, country: str) -> None:
     send_notification(
         change.audience_ids,
         kind=NotificationKind.MESSAGE,
-        title=authors[0].format_name(country) if authors else change.details.format_title(country),
+        title=author.format_name(country) if author else change.details.format_title(country),
         body=shorten_text(message.body) or _describe_attachments(message),
         thread_id=change.thread.id,
     )

@@ -1,5 +1,6 @@
 """Routing as a pure function from (flow, position, event) to the next position and action."""
 
+from collections.abc import Container
 from dataclasses import dataclass, replace
 from enum import StrEnum
 from uuid import UUID
@@ -44,7 +45,7 @@ class Position:
 @dataclass(frozen=True, kw_only=True)
 class Conditions:
     is_open: bool
-    available_user_ids: frozenset[UUID]
+    available_user_ids: Container[UUID]
 
 
 @dataclass(frozen=True)

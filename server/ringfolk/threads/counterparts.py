@@ -2,12 +2,13 @@
 
 import hashlib
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import models
 
+from ringfolk.contacts.models import Contact
 from ringfolk.contacts.selectors import get_contacts_by_e164
 from ringfolk.core.phone_numbers import format_phone_number
 from ringfolk.numbers.models import PhoneNumber
@@ -66,6 +67,9 @@ class ThreadDetails:
             return SendRestriction.OPTED_OUT
         return None
 
+    def find_counterpart(self, address: str) -> Counterpart | None:
+        return next((party for party in self.counterparts if party.address == address), None)
+
     def format_title(self, country: str) -> str:
         return ", ".join(party.format_name(country) for party in self.counterparts) or "No caller ID"
 
@@ -74,10 +78,16 @@ def build_counterpart_key(addresses: Iterable[str]) -> str:
     return hashlib.sha256("\n".join(sorted(set(addresses))).encode()).hexdigest()
 
 
-def load_counterparts(workspace_id: UUID, addresses: Iterable[str]) -> dict[str, Counterpart]:
-    """Return the counterpart of each address, with a constant number of queries."""
+def load_counterparts(
+    workspace_id: UUID, addresses: Iterable[str], contacts: Mapping[str, Contact | None] | None = None
+) -> dict[str, Counterpart]:
+    """Return the counterpart of each address, with a constant number of queries.
+
+    Pass `contacts`, by address, if they are already loaded.
+    """
     distinct_addresses = list(set(addresses))
-    contacts = get_contacts_by_e164(workspace_id, distinct_addresses)
+    if contacts is None:
+        contacts = get_contacts_by_e164(workspace_id, distinct_addresses)
     statuses = {
         status.address: status
         for status in CounterpartStatus.objects.filter(
@@ -115,5 +125,8 @@ def load_thread_details(threads: Sequence[Thread], numbers: Iterable[PhoneNumber
     ]
 
 
-def get_thread_details(thread: Thread) -> ThreadDetails:
-    return load_thread_details([thread], [thread.number])[0]
+def get_thread_details(thread: Thread, contacts: Mapping[str, Contact | None] | None = None) -> ThreadDetails:
+    counterparts = load_counterparts(thread.workspace_id, thread.counterpart_e164s, contacts)
+    return ThreadDetails(
+        thread, [counterparts[address] for address in thread.counterpart_e164s], thread.number.is_active
+    )

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from django.db import models
@@ -14,6 +14,7 @@ from ringfolk.numbers.selectors import (
     get_visible_number_ids,
     require_number_access,
 )
+from ringfolk.threads.counterparts import build_counterpart_key
 from ringfolk.threads.models import CounterpartStatus, Thread, ThreadState
 
 
@@ -73,6 +74,17 @@ def lock_visible_thread(user: User, thread_id: UUID) -> Thread:
 def lock_thread(thread_id: UUID) -> Thread:
     """Lock the row that serializes every change to the thread and to its messages."""
     return _select_for_update().get(id=thread_id)
+
+
+def lock_existing_thread(number: PhoneNumber, addresses: Iterable[str]) -> Thread | None:
+    """Find and lock the thread of `number` with the normalized `addresses` in one query."""
+    threads = Thread.objects.select_for_update(no_key=True)
+    try:
+        thread = threads.get(number=number, counterpart_key=build_counterpart_key(addresses))
+    except Thread.DoesNotExist:
+        return None
+    thread.number = number
+    return thread
 
 
 def count_unread_threads(user: User) -> int:

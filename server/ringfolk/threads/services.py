@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 from enum import Enum, auto
 from uuid import UUID
@@ -8,6 +8,7 @@ from django.db.models import F
 
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_workspace
+from ringfolk.contacts.models import Contact
 from ringfolk.core.errors import InvalidInputError
 from ringfolk.core.phone_numbers import normalize_inbound_address, parse_dial_target
 from ringfolk.events.publisher import publish_event
@@ -37,10 +38,19 @@ class UnreadChange(Enum):
 class ThreadChange:
     """Collects changes to a locked thread, then saves and publishes them once."""
 
-    def __init__(self, locked_thread: Thread) -> None:
+    def __init__(
+        self,
+        locked_thread: Thread,
+        *,
+        contacts: Mapping[str, Contact | None] | None = None,
+        audience_ids: Sequence[UUID] | None = None,
+    ) -> None:
+        """`contacts` (by address) and `audience_ids` each save a query if the caller has loaded them."""
+        if audience_ids is None:
+            audience_ids = get_number_audience_ids(locked_thread.number)
         self.thread = locked_thread
-        self.details: ThreadDetails = get_thread_details(locked_thread)
-        self.audience_ids: list[UUID] = get_number_audience_ids(locked_thread.number)
+        self.details: ThreadDetails = get_thread_details(locked_thread, contacts)
+        self.audience_ids: list[UUID] = list(audience_ids)
 
     def add_activity(
         self,

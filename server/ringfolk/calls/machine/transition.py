@@ -1,5 +1,6 @@
 """The working state of one transition, and the operations that every part of the machine uses."""
 
+from collections.abc import Container
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -22,7 +23,7 @@ class Context:
 
     now: datetime
     # Members who have access to the number, are not away, and can take another call.
-    available_user_ids: frozenset[UUID]
+    available_user_ids: Container[UUID]
     is_recording_enabled: bool = False
     records_every_call: bool = False
 
