@@ -21,7 +21,7 @@ from ringfolk.threads.models import Transfer
 
 
 class AvailableUserIds:
-    """The members who can take `call`. Most transitions ring nobody, so the first lookup runs the query."""
+    """The members who can take `call`. Most transitions start no ring, so the query runs at first use."""
 
     def __init__(self, call: Call, statuses_by_user_id: dict[UUID, str]) -> None:
         self._call = call
