@@ -1,0 +1,63 @@
+"""QuerySets that are compiled to SQL once, for the paths that a ring or a text waits for.
+
+Building and compiling a QuerySet takes about twice as long as PostgreSQL needs for an indexed lookup.
+"""
+
+from functools import cached_property
+from typing import Any, Generic, TypeVar
+
+from django.db import connection
+from django.db.models import Expression, Field, Lookup, Model, QuerySet
+
+ModelT = TypeVar("ModelT", bound=Model)
+
+
+class Parameter(Expression):
+    """A value that each execution of a `CompiledQuery` supplies, as the keyword argument `name`."""
+
+    def __init__(self, name: str) -> None:
+        super().__init__(output_field=Field())
+        self.name = name
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
+        return "%s", [self]
+
+
+@Field.register_lookup
+class AnyLookup(Lookup[Any]):
+    """`field__any=Parameter(...)` is `field__in` for a list whose length differs between executions."""
+
+    lookup_name = "any"
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
+        column, column_values = self.process_lhs(compiler, connection)
+        array, array_values = self.process_rhs(compiler, connection)
+        return f"{column} = ANY({array})", [*column_values, *array_values]
+
+
+class CompiledQuery(Generic[ModelT]):
+    """Runs `queryset` as `Manager.raw` does, so `select_related` and `prefetch_related` do not apply."""
+
+    def __init__(self, queryset: QuerySet[ModelT, Any]) -> None:
+        self._queryset = queryset
+
+    def fetch_all(self, **arguments: object) -> list[ModelT]:
+        return list(self._queryset.raw(*self._bind_arguments(arguments)))
+
+    def fetch_first(self, **arguments: object) -> ModelT | None:
+        return next(iter(self.fetch_all(**arguments)), None)
+
+    def fetch_rows(self, **arguments: object) -> list[tuple[Any, ...]]:
+        """Return the columns of a `values_list` query, as the driver decodes them."""
+        with connection.cursor() as cursor:
+            cursor.execute(*self._bind_arguments(arguments))
+            rows: list[tuple[Any, ...]] = cursor.fetchall()
+        return rows
+
+    def _bind_arguments(self, arguments: dict[str, object]) -> tuple[str, list[Any]]:
+        statement, values = self._statement_and_values
+        return statement, [arguments[item.name] if isinstance(item, Parameter) else item for item in values]
+
+    @cached_property
+    def _statement_and_values(self) -> tuple[str, tuple[Any, ...]]:
+        return self._queryset.query.sql_with_params()
