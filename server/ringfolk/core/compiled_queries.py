@@ -24,7 +24,7 @@ class Parameter(Expression):
 
 
 @Field.register_lookup
-class AnyLookup(Lookup[Any]):
+class AnyLookup(Lookup):  # type: ignore[type-arg]
     """`field__any=Parameter(...)` is `field__in` for a list whose length differs between executions."""
 
     lookup_name = "any"
