@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { DetailHeader } from "@/components/ui/detail-header";
+import { EditorScreen } from "@/components/ui/editor-screen";
 import { ErrorState } from "@/components/ui/error-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
@@ -13,7 +11,6 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useDraft } from "@/hooks/use-draft";
-import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import { getErrorMessage } from "@/lib/api";
 import { useWorkspace } from "@/lib/auth";
 import {
@@ -52,7 +49,6 @@ function HoursEditor({ hours }: { hours: Hours }): ReactElement {
   });
   const [isChoosingTimeZone, setIsChoosingTimeZone] = useState(false);
   const saveHours = useSaveHours();
-  const guardProps = useUnsavedChangesGuard(isDirty);
 
   function saveDraft(): void {
     saveHours.mutate(draft, {
@@ -63,37 +59,21 @@ function HoursEditor({ hours }: { hours: Hours }): ReactElement {
     });
   }
 
-  const header = (
-    <DetailHeader
+  return (
+    <EditorScreen
       title={t("title")}
       subtitle={isDirty ? t("unsaved") : <OpenStatus hours={hours} />}
       maxSubtitleLines={2}
       backHref="/settings"
-    >
-      <Button
-        label={t("common:save")}
-        size="small"
-        disabled={!isDirty}
-        isLoading={saveHours.isPending}
-        onPress={saveDraft}
-      />
-    </DetailHeader>
-  );
-
-  return (
-    <Screen
-      isScrollable
-      header={header}
-      footer={
-        saveHours.error && (
-          <Banner
-            tone="danger"
-            title={t("notSaved")}
-            message={getErrorMessage(saveHours.error)}
-            action={{ label: t("common:retry"), onPress: saveDraft }}
-          />
-        )
+      hasUnsavedChanges={isDirty}
+      isSaving={saveHours.isPending}
+      saveFailure={
+        saveHours.error && {
+          message: getErrorMessage(saveHours.error),
+          action: { label: t("common:retry"), onPress: saveDraft },
+        }
       }
+      onSave={saveDraft}
     >
       <SettingsGroup>
         <SettingsRow
@@ -117,8 +97,7 @@ function HoursEditor({ hours }: { hours: Hours }): ReactElement {
           onClose={() => setIsChoosingTimeZone(false)}
         />
       )}
-      <ConfirmDialog {...guardProps} />
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -3,15 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { AddButton } from "@/components/ui/add-button";
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { DetailHeader } from "@/components/ui/detail-header";
-import { Screen } from "@/components/ui/screen";
+import { EditorScreen } from "@/components/ui/editor-screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { showToast } from "@/components/ui/toast";
 import { useDraft } from "@/hooks/use-draft";
-import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
 import { getErrorMessage } from "@/lib/api";
 import { useWorkspace } from "@/lib/auth";
 import { useMemberName, type Member } from "@/lib/members";
@@ -57,14 +53,12 @@ export function FlowEditor({
   onSaved,
   onDelete,
 }: FlowEditorProps): ReactElement {
-  const { t } = useTranslation(["routing", "common"]);
+  const { t } = useTranslation("routing");
   const { country } = useWorkspace();
   const getMemberName = useMemberName();
   const { draft, isDirty, setDraft, markSaved } = useDraft(savedDraft);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const saveFlow = useSaveFlow(flowId);
-  const hasUnsavedChanges = isDirty || !flowId;
-  const guardProps = useUnsavedChangesGuard(hasUnsavedChanges);
 
   const { graph } = draft;
   const assignedNumbers = numbers.filter((number) => draft.numberIds.includes(number.id));
@@ -121,37 +115,17 @@ export function FlowEditor({
     });
   }
 
-  const header = (
-    <DetailHeader
+  return (
+    <EditorScreen
       title={draft.name.trim() || t("editor.untitled")}
       subtitle={describeUsage(assignedNumbers, country)}
       backHref="/settings/routing"
       titleHint={t("details.title")}
       onTitlePress={openDetails}
-    >
-      <Button
-        label={t("common:save")}
-        size="small"
-        disabled={!hasUnsavedChanges}
-        isLoading={saveFlow.isPending}
-        onPress={saveDraft}
-      />
-    </DetailHeader>
-  );
-
-  return (
-    <Screen
-      isScrollable
-      header={header}
-      footer={
-        isSaveErrorShown && (
-          <Banner
-            tone="danger"
-            title={t("editor.notSaved")}
-            message={getErrorMessage(saveFlow.error)}
-          />
-        )
-      }
+      hasUnsavedChanges={isDirty || !flowId}
+      isSaving={saveFlow.isPending}
+      saveFailure={isSaveErrorShown ? { message: getErrorMessage(saveFlow.error) } : null}
+      onSave={saveDraft}
       className="pt-1"
     >
       {assignedNumbers.length === 0 && numbers.length > 0 && (
@@ -217,7 +191,6 @@ export function FlowEditor({
         />
       )}
       {openSheet?.name === "test" && <FlowTestSheet draft={draft} onClose={closeSheet} />}
-      <ConfirmDialog {...guardProps} />
-    </Screen>
+    </EditorScreen>
   );
 }
