@@ -4,6 +4,7 @@ from datetime import datetime
 from functools import partial
 from typing import BinaryIO
 
+from django.db import transaction
 from django.db.models import F, QuerySet, Value
 from django.utils import timezone
 
@@ -46,6 +47,7 @@ class FakeVoiceGateway:
     def get_leg_end_time(self, leg_id: str) -> datetime | None:
         return FakeLeg.objects.filter(id=leg_id).values_list("ended_at", flat=True).first()
 
+    @transaction.atomic
     def create_device_leg(self, leg_id: str) -> DeviceCredentials:
         _, is_new = FakeLeg.objects.get_or_create(
             id=leg_id, defaults={"is_device": True, "is_answered": True}

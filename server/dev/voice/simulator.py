@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
+from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
@@ -51,13 +52,14 @@ def process_pending_work() -> None:
 
 def start_call(from_: str | None, to: str, started_at: datetime | None = None) -> PartyView:
     now = timezone.now()
-    leg = FakeLeg.objects.create(
-        id=f"inbound-{uuid4()}",
-        party_address=from_,
-        business_address=to,
-        clock_offset=(started_at or now) - now,
-    )
-    get_gateway().handle_event(InboundLegArrived(leg.id, from_, to, started_at or now))
+    with transaction.atomic():
+        leg = FakeLeg.objects.create(
+            id=f"inbound-{uuid4()}",
+            party_address=from_,
+            business_address=to,
+            clock_offset=(started_at or now) - now,
+        )
+        get_gateway().handle_event(InboundLegArrived(leg.id, from_, to, started_at or now))
     process_pending_work()
     call = Call.objects.filter(provider_id=leg.id).first()
     if call is None:

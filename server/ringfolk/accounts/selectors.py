@@ -1,11 +1,13 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from ringfolk.accounts.hashers import hash_token
 from ringfolk.accounts.models import Invite, Session, User, Workspace
 from ringfolk.core.errors import ForbiddenError, NotFoundError
+
+IS_NOT_REMOVED = Q(removed_at=None)
 
 
 def find_session(token: str) -> Session | None:
@@ -22,7 +24,7 @@ def get_workspace(user: User) -> Workspace:
 
 
 def filter_members(workspace_id: UUID) -> QuerySet[User]:
-    return User.objects.filter(workspace_id=workspace_id, removed_at=None)
+    return User.objects.filter(IS_NOT_REMOVED, workspace_id=workspace_id)
 
 
 def get_member_ids(workspace_id: UUID) -> list[UUID]:

@@ -14,12 +14,13 @@ from django.utils import timezone
 from ringfolk.calls.choices import CallState, JobState, RecordingKind
 from ringfolk.calls.command_queue import enqueue_commands
 from ringfolk.calls.effects import publish_change, report_unanswered_call
+from ringfolk.calls.locks import lock_call
 from ringfolk.calls.machine import commands
 from ringfolk.calls.machine.events import VoicemailMeasured
 from ringfolk.calls.machine.state import format_gateway_id
 from ringfolk.calls.models import Call, GatewayCommand, Recording
 from ringfolk.calls.tasks import start_speech_job
-from ringfolk.calls.transitions import advance_call, lock_call
+from ringfolk.calls.transitions import advance_call
 from ringfolk.gateways.voice import VoiceGateway
 from ringfolk.media.models import Media, MediaKind
 from ringfolk.media.services import store_media

@@ -6,7 +6,6 @@ from uuid import UUID
 from django.conf import settings
 from django.utils import timezone
 
-from ringfolk.accounts.models import User
 from ringfolk.calls import events
 from ringfolk.calls.choices import CallDirection, CallState, JobState, RecordingKind
 from ringfolk.calls.machine.state import CallMachine, LiveTransfer, Ring
@@ -97,12 +96,12 @@ def can_summarize(duration_seconds: int) -> bool:
     return bool(settings.TRANSCRIBER and settings.SUMMARIZER) and duration_seconds >= MIN_SUMMARY_SECONDS
 
 
-def record_transfer(call: Call, transfer: LiveTransfer) -> Transfer:
+def record_transfer(call: Call, transfer: LiveTransfer, audience_ids: Sequence[UUID]) -> Transfer:
     return record_call_transfer(
-        call.thread,
+        _start_thread_change(call, audience_ids),
         call_id=call.id,
-        from_user=User.objects.get(id=transfer.from_user_id),
-        to_user=User.objects.get(id=transfer.to_user_id) if transfer.to_user_id else None,
+        from_user_id=transfer.from_user_id,
+        to_user_id=transfer.to_user_id,
         to_e164=transfer.to_e164,
         kind=transfer.kind,
     )
@@ -123,8 +122,7 @@ def _record_progress(call: Call, audience_ids: Sequence[UUID]) -> None:
     is_inbound = call.direction == CallDirection.INBOUND
     # Reaching the customer is a reply, which clears the thread's unread state like a text.
     has_replied = not is_inbound and call.state == CallState.ACTIVE
-    contacts = {call.counterpart_e164: call.contact} if call.counterpart_e164 else {}
-    change = ThreadChange(lock_thread(call.thread_id), contacts=contacts, audience_ids=audience_ids)
+    change = _start_thread_change(call, audience_ids)
     change.add_activity(
         build_snippet(call),
         call.started_at,
@@ -132,6 +130,12 @@ def _record_progress(call: Call, audience_ids: Sequence[UUID]) -> None:
         unread=UnreadChange.CLEAR if has_replied else UnreadChange.KEEP,
     )
     change.save()
+
+
+def _start_thread_change(call: Call, audience_ids: Sequence[UUID]) -> ThreadChange:
+    contacts = {call.counterpart_e164: call.contact} if call.counterpart_e164 else {}
+    thread = lock_thread(call.thread_id, call.number)
+    return ThreadChange(thread, contacts=contacts, audience_ids=audience_ids)
 
 
 def _push_ring(call: Call, ring: Ring) -> None:

@@ -7,11 +7,13 @@ from django.utils import timezone
 
 from ringfolk.calls.choices import CallDirection
 from ringfolk.calls.command_queue import enqueue_commands
+from ringfolk.calls.locks import lock_calls, lock_leg_call
 from ringfolk.calls.machine import commands, events
 from ringfolk.calls.machine.state import MACHINE_ADAPTER, CallMachine
 from ringfolk.calls.models import Call
 from ringfolk.calls.selectors import filter_live_calls
-from ringfolk.calls.transitions import advance_call, lock_calls
+from ringfolk.calls.transitions import advance_call
+from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.phone_numbers import find_e164, normalize_inbound_address
 from ringfolk.gateways.voice import InboundLegArrived, LegEvent, LegJoined
 from ringfolk.numbers.models import NumberStatus, PhoneNumber
@@ -26,11 +28,13 @@ logger = logging.getLogger(__name__)
 MAX_CALLER_DIGITS = 20
 MAX_CALLS_BETWEEN_BUSINESS_NUMBERS = 3
 
+PROVIDER_CALL_QUERY = CompiledQuery(Call.objects.filter(provider_id=Parameter("provider_id")))
+
 
 @transaction.atomic
 def receive_inbound_call(event: InboundLegArrived) -> Call | None:
     """Start routing a call, or reject it and return None if it is for no active number or is looping."""
-    if call := Call.objects.filter(provider_id=event.leg_id).first():
+    if call := PROVIDER_CALL_QUERY.fetch_first(provider_id=event.leg_id):
         return call
     number = find_dialed_number(event.to_address)
     caller = _parse_caller(event.from_address, number) if number else None
@@ -69,9 +73,8 @@ def receive_inbound_call(event: InboundLegArrived) -> Call | None:
 
 @transaction.atomic
 def receive_leg_event(event: LegEvent) -> None:
-    calls = lock_calls(filter_live_calls().filter(leg_ids__contains=[event.leg_id]))
-    if calls:
-        advance_call(calls[0], event)
+    if call := lock_leg_call(event.leg_id):
+        advance_call(call, event)
     elif isinstance(event, LegJoined):
         enqueue_commands(None, [commands.HangUp(event.leg_id)])
 
@@ -103,8 +106,10 @@ def find_dialed_number(address: str) -> PhoneNumber | None:
 
 def _is_forwarding_loop(caller: str, number: PhoneNumber) -> bool:
     """Two business numbers that forward to each other would otherwise call each other without end."""
+    if find_active_number(caller) is None:
+        return False
     calls = filter_live_calls().filter(number=number, from_e164=caller)
-    return calls.count() >= MAX_CALLS_BETWEEN_BUSINESS_NUMBERS and find_active_number(caller) is not None
+    return calls.count() >= MAX_CALLS_BETWEEN_BUSINESS_NUMBERS
 
 
 def _parse_caller(address: str | None, number: PhoneNumber) -> str | None:

@@ -8,10 +8,10 @@ from django.db import transaction
 from ringfolk.accounts.models import User
 from ringfolk.calls.choices import JobState
 from ringfolk.calls.effects import can_summarize, publish_change
+from ringfolk.calls.locks import lock_visible_call
 from ringfolk.calls.models import Call
 from ringfolk.calls.speech import index_call_text
 from ringfolk.calls.tasks import start_speech_job
-from ringfolk.calls.transitions import lock_visible_call
 from ringfolk.core.errors import ConflictError, NotFoundError
 from ringfolk.media.services import delete_media
 from ringfolk.search_index.models import EntryKind

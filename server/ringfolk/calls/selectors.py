@@ -8,6 +8,7 @@ from ringfolk.accounts.models import User
 from ringfolk.calls.choices import LIVE_STATES, CallState, RecordingKind
 from ringfolk.calls.models import IS_LIVE, Call, Recording
 from ringfolk.contacts.selectors import get_contacts_by_e164
+from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import NotFoundError
 from ringfolk.core.pagination import Page, paginate_by_keyset
 from ringfolk.numbers.selectors import get_visible_number, get_visible_number_ids, require_number_access
@@ -22,6 +23,14 @@ MAX_COUNTED_VOICEMAILS = 200
 
 def filter_live_calls() -> QuerySet[Call]:
     return Call.objects.filter(IS_LIVE)
+
+
+LIVE_PARTICIPANTS_QUERY = CompiledQuery(
+    filter_live_calls()
+    .filter(workspace_id=Parameter("workspace_id"))
+    .exclude(id=Parameter("call_id"))
+    .values_list("state", "participant_ids")
+)
 
 
 def get_visible_call(user: User, call_id: UUID) -> Call:
@@ -78,10 +87,10 @@ def count_unheard_voicemails(user: User, number_id: UUID | None = None) -> int:
 
 def get_busy_user_ids(call: Call) -> set[UUID]:
     """Return the members who cannot take `call`: those at the call limit or in a transfer."""
-    other_calls = filter_live_calls().filter(workspace_id=call.workspace_id).exclude(id=call.id)
+    other_calls = LIVE_PARTICIPANTS_QUERY.fetch_rows(workspace_id=call.workspace_id, call_id=call.id)
     call_counts: Counter[UUID] = Counter()
     transferring_ids: set[UUID] = set()
-    for state, participant_ids in other_calls.values_list("state", "participant_ids"):
+    for state, participant_ids in other_calls:
         call_counts.update(participant_ids)
         if state == CallState.TRANSFERRING:
             transferring_ids.update(participant_ids)

@@ -6,7 +6,6 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
 from django.utils import timezone
 
 from ringfolk.accounts.models import Session, User
@@ -14,16 +13,18 @@ from ringfolk.accounts.selectors import get_member
 from ringfolk.calls.choices import CallDirection, CallState
 from ringfolk.calls.gateway import get_voice_gateway
 from ringfolk.calls.gateway_events import receive_leg_event
+from ringfolk.calls.locks import lock_calls, lock_member_calls, lock_visible_call
 from ringfolk.calls.machine import events
 from ringfolk.calls.machine.state import MACHINE_ADAPTER, CallMachine, TransferKind
-from ringfolk.calls.models import IS_LIVE, Call
+from ringfolk.calls.models import Call
 from ringfolk.calls.selectors import (
     MAX_CALLS_PER_MEMBER,
     filter_live_calls,
     get_visible_call,
     require_call_access,
 )
-from ringfolk.calls.transitions import advance_call, lock_calls, lock_visible_call
+from ringfolk.calls.transitions import advance_call
+from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import ConflictError, InvalidInputError, UnavailableError
 from ringfolk.core.phone_numbers import parse_dial_target
 from ringfolk.core.rate_limits import enforce_rate_limit
@@ -34,6 +35,13 @@ from ringfolk.threads.models import Transfer
 from ringfolk.threads.services import get_or_create_thread
 
 logger = logging.getLogger(__name__)
+
+PLACED_CALL_QUERY = CompiledQuery(
+    Call.objects.filter(placed_by_id=Parameter("user_id"), client_id=Parameter("client_id"))
+)
+LOCK_MEMBER_QUERY = CompiledQuery(
+    User.objects.filter(id=Parameter("user_id")).select_for_update(no_key=True).values_list("id")
+)
 
 
 @dataclass(frozen=True)
@@ -51,14 +59,14 @@ def place_call(session: Session, *, client_id: str, number_id: UUID, to_e164: st
     to_e164 = _parse_target(to_e164, number)
     with transaction.atomic():
         _lock_member(user)
-        event: events.MemberEvent
-        if call := Call.objects.filter(placed_by=user, client_id=client_id).first():
-            event = events.MemberAnswered(user.id, session.id)
+        if call := PLACED_CALL_QUERY.fetch_first(user_id=user.id, client_id=client_id):
+            call, _ = _advance_as_current_call(user, call.id, events.MemberAnswered(user.id, session.id))
         else:
             enforce_rate_limit("dial_per_member", str(user.id))
-            call = _create_outbound_call(user, number, client_id, to_e164)
-            event = events.OutboundCallPlaced(user.id, session.id)
-        call, _ = _advance_as_current_call(user, call.id, event)
+            other_calls = lock_member_calls(user, None).values()
+            call = _build_outbound_call(user, number, client_id, to_e164)
+            # The first transition always changes the machine, so it inserts the row.
+            _switch_to_call(user, call, other_calls, events.OutboundCallPlaced(user.id, session.id))
     return _create_join(user, call)
 
 
@@ -144,23 +152,28 @@ def _advance_as_current_call(
 ) -> tuple[Call, Transfer | None]:
     """Apply an event after which the member talks on this call, and hold the member's other call."""
     _lock_member(user)
-    has_member = IS_LIVE & Q(participant_ids__contains=[user.id])
-    calls = {call.id: call for call in lock_calls(Call.objects.filter(Q(id=call_id) | has_member))}
+    calls = lock_member_calls(user, call_id)
     call = require_call_access(user, calls.pop(call_id, None))
+    return call, _switch_to_call(user, call, calls.values(), event)
+
+
+def _switch_to_call(
+    user: User, call: Call, other_calls: Collection[Call], event: events.MemberEvent
+) -> Transfer | None:
     is_new_participant = user.id not in call.participant_ids
     transfer = advance_call(call, event)
     if call.state == CallState.ON_HOLD:
-        return call, transfer
-    if is_new_participant and len(calls) >= MAX_CALLS_PER_MEMBER:
-        raise ConflictError("too_many_calls", f"User {user.id} is already on {len(calls)} calls.")
-    for other_call in calls.values():
+        return transfer
+    if is_new_participant and len(other_calls) >= MAX_CALLS_PER_MEMBER:
+        raise ConflictError("too_many_calls", f"User {user.id} is already on {len(other_calls)} calls.")
+    for other_call in other_calls:
         advance_call(other_call, events.HoldChanged(user.id, is_held=True))
-    return call, transfer
+    return transfer
 
 
 def _lock_member(user: User) -> None:
     """Serialize the requests that change which of a member's calls is the current one."""
-    User.objects.select_for_update(no_key=True).values_list("id").get(id=user.id)
+    LOCK_MEMBER_QUERY.fetch_rows(user_id=user.id)
 
 
 def _parse_target(text: str, number: PhoneNumber) -> str:
@@ -170,7 +183,7 @@ def _parse_target(text: str, number: PhoneNumber) -> str:
     return e164
 
 
-def _create_outbound_call(user: User, number: PhoneNumber, client_id: str, to_e164: str) -> Call:
+def _build_outbound_call(user: User, number: PhoneNumber, client_id: str, to_e164: str) -> Call:
     call = Call(
         workspace_id=number.workspace_id,
         number=number,
@@ -187,7 +200,6 @@ def _create_outbound_call(user: User, number: PhoneNumber, client_id: str, to_e1
         call_id=call.id, direction=CallDirection.OUTBOUND, business_e164=number.e164, customer_e164=to_e164
     )
     call.machine_json = MACHINE_ADAPTER.dump_python(machine, mode="json")
-    call.save(force_insert=True)
     return call
 
 

@@ -12,8 +12,8 @@ from django.utils.module_loading import import_string
 from ringfolk.calls import events
 from ringfolk.calls.choices import JobState, RecordingKind
 from ringfolk.calls.effects import publish_change
+from ringfolk.calls.locks import lock_call
 from ringfolk.calls.models import Call, Recording
-from ringfolk.calls.transitions import lock_call
 from ringfolk.core.loops import open_dedicated_connection
 from ringfolk.gateways.speech import SpeechServiceError, Summarizer, Transcriber, Transcript
 from ringfolk.search_index.models import EntryKind

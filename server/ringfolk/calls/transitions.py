@@ -3,10 +3,9 @@
 from functools import cached_property
 from uuid import UUID
 
-from django.db.models import QuerySet
 from django.utils import timezone
 
-from ringfolk.accounts.models import User, UserStatus
+from ringfolk.accounts.models import UserStatus
 from ringfolk.calls import effects
 from ringfolk.calls.command_queue import enqueue_commands
 from ringfolk.calls.machine.dispatch import apply_event, refuse_action_after_end
@@ -15,8 +14,8 @@ from ringfolk.calls.machine.state import MACHINE_ADAPTER
 from ringfolk.calls.machine.transition import Context, Transition
 from ringfolk.calls.models import Call
 from ringfolk.calls.routing_log import dump_path
-from ringfolk.calls.selectors import get_busy_user_ids, require_call_access
-from ringfolk.numbers.selectors import filter_number_audience
+from ringfolk.calls.selectors import get_busy_user_ids
+from ringfolk.numbers.selectors import get_audience_statuses
 from ringfolk.threads.models import Transfer
 
 
@@ -37,20 +36,6 @@ class AvailableUserIds:
         return available_ids - get_busy_user_ids(self._call)
 
 
-def lock_calls(calls: QuerySet[Call], *, skip_locked: bool = False) -> list[Call]:
-    """Lock in id order, so that two transactions that lock the same calls cannot deadlock."""
-    calls = calls.select_related("number__workspace").order_by("id")
-    return list(calls.select_for_update(of=["self"], no_key=True, skip_locked=skip_locked))
-
-
-def lock_call(call_id: UUID) -> Call | None:
-    return next(iter(lock_calls(Call.objects.filter(id=call_id))), None)
-
-
-def lock_visible_call(user: User, call_id: UUID) -> Call:
-    return require_call_access(user, lock_call(call_id))
-
-
 def advance_call(call: Call, event: CallEvent) -> Transfer | None:
     """Apply `event`, and store the new state with its side effects. Return a new transfer record."""
     previous = call.machine
@@ -58,7 +43,7 @@ def advance_call(call: Call, event: CallEvent) -> Transfer | None:
         refuse_action_after_end(call.id, event)
         return None
 
-    statuses_by_user_id = dict(filter_number_audience(call.number).values_list("id", "status"))
+    statuses_by_user_id = get_audience_statuses(call.number)
     transition = apply_event(previous, event, _build_context(call, statuses_by_user_id))
     enqueue_commands(call.id, transition.gateway_commands)
     if transition.machine == previous:
@@ -68,13 +53,11 @@ def advance_call(call: Call, event: CallEvent) -> Transfer | None:
     if machine.ended_at and not previous.ended_at:
         effects.request_recordings(call, machine)
     _save_transition(call, transition)
+    audience_ids = list(statuses_by_user_id)
     if not call.is_blocked:
-        effects.publish_transition(call, previous, machine, list(statuses_by_user_id))
-    return (
-        effects.record_transfer(call, transition.committed_transfer)
-        if transition.committed_transfer
-        else None
-    )
+        effects.publish_transition(call, previous, machine, audience_ids)
+    transfer = transition.committed_transfer
+    return effects.record_transfer(call, transfer, audience_ids) if transfer else None
 
 
 def _build_context(call: Call, statuses_by_user_id: dict[UUID, str]) -> Context:

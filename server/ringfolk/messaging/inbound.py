@@ -8,8 +8,9 @@ from pathlib import PurePath
 
 from django.core.files.base import ContentFile
 from django.db import transaction
-from django.db.models import Q
+from django.db.models.functions import Right
 
+from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.phone_numbers import normalize_inbound_address
 from ringfolk.gateways.messaging import Attachment, InboundMessage
 from ringfolk.media.models import MediaKind
@@ -20,10 +21,11 @@ from ringfolk.messaging.models import Message, MessageStatus
 from ringfolk.messaging.store import build_message_snippet, insert_message
 from ringfolk.notifications.services import NotificationKind, send_notification
 from ringfolk.numbers.models import NumberStatus, PhoneNumber
+from ringfolk.numbers.selectors import list_active_numbers
 from ringfolk.threads.counterparts import Counterpart
 from ringfolk.threads.models import Direction, Thread, ThreadState
 from ringfolk.threads.restrictions import apply_consent_keyword
-from ringfolk.threads.selectors import is_blocked, lock_existing_thread, lock_thread
+from ringfolk.threads.selectors import find_thread, is_blocked, lock_thread
 from ringfolk.threads.services import ThreadChange, UnreadChange, create_withheld_thread, get_or_create_thread
 from ringfolk.threads.snippets import shorten_text
 
@@ -33,6 +35,17 @@ logger = logging.getLogger(__name__)
 MAX_IDENTIFIER_LENGTH = 256
 # Every written format of a phone number ends with the same digits.
 COMPARED_SUFFIX_LENGTH = 6
+
+E164S_BY_SUFFIX_QUERY = CompiledQuery(
+    PhoneNumber.objects.alias(suffix=Right("e164", COMPARED_SUFFIX_LENGTH))
+    .filter(suffix__any=Parameter("suffixes"), status=NumberStatus.ACTIVE)
+    .values_list("e164")
+)
+DUPLICATE_QUERY = CompiledQuery(
+    Message.objects.filter(
+        direction=Direction.INBOUND, number_id=Parameter("number_id"), provider_id=Parameter("provider_id")
+    )
+)
 
 
 def clean_text(text: str) -> str:
@@ -56,18 +69,17 @@ def receive_message(inbound: InboundMessage) -> list[Message]:
 
 def _find_recipient_numbers(recipients: Sequence[str]) -> list[PhoneNumber]:
     """A national format has a meaning only in a country, so each candidate's own country decides."""
-    is_candidate = Q(pk__in=[])
+    e164s, suffixes = [], []
     for address in recipients:
         digits = re.sub(r"[^0-9]", "", address)
-        is_candidate |= Q(e164=f"+{digits}")
+        e164s.append(f"+{digits}")
         if not address.startswith("+") and len(digits) >= COMPARED_SUFFIX_LENGTH:
-            is_candidate |= Q(e164__endswith=digits[-COMPARED_SUFFIX_LENGTH:])
-    candidates = PhoneNumber.objects.filter(is_candidate, status=NumberStatus.ACTIVE).select_related(
-        "workspace"
-    )
+            suffixes.append(digits[-COMPARED_SUFFIX_LENGTH:])
+    if suffixes:
+        e164s += [e164 for (e164,) in E164S_BY_SUFFIX_QUERY.fetch_rows(suffixes=suffixes)]
     return [
         number
-        for number in candidates.order_by("id")
+        for number in sorted(list_active_numbers(e164s), key=lambda number: number.id)
         if any(_is_address_of(number, address) for address in recipients)
     ]
 
@@ -115,17 +127,14 @@ def _find_duplicate(number: PhoneNumber, provider_id: str | None) -> Message | N
         return None
     # A concurrent delivery of the same message waits here, and then finds the committed row.
     acquire_transaction_lock(f"inbound:{number.id}:{provider_id}")
-    try:
-        return Message.objects.get(direction=Direction.INBOUND, number_id=number.id, provider_id=provider_id)
-    except Message.DoesNotExist:
-        return None
+    return DUPLICATE_QUERY.fetch_first(number_id=number.id, provider_id=provider_id)
 
 
 def _lock_inbound_thread(number: PhoneNumber, participants: set[str], sender: str) -> Thread:
     addresses = participants - {number.e164, ""}
     if not addresses:
         return lock_thread(create_withheld_thread(number).id)
-    if thread := lock_existing_thread(number, addresses):
+    if thread := find_thread(number, addresses, lock=True):
         return thread
     initial_state = ThreadState.DONE if is_blocked(number.workspace_id, sender) else ThreadState.OPEN
     return lock_thread(get_or_create_thread(number, addresses, initial_state=initial_state).id)

@@ -8,6 +8,7 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from ringfolk.accounts.models import Session, User
+from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.events.publisher import publish_event
 from ringfolk.gateways.push import PushTokenKind
 from ringfolk.notifications.events import NOTIFICATION_NEW
@@ -27,6 +28,17 @@ NOTIFICATION_LIFETIME = timedelta(days=1)
 # APNs and FCM accept 4,096 bytes. These lengths fit even when each character takes 4 bytes.
 MAX_TITLE_LENGTH = 100
 MAX_BODY_LENGTH = 240
+
+UNMUTED_TOKENS_QUERY = CompiledQuery(
+    User.objects.filter(id__any=Parameter("user_ids"))
+    .exclude(muted_notifications__kind=Parameter("kind"))
+    .values_list("id", "sessions__push_tokens__id", "sessions__push_tokens__kind")
+)
+RING_TOKENS_QUERY = CompiledQuery(
+    PushToken.objects.filter(
+        session__user__id__any=Parameter("user_ids"), kind__in=[PushTokenKind.APNS_VOIP, PushTokenKind.FCM]
+    ).values_list("id")
+)
 
 
 @dataclass(frozen=True)
@@ -59,11 +71,7 @@ def send_notification(
     call_id: UUID | None = None,
 ) -> None:
     """Notify the recipients who have not muted `kind`: by event for open apps, by push for closed ones."""
-    rows = (
-        User.objects.filter(id__in=list(recipient_ids))
-        .exclude(muted_notifications__kind=kind)
-        .values_list("id", "sessions__push_tokens__id", "sessions__push_tokens__kind")
-    )
+    rows = UNMUTED_TOKENS_QUERY.fetch_rows(user_ids=list(recipient_ids), kind=kind.value)
     notification = {"kind": kind, "title": title, "body": body, "thread_id": thread_id, "call_id": call_id}
     publish_event(NOTIFICATION_NEW, notification, {user_id for user_id, _, _ in rows})
     data = {"type": kind.value, "threadId": str(thread_id)} | ({"callId": str(call_id)} if call_id else {})
@@ -84,9 +92,7 @@ def send_notification(
 
 
 def send_ring_push(recipient_ids: Iterable[UUID], ring: RingPush) -> None:
-    tokens = PushToken.objects.filter(
-        session__user_id__in=list(recipient_ids), kind__in=[PushTokenKind.APNS_VOIP, PushTokenKind.FCM]
-    )
+    rows = RING_TOKENS_QUERY.fetch_rows(user_ids=list(recipient_ids))
     data = {
         "type": "ring",
         "callId": str(ring.call_id),
@@ -97,7 +103,10 @@ def send_ring_push(recipient_ids: Iterable[UUID], ring: RingPush) -> None:
         "expiresAt": ring.expires_at.isoformat(timespec="milliseconds").replace("+00:00", "Z"),
     }
     create_pending_pushes(
-        [PendingPush(token=token, is_ring=True, data=data, expires_at=ring.expires_at) for token in tokens]
+        [
+            PendingPush(token_id=token_id, is_ring=True, data=data, expires_at=ring.expires_at)
+            for (token_id,) in rows
+        ]
     )
 
 

@@ -3,14 +3,27 @@
 Threads, calls, media, search results, events and push all follow the number that they belong to.
 """
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
-from ringfolk.accounts.models import Role, User
-from ringfolk.accounts.selectors import filter_members, get_workspace
+from ringfolk.accounts.models import Role, User, Workspace
+from ringfolk.accounts.selectors import IS_NOT_REMOVED, get_workspace
+from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import ConflictError, ForbiddenError, NotFoundError
 from ringfolk.numbers.models import NumberStatus, PhoneNumber
+
+AUDIENCE_QUERY = CompiledQuery(
+    User.objects.filter(IS_NOT_REMOVED, workspace_id=Parameter("workspace_id"))
+    .filter(Q(role=Role.ADMIN) | Q(id__any=Parameter("shared_with")))
+    .values_list("id", "status")
+)
+NUMBER_QUERY = CompiledQuery(PhoneNumber.objects.filter(id=Parameter("id")))
+ACTIVE_NUMBERS_QUERY = CompiledQuery(
+    PhoneNumber.objects.filter(e164__any=Parameter("e164s"), status=NumberStatus.ACTIVE)
+)
+WORKSPACE_QUERY = CompiledQuery(Workspace.objects.filter(id=Parameter("id")))
 
 
 def can_access_number(user: User, number: PhoneNumber) -> bool:
@@ -23,8 +36,13 @@ def filter_visible_numbers(user: User) -> QuerySet[PhoneNumber]:
     return numbers if user.is_admin else numbers.filter(shared_with__contains=[user.id])
 
 
+def get_audience_statuses(number: PhoneNumber) -> dict[UUID, str]:
+    """Return the `UserStatus` of each user with access to `number`."""
+    return dict(AUDIENCE_QUERY.fetch_rows(workspace_id=number.workspace_id, shared_with=number.shared_with))
+
+
 def filter_number_audience(number: PhoneNumber) -> QuerySet[User]:
-    return filter_members(number.workspace_id).filter(Q(role=Role.ADMIN) | Q(id__in=number.shared_with))
+    return User.objects.filter(id__in=get_number_audience_ids(number))
 
 
 def get_visible_number_ids(user: User) -> list[UUID]:
@@ -32,7 +50,7 @@ def get_visible_number_ids(user: User) -> list[UUID]:
 
 
 def get_number_audience_ids(number: PhoneNumber) -> list[UUID]:
-    return list(filter_number_audience(number).values_list("id", flat=True))
+    return list(get_audience_statuses(number))
 
 
 def require_number_access(user: User, number: PhoneNumber) -> None:
@@ -42,17 +60,30 @@ def require_number_access(user: User, number: PhoneNumber) -> None:
         raise ForbiddenError("number_not_shared", f"Number {number.id} is not shared with user {user.id}.")
 
 
-def get_visible_number(user: User, number_id: UUID) -> PhoneNumber:
-    number = PhoneNumber.objects.select_related("workspace").filter(id=number_id).first()
-    if number is None:
-        raise NotFoundError("not_found", "The resource does not exist.")
-    require_number_access(user, number)
+def get_number(number_id: UUID) -> PhoneNumber:
+    """Return the number that a stored row refers to."""
+    [number] = NUMBER_QUERY.fetch_all(id=number_id)
     return number
 
 
+def get_visible_number(user: User, number_id: UUID) -> PhoneNumber:
+    number = NUMBER_QUERY.fetch_first(id=number_id)
+    if number is None:
+        raise NotFoundError("not_found", "The resource does not exist.")
+    require_number_access(user, number)
+    number.workspace = get_workspace(user)
+    return number
+
+
+def list_active_numbers(e164s: Iterable[str]) -> list[PhoneNumber]:
+    numbers = ACTIVE_NUMBERS_QUERY.fetch_all(e164s=list(e164s))
+    for number in numbers:
+        [number.workspace] = WORKSPACE_QUERY.fetch_all(id=number.workspace_id)
+    return numbers
+
+
 def find_active_number(e164: str) -> PhoneNumber | None:
-    numbers = PhoneNumber.objects.select_related("workspace")
-    return numbers.filter(e164=e164, status=NumberStatus.ACTIVE).first()
+    return next(iter(list_active_numbers([e164])), None)
 
 
 def require_active_number(number: PhoneNumber) -> None:

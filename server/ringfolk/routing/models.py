@@ -62,4 +62,9 @@ class Greeting(UuidModel):
 
     @property
     def duration_sec(self) -> int:
-        return max(1, round((self.media.duration_ms or 0) / 1000))
+        return round_greeting_duration(self.media.duration_ms)
+
+
+def round_greeting_duration(duration_ms: int | None) -> int:
+    """Return whole seconds, and at least 1."""
+    return max(1, round((duration_ms or 0) / 1000))

@@ -8,18 +8,27 @@ from django.utils import timezone
 
 from ringfolk.accounts.models import User, UserStatus, Workspace
 from ringfolk.accounts.selectors import filter_members
+from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import NotFoundError
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import can_access_number, filter_number_audience
 from ringfolk.routing.engine import Conditions, PathEntry, trace_routing
 from ringfolk.routing.greeting_urls import build_greeting_url
 from ringfolk.routing.hours import DEFAULT_WEEKLY, WEEKLY_ADAPTER, Schedule, is_open_at
-from ringfolk.routing.models import BusinessHours, Greeting, RoutingFlow
+from ringfolk.routing.models import BusinessHours, Greeting, RoutingFlow, round_greeting_duration
 from ringfolk.routing.parsing import StepData, parse_steps
 from ringfolk.routing.steps import Flow, GreetingAudio, RingGroupStep, get_step_greeting_id
 from ringfolk.routing.validation import FlowScope
 
 DEFAULT_STEP_ID = "everyone"
+
+NUMBER_FLOW_QUERY = CompiledQuery(RoutingFlow.objects.filter(assignments__number_id=Parameter("number_id")))
+HOURS_QUERY = CompiledQuery(BusinessHours.objects.filter(workspace_id=Parameter("workspace_id")))
+FLOW_GREETINGS_QUERY = CompiledQuery(
+    Greeting.objects.filter(
+        Q(id__any=Parameter("greeting_ids")) | Q(is_default=True), workspace_id=Parameter("workspace_id")
+    ).values_list("id", "kind", "is_default", "media_id", "media__duration_ms")
+)
 
 
 @dataclass(frozen=True)
@@ -48,7 +57,7 @@ def filter_flows_with_user(user: User) -> QuerySet[RoutingFlow]:
 
 def get_number_flow(number: PhoneNumber) -> Flow:
     """Return the number's flow. Without one, it rings the members in `shared_with`, then voicemail."""
-    if flow := RoutingFlow.objects.filter(assignments__number=number).first():
+    if flow := NUMBER_FLOW_QUERY.fetch_first(number_id=number.id):
         return Flow(name=flow.name, steps=flow.steps)
     return Flow(name=None, steps=(RingGroupStep(id=DEFAULT_STEP_ID, user_ids=tuple(number.shared_with)),))
 
@@ -86,7 +95,7 @@ def simulate_flow(
 
 
 def get_schedule(workspace: Workspace) -> Schedule:
-    hours = BusinessHours.objects.filter(workspace=workspace).first()
+    hours = HOURS_QUERY.fetch_first(workspace_id=workspace.id)
     if hours is None:
         return Schedule(workspace.timezone, DEFAULT_WEEKLY, ())
     return Schedule(
@@ -109,11 +118,12 @@ def get_flow_greetings(workspace_id: UUID, flow: Flow) -> dict[str, GreetingAudi
     """Return the audio that `flow` can play: by greeting id, and the defaults by greeting kind."""
     greeting_ids = [greeting_id for step in flow.steps if (greeting_id := get_step_greeting_id(step))]
     audio_by_key = {}
-    for greeting in filter_greetings(workspace_id).filter(Q(id__in=greeting_ids) | Q(is_default=True)):
+    rows = FLOW_GREETINGS_QUERY.fetch_rows(workspace_id=workspace_id, greeting_ids=greeting_ids)
+    for greeting_id, kind, is_default, media_id, duration_ms in rows:
         audio = GreetingAudio(
-            url=build_greeting_url(greeting.media_id), duration_seconds=greeting.duration_sec
+            url=build_greeting_url(media_id), duration_seconds=round_greeting_duration(duration_ms)
         )
-        audio_by_key[str(greeting.id)] = audio
-        if greeting.is_default:
-            audio_by_key[greeting.kind] = audio
+        audio_by_key[str(greeting_id)] = audio
+        if is_default:
+            audio_by_key[kind] = audio
     return audio_by_key

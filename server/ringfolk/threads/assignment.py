@@ -14,7 +14,7 @@ from ringfolk.numbers.selectors import require_active_number
 from ringfolk.threads.counterparts import ThreadDetails
 from ringfolk.threads.events import THREAD_ASSIGNED, TRANSFER_NEW
 from ringfolk.threads.models import ItemType, Thread, ThreadState, Transfer, TransferKind
-from ringfolk.threads.selectors import lock_thread, lock_visible_thread
+from ringfolk.threads.selectors import lock_visible_thread
 from ringfolk.threads.services import ThreadChange
 from ringfolk.threads.snippets import Snippet
 
@@ -67,29 +67,27 @@ def transfer_thread(user: User, thread_id: UUID, to_user_id: UUID, kind: str = T
     return transfer
 
 
-@transaction.atomic
 def record_call_transfer(
-    thread: Thread,
+    change: ThreadChange,
     *,
     call_id: UUID,
-    from_user: User,
+    from_user_id: UUID,
     kind: str,
-    to_user: User | None = None,
+    to_user_id: UUID | None = None,
     to_e164: str | None = None,
 ) -> Transfer:
     """Record a call's transfer. The target is rung instead of notified, and the call stays the snippet."""
-    change = ThreadChange(lock_thread(thread.id))
     transfer = Transfer.objects.create(
         thread=change.thread,
         call_id=call_id,
-        from_user=from_user,
-        to_user=to_user,
+        from_user_id=from_user_id,
+        to_user_id=to_user_id,
         to_e164=to_e164,
         kind=kind,
     )
     publish_event(TRANSFER_NEW, transfer, change.audience_ids)
-    if to_user is not None and to_user.id in change.audience_ids:
-        change.thread.assignee = to_user
+    if to_user_id in change.audience_ids:
+        change.thread.assignee_id = to_user_id
         change.save()
         publish_event(THREAD_ASSIGNED, change.details, change.audience_ids)
     return transfer

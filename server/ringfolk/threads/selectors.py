@@ -2,20 +2,36 @@ from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Count, QuerySet
+from django.db.models import Count, Q, QuerySet
 
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_workspace
+from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import NotFoundError
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import (
     filter_visible_numbers,
+    get_number,
     get_visible_number,
     get_visible_number_ids,
     require_number_access,
 )
 from ringfolk.threads.counterparts import build_counterpart_key
 from ringfolk.threads.models import CounterpartStatus, Thread, ThreadState
+
+HAS_KEY = Q(number_id=Parameter("number_id"), counterpart_key=Parameter("counterpart_key"))
+THREAD_BY_KEY_QUERY = CompiledQuery(Thread.objects.filter(HAS_KEY))
+# no_key lets other transactions insert rows that refer to the thread.
+LOCKED_THREADS = Thread.objects.select_for_update(of=["self"], no_key=True)
+LOCK_BY_ID_QUERY = CompiledQuery(LOCKED_THREADS.filter(id=Parameter("id")))
+LOCK_BY_KEY_QUERY = CompiledQuery(LOCKED_THREADS.filter(HAS_KEY))
+
+IS_BLOCKED = Q(blocked_at__isnull=False)
+BLOCK_QUERY = CompiledQuery(
+    CounterpartStatus.objects.filter(
+        IS_BLOCKED, workspace_id=Parameter("workspace_id"), address=Parameter("address")
+    ).values_list("id")
+)
 
 
 class ThreadFilter(models.TextChoices):
@@ -64,26 +80,31 @@ def filter_inbox_threads(
 
 
 def get_visible_thread(user: User, thread_id: UUID) -> Thread:
-    return _get_accessible_thread(user, Thread.objects.select_related("number"), thread_id)
+    return _get_accessible_thread(user, Thread.objects.all(), thread_id)
 
 
 def lock_visible_thread(user: User, thread_id: UUID) -> Thread:
-    return _get_accessible_thread(user, _select_for_update(), thread_id)
+    return _get_accessible_thread(user, LOCKED_THREADS, thread_id)
 
 
-def lock_thread(thread_id: UUID) -> Thread:
-    """Lock the row that serializes every change to the thread and to its messages."""
-    return _select_for_update().get(id=thread_id)
+def lock_thread(thread_id: UUID, number: PhoneNumber | None = None) -> Thread:
+    """Lock the row that serializes every change to the thread and to its messages.
+
+    Pass the thread's `number` if it is already loaded.
+    """
+    thread = LOCK_BY_ID_QUERY.fetch_first(id=thread_id)
+    if thread is None:
+        raise Thread.DoesNotExist(f"No thread has id {thread_id}.")
+    thread.number = number or get_number(thread.number_id)
+    return thread
 
 
-def lock_existing_thread(number: PhoneNumber, addresses: Iterable[str]) -> Thread | None:
-    """Find and lock the thread of `number` with the normalized `addresses` in one query."""
-    threads = Thread.objects.select_for_update(no_key=True)
-    try:
-        thread = threads.get(number=number, counterpart_key=build_counterpart_key(addresses))
-    except Thread.DoesNotExist:
-        return None
-    thread.number = number
+def find_thread(number: PhoneNumber, addresses: Iterable[str], *, lock: bool = False) -> Thread | None:
+    """Return the thread of `number` with the normalized `addresses`."""
+    query = LOCK_BY_KEY_QUERY if lock else THREAD_BY_KEY_QUERY
+    thread = query.fetch_first(number_id=number.id, counterpart_key=build_counterpart_key(addresses))
+    if thread is not None:
+        thread.number = number
     return thread
 
 
@@ -97,21 +118,16 @@ def count_unread_threads_by_number(user: User) -> dict[UUID, int]:
 
 
 def filter_blocks(workspace_id: UUID) -> QuerySet[CounterpartStatus]:
-    return CounterpartStatus.objects.filter(workspace_id=workspace_id, blocked_at__isnull=False)
+    return CounterpartStatus.objects.filter(IS_BLOCKED, workspace_id=workspace_id)
 
 
 def is_blocked(workspace_id: UUID, address: str) -> bool:
-    return filter_blocks(workspace_id).filter(address=address).exists()
-
-
-def _select_for_update() -> QuerySet[Thread]:
-    # no_key lets other transactions insert rows that refer to the thread.
-    return Thread.objects.select_related("number").select_for_update(of=["self"], no_key=True)
+    return bool(BLOCK_QUERY.fetch_rows(workspace_id=workspace_id, address=address))
 
 
 def _get_accessible_thread(user: User, threads: QuerySet[Thread], thread_id: UUID) -> Thread:
     try:
-        thread = threads.get(id=thread_id, workspace=get_workspace(user))
+        thread = threads.select_related("number").get(id=thread_id, workspace=get_workspace(user))
     except Thread.DoesNotExist:
         raise NotFoundError("not_found", f"No thread has id {thread_id}.") from None
     require_number_access(user, thread.number)

@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import Enum, auto
 from uuid import UUID
 
-from django.db import transaction
+from django.db import IntegrityError, transaction
 from django.db.models import F
 
 from ringfolk.accounts.models import User
@@ -24,7 +24,7 @@ from ringfolk.threads.counterparts import (
 )
 from ringfolk.threads.events import THREAD_UPDATED
 from ringfolk.threads.models import Thread, ThreadState
-from ringfolk.threads.selectors import lock_thread
+from ringfolk.threads.selectors import find_thread, lock_thread
 from ringfolk.threads.snippets import Snippet
 
 
@@ -93,24 +93,29 @@ def get_or_create_thread(
 ) -> Thread:
     """Return the thread of `number` with the normalized `addresses`, which can be in any order."""
     counterpart_addresses = sorted(set(addresses))
-    thread, is_new = Thread.objects.get_or_create(
+    if thread := find_thread(number, counterpart_addresses):
+        return thread
+    thread = Thread(
+        workspace_id=number.workspace_id,
         number=number,
+        counterpart_e164s=counterpart_addresses,
         counterpart_key=build_counterpart_key(counterpart_addresses),
-        defaults={
-            "workspace_id": number.workspace_id,
-            "counterpart_e164s": counterpart_addresses,
-            "state": initial_state,
-        },
+        state=initial_state,
     )
-    thread.number = number
-    if is_new:
-        index_item(
-            kind=EntryKind.THREAD,
-            object_id=thread.id,
-            thread=thread,
-            text="\n".join(counterpart_addresses),
-            occurred_at=thread.last_activity_at,
-        )
+    try:
+        with transaction.atomic():
+            thread.save(force_insert=True)
+    except IntegrityError:
+        if concurrent_thread := find_thread(number, counterpart_addresses):
+            return concurrent_thread
+        raise
+    index_item(
+        kind=EntryKind.THREAD,
+        object_id=thread.id,
+        thread=thread,
+        text="\n".join(counterpart_addresses),
+        occurred_at=thread.last_activity_at,
+    )
     return thread
 
 
@@ -126,11 +131,7 @@ def open_thread(user: User, number_id: UUID, written_addresses: Sequence[str]) -
     number = get_visible_number(user, number_id)
     country = get_workspace(user).country
     addresses = {normalize_inbound_address(text, country) for text in written_addresses} - {number.e164}
-    existing_thread = Thread.objects.filter(
-        number=number, counterpart_key=build_counterpart_key(addresses)
-    ).first()
-    if existing_thread is not None:
-        existing_thread.number = number
+    if existing_thread := find_thread(number, addresses):
         return existing_thread
     require_active_number(number)
     e164s = {parse_dial_target(text, country) for text in written_addresses} - {number.e164}
