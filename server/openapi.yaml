@@ -4145,6 +4145,11 @@ components:
           - admin
           - member
           type: string
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
         workspaceName:
           type: string
         inviterName:
@@ -4161,6 +4166,7 @@ components:
       - expiresAt
       - id
       - inviterName
+      - numberIds
       - role
       - workspaceName
     InviteAccept:
@@ -4184,6 +4190,14 @@ components:
           - member
           type: string
           default: member
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The numbers to share with the invitee on acceptance. None by
+            default.
+          maxItems: 500
       required:
       - email
     InvitePage:

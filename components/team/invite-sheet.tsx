@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -7,11 +7,14 @@ import { z } from "zod";
 import { FormSheet } from "@/components/settings/form-sheet";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/form-text-field";
+import { SettingsGroup } from "@/components/ui/settings-group";
 import { showToast } from "@/components/ui/toast";
 import { getErrorMessage } from "@/lib/api";
 import { emailRule } from "@/lib/forms/rules";
 import { useSendInvite } from "@/lib/members/invites";
+import { useActiveNumbers } from "@/lib/numbers";
 
+import { NumberChoiceRow } from "./number-choice-row";
 import { RoleChoices } from "./role-choices";
 
 const formSchema = z.object({ email: emailRule, role: z.enum(["member", "admin"]) });
@@ -19,19 +22,32 @@ const formSchema = z.object({ email: emailRule, role: z.enum(["member", "admin"]
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation("team", { keyPrefix: "invite" });
   const sendInvite = useSendInvite();
+  const numbers = useActiveNumbers().data ?? [];
+  // Exclusions are stored, so that every number starts checked, also one that loads late.
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const numberIds = numbers.map(({ id }) => id).filter((id) => !excludedIds.includes(id));
   const { control, handleSubmit, setError, formState } = useForm<z.input<typeof formSchema>>({
     resolver: zodResolver(formSchema),
     defaultValues: { email: "", role: "member" },
   });
 
+  function toggleNumber(numberId: string): void {
+    setExcludedIds((ids) =>
+      ids.includes(numberId) ? ids.filter((id) => id !== numberId) : [...ids, numberId],
+    );
+  }
+
   const submitInvite = handleSubmit((values) =>
-    sendInvite.mutate(values, {
-      onError: (error) => setError("email", { message: getErrorMessage(error) }),
-      onSuccess: () => {
-        onClose();
-        showToast(t("sent", { email: values.email }));
+    sendInvite.mutate(
+      { ...values, numberIds },
+      {
+        onError: (error) => setError("email", { message: getErrorMessage(error) }),
+        onSuccess: () => {
+          onClose();
+          showToast(t("sent", { email: values.email }));
+        },
       },
-    }),
+    ),
   );
 
   return (
@@ -54,6 +70,18 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {numbers.length > 0 && (
+        <SettingsGroup title={t("numbers")} footer={t("numbersFooter")}>
+          {numbers.map((number) => (
+            <NumberChoiceRow
+              key={number.id}
+              number={number}
+              isChecked={numberIds.includes(number.id)}
+              onPress={() => toggleNumber(number.id)}
+            />
+          ))}
+        </SettingsGroup>
+      )}
       <Controller
         control={control}
         name="role"

@@ -6,7 +6,9 @@ import { OptionSheet } from "@/components/ui/option-sheet";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { showErrorToast, showToast } from "@/components/ui/toast";
+import { joinDetails } from "@/lib/format/text-direction";
 import { type Invite, useResendInvite, useRevokeInvite } from "@/lib/members/invites";
+import { useActiveNumbers } from "@/lib/numbers";
 
 function hasExpired(invite: Invite): boolean {
   return Date.parse(invite.expiresAt) <= Date.now();
@@ -14,9 +16,19 @@ function hasExpired(invite: Invite): boolean {
 
 export function InvitesGroup({ invites }: { invites: Invite[] }): ReactNode {
   const { t } = useTranslation("team");
+  const numbers = useActiveNumbers().data ?? [];
   const resendInvite = useResendInvite();
   const revokeInvite = useRevokeInvite();
   const [selectedInvite, setSelectedInvite] = useState<Invite | null>(null);
+
+  function describeInvite(invite: Invite): string {
+    if (hasExpired(invite)) return t("invites.expired");
+    // An invite in a cache that an earlier version stored has no `numberIds`.
+    const labels = numbers
+      .filter(({ id }) => invite.numberIds?.includes(id))
+      .map(({ label }) => label);
+    return joinDetails([t(`invites.pending.${invite.role}`), labels.join(", ")]);
+  }
 
   function reportResult(request: Promise<unknown>, successMessage: string): void {
     request.then(() => showToast(successMessage), showErrorToast);
@@ -31,7 +43,7 @@ export function InvitesGroup({ invites }: { invites: Invite[] }): ReactNode {
             key={invite.id}
             leading={<IconTile icon="mail" tone="neutral" shape="circle" size={40} />}
             label={invite.email}
-            detail={t(hasExpired(invite) ? "invites.expired" : `invites.pending.${invite.role}`)}
+            detail={describeInvite(invite)}
             onPress={() => setSelectedInvite(invite)}
           />
         ))}

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSaveNumber } from "@/components/numbers/use-save-number";
-import { ChoiceRow } from "@/components/ui/choice-row";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { DetailHeader } from "@/components/ui/detail-header";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -12,14 +11,14 @@ import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { showErrorToast } from "@/components/ui/toast";
-import { useCurrentUser, useWorkspace } from "@/lib/auth";
-import { formatPhoneNumber } from "@/lib/format/phone-number";
+import { useCurrentUser } from "@/lib/auth";
 import { type Member, useMembers } from "@/lib/members";
 import { useChangeRole } from "@/lib/members/mutations";
 import { type BusinessNumber, useActiveNumbers } from "@/lib/numbers";
 import { toggleSharing, useOptimisticNumber } from "@/lib/numbers/mutations";
 
 import { MemberSummary } from "./member-summary";
+import { NumberChoiceRow } from "./number-choice-row";
 import { RemoveMemberDialog } from "./remove-member-dialog";
 import { RoleChoices } from "./role-choices";
 
@@ -29,15 +28,11 @@ interface SharedNumberRowProps {
 }
 
 function SharedNumberRow({ storedNumber, memberId }: SharedNumberRowProps): ReactNode {
-  const { country } = useWorkspace();
   const number = useOptimisticNumber(storedNumber);
   const saveNumber = useSaveNumber(number.id);
   return (
-    <ChoiceRow
-      role="checkbox"
-      icon="number"
-      label={number.label}
-      detail={formatPhoneNumber(number.e164, country)}
+    <NumberChoiceRow
+      number={number}
       isChecked={number.sharedWith.includes(memberId)}
       onPress={() => saveNumber(toggleSharing(number, memberId))}
     />

@@ -68,6 +68,7 @@ export function buildInvite(overrides: Partial<Invite> = {}): Invite {
     id: "invite-1",
     email: "priya@harborplumbing.example",
     role: "member",
+    numberIds: [],
     workspaceName: WORKSPACE.name,
     inviterName: ALEX.name,
     createdAt: WORKSPACE.createdAt,

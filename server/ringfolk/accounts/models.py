@@ -1,4 +1,5 @@
 from django.conf import settings
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone as django_timezone
@@ -81,6 +82,8 @@ class Invite(UuidModel):
     invited_by = models.ForeignKey(User, models.CASCADE, related_name="+")
     email = models.EmailField(db_index=True)
     role = models.CharField(choices=Role.choices)
+    # The numbers to share on acceptance. Not a relation, because `numbers` is a higher layer.
+    number_ids = ArrayField(models.UUIDField(), default=list)
     expires_at = models.DateTimeField()
     created_at = models.DateTimeField(default=django_timezone.now)
     mailed_at = models.DateTimeField(null=True)

@@ -77,6 +77,12 @@ class SignInSerializer(ApiSerializer):
 class InviteCreateSerializer(ApiSerializer):
     email = EmailAddressField()
     role = serializers.ChoiceField(Role.choices, default=Role.MEMBER.value)
+    number_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        max_length=500,
+        required=False,
+        help_text="The numbers to share with the invitee on acceptance. None by default.",
+    )
 
 
 class InviteAcceptSerializer(ApiSerializer):
@@ -87,6 +93,7 @@ class InviteSerializer(ApiSerializer):
     id = serializers.UUIDField()
     email = serializers.CharField()
     role = serializers.ChoiceField(Role.choices)
+    number_ids = serializers.ListField(child=serializers.UUIDField())
     workspace_name = serializers.CharField(source="workspace.name")
     inviter_name = serializers.CharField(source="invited_by.name")
     created_at = serializers.DateTimeField()

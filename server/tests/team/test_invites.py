@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 from django.utils import timezone
@@ -87,3 +88,50 @@ def test_member_of_other_workspace_cannot_accept(admin_client, foreign_admin):
     invite_id = admin_client.post("/api/invites", {"email": foreign_admin.email}).json()["id"]
 
     assert_error(accept_invite(sign_in(foreign_admin.email), invite_id), 409, "already_in_workspace")
+
+
+@pytest.fixture
+def number_invite_id(admin_client, number):
+    return admin_client.post("/api/invites", {"email": EMAIL, "numberIds": [number.id]}).json()["id"]
+
+
+def list_number_ids_after_accepting(invite_id):
+    client = sign_in(EMAIL)
+    accept_invite(client, invite_id)
+    return [number["id"] for number in client.get("/api/numbers").json()["results"]]
+
+
+def test_accepting_shares_the_invited_numbers(number_invite_id, number):
+    assert list_number_ids_after_accepting(number_invite_id) == [str(number.id)]
+
+
+def test_accepting_keeps_a_number_shared_with_its_members(number_invite_id, number):
+    previous_user_ids = list(number.shared_with)
+
+    user = accept_invite(sign_in(EMAIL), number_invite_id).json()
+
+    number.refresh_from_db()
+    assert number.shared_with == [*previous_user_ids, UUID(user["id"])]
+
+
+@pytest.mark.usefixtures("number")
+def test_invite_without_numbers_shares_none(invite_id):
+    assert list_number_ids_after_accepting(invite_id) == []
+
+
+def test_resend_keeps_the_invited_numbers(number_invite_id, admin_client, number):
+    admin_client.post(f"/api/invites/{number_invite_id}/resend")
+
+    assert list_number_ids_after_accepting(number_invite_id) == [str(number.id)]
+
+
+def test_number_released_since_the_invite_is_not_shared(number_invite_id, admin_client, number):
+    admin_client.delete(f"/api/numbers/{number.id}")
+
+    assert list_number_ids_after_accepting(number_invite_id) == []
+
+
+def test_invite_rejects_a_number_of_another_workspace(foreign_admin, number):
+    response = sign_in(foreign_admin.email).post("/api/invites", {"email": EMAIL, "numberIds": [number.id]})
+
+    assert_error(response, 404, "not_found")

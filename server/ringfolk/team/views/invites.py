@@ -37,7 +37,7 @@ class InviteListView(APIView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(InviteCreateSerializer, request)
-        invite = send_invite(get_user(request), body["email"], body["role"])
+        invite = send_invite(get_user(request), body["email"], body["role"], body.get("number_ids", []))
         return Response(InviteSerializer(invite).data, 201)
 
 
@@ -57,7 +57,8 @@ class InviteResendView(APIView):
     def post(self, request: Request, invite_id: UUID) -> Response:
         admin = get_user(request)
         invite = get_workspace_invite(admin, invite_id)
-        return Response(InviteSerializer(send_invite(admin, invite.email, invite.role)).data)
+        renewed_invite = send_invite(admin, invite.email, invite.role, invite.number_ids)
+        return Response(InviteSerializer(renewed_invite).data)
 
 
 class ReceivedInviteListView(APIView):
