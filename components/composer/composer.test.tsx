@@ -16,7 +16,8 @@ import {
   buildThread,
   THREAD_ID,
 } from "@/test/factories/threads";
-import { createPictureFile } from "@/test/fakes/image-manipulator";
+import { createFile, createPictureFile } from "@/test/fakes/image-manipulator";
+import { fileSizesByUri } from "@/test/fakes/in-memory-file-system";
 import { chooseSelectValue } from "@/test/pickers";
 import {
   mockThread,
@@ -180,6 +181,33 @@ describe("pictures", () => {
     );
   });
 
+  it("can be sent after a restart that purged the picker's file", async () => {
+    apiMock.onPost("/media").reply(201, { key: "media-1" });
+    const pickedUri = createPictureFile();
+    await renderComposer();
+    await attachPictures([pickedUri]);
+    screen.unmount();
+    fileSizesByUri.delete(pickedUri);
+
+    await renderComposer();
+    await pressButton("Send");
+
+    await waitFor(() =>
+      expect(getRequestBodies("post", SEND_PATH)).toMatchObject([{ mediaKeys: ["media-1"] }]),
+    );
+  });
+
+  it("leave no file behind when they are removed", async () => {
+    const pickedUri = createPictureFile();
+    const expectedUris = [...fileSizesByUri.keys()];
+    await renderComposer();
+    await attachPictures([pickedUri]);
+
+    await pressButton("Remove picture 1");
+
+    expect([...fileSizesByUri.keys()]).toEqual(expectedUris);
+  });
+
   it("block the send when there are 11", async () => {
     await renderComposer();
     await attachPictures(Array.from({ length: 11 }, () => createPictureFile()));
@@ -190,7 +218,7 @@ describe("pictures", () => {
 
   it("stay in the draft when one is unreadable", async () => {
     await renderComposer();
-    await attachPictures(["file:///cache/corrupt.jpg"]);
+    await attachPictures([createFile()]);
     await pressButton("Send");
     expect(await screen.findByText(/can’t be read/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Remove picture 1" })).toBeOnTheScreen();

@@ -1,16 +1,16 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
+import { LocalPicture } from "@/components/thread/local-picture";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
 import { getHitSlop } from "@/constants/layout";
-import type { PickedPicture } from "@/lib/pictures";
+import type { DraftPicture } from "@/lib/threads/drafts";
 
 interface DraftPicturesProps {
-  pictures: PickedPicture[];
-  onRemove: (picture: PickedPicture) => void;
+  pictures: DraftPicture[];
+  onRemove: (picture: DraftPicture) => void;
 }
 
 export function DraftPictures({ pictures, onRemove }: DraftPicturesProps): ReactElement {
@@ -25,13 +25,12 @@ export function DraftPictures({ pictures, onRemove }: DraftPicturesProps): React
     >
       {pictures.map((picture, index) => (
         <View key={picture.id} className="size-[72px] overflow-hidden rounded-field bg-fill">
-          <Image
-            source={picture.uri}
-            accessibilityLabel={t("attachment.picture", {
+          <LocalPicture
+            attachmentId={picture.id}
+            label={t("attachment.picture", {
               index: index + 1,
               count: pictures.length,
             })}
-            style={StyleSheet.absoluteFill}
           />
           <Pressable
             aria-label={t("composer.removePicture", { index: index + 1 })}

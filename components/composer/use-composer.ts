@@ -3,7 +3,12 @@ import { useCallback, useRef, useState } from "react";
 import { type PickedPicture, PictureError, useIncomingPictures } from "@/lib/pictures";
 import { playHaptic } from "@/lib/platform/haptics";
 import { findDraftProblem, isDraftEmpty } from "@/lib/threads/draft-validation";
-import { getDraft, updateDraft } from "@/lib/threads/drafts";
+import {
+  addDraftPictures,
+  type DraftPicture,
+  getDraft,
+  removeDraftPictures,
+} from "@/lib/threads/drafts";
 import { type Destination, sendDraft } from "@/lib/threads/send-draft";
 
 export type ComposerErrorCode = PictureError["code"] | "unknown";
@@ -20,7 +25,7 @@ interface ComposerActions {
   isSending: boolean;
   submitDraft: () => Promise<void>;
   addPictures: (choosePictures: () => Promise<PickedPicture[]>) => Promise<void>;
-  removePicture: (picture: PickedPicture) => void;
+  removePicture: (picture: DraftPicture) => void;
 }
 
 function getErrorCode(error: unknown): ComposerErrorCode {
@@ -37,12 +42,13 @@ export function useComposer({
   // State would let a second press through before the next render.
   const isSendingRef = useRef(false);
 
+  const reportError = useCallback((error: unknown) => setErrorCode(getErrorCode(error)), []);
   const appendPictures = useCallback(
     (pictures: PickedPicture[]) => {
       setErrorCode(null);
-      updateDraft(draftKey, { pictures: [...getDraft(draftKey).pictures, ...pictures] });
+      return addDraftPictures(draftKey, pictures).catch(reportError);
     },
-    [draftKey],
+    [draftKey, reportError],
   );
   useIncomingPictures(appendPictures);
 
@@ -60,7 +66,7 @@ export function useComposer({
       playHaptic("impact");
       onQueued?.();
     } catch (error) {
-      setErrorCode(getErrorCode(error));
+      reportError(error);
     } finally {
       isSendingRef.current = false;
       setIsSending(false);
@@ -71,12 +77,10 @@ export function useComposer({
     errorCode,
     isSending,
     submitDraft,
-    addPictures: (choosePictures) =>
-      choosePictures().then(appendPictures, (error) => setErrorCode(getErrorCode(error))),
+    addPictures: (choosePictures) => choosePictures().then(appendPictures, reportError),
     removePicture: (picture) => {
       setErrorCode(null);
-      const pictures = getDraft(draftKey).pictures.filter((other) => other !== picture);
-      updateDraft(draftKey, { pictures });
+      removeDraftPictures(draftKey, [picture]).catch(reportError);
     },
   };
 }

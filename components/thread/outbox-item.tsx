@@ -1,7 +1,6 @@
-import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Icon } from "@/components/ui/icon";
@@ -11,30 +10,14 @@ import { Text } from "@/components/ui/text";
 import { showErrorToast } from "@/components/ui/toast";
 import { getHitSlop } from "@/constants/layout";
 import { formatTime } from "@/lib/format/date";
-import {
-  type OutboxEntry,
-  removeEntry,
-  retryEntry,
-  useAttachmentUri,
-  useUploadFraction,
-} from "@/lib/outbox";
+import { type OutboxEntry, removeEntry, retryEntry, useUploadFraction } from "@/lib/outbox";
 import { useIsOnline } from "@/lib/query";
 
 import { Bubble } from "./bubble";
 import { NoteCard } from "./note-card";
+import { LocalPicture } from "./local-picture";
 import { PictureGrid } from "./picture-grid";
 import { SendFailure } from "./send-failure";
-
-function LocalPicture({
-  attachmentId,
-  label,
-}: {
-  attachmentId: string;
-  label: string;
-}): ReactElement {
-  const uri = useAttachmentUri(attachmentId);
-  return <Image source={uri} accessibilityLabel={label} style={StyleSheet.absoluteFill} />;
-}
 
 function QueuedFooter({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation("thread");

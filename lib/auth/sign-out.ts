@@ -10,7 +10,7 @@ import { useSessionStore } from "./session-store";
 /** Signs out at the user's request. Unlike a 401, it also discards their unsent messages and drafts. */
 export async function signOutAndDiscardOutbox(): Promise<void> {
   await clearOutbox();
-  clearDrafts();
+  await clearDrafts();
   await signOut();
 }
 

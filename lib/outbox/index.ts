@@ -1,3 +1,4 @@
+export { deleteAttachmentFile, loadAttachmentUri, saveAttachmentFile } from "./attachment-files";
 export { useAttachmentUri, useOutboxEntries, useUnsentCount, useUploadFraction } from "./hooks";
 export { startOutboxSender } from "./outbox-sender";
 export {

@@ -2,14 +2,20 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import { deleteAttachmentFile, saveAttachmentFile } from "@/lib/outbox";
 import type { PickedPicture } from "@/lib/pictures";
 
 export type DraftType = "message" | "note";
 
+/** `id` names the picture's attachment file. */
+export interface DraftPicture {
+  id: string;
+}
+
 export interface Draft {
   type: DraftType;
   body: string;
-  pictures: PickedPicture[];
+  pictures: DraftPicture[];
 }
 
 interface DraftState {
@@ -19,11 +25,12 @@ interface DraftState {
 
 const EMPTY_DRAFT: Draft = { type: "message", body: "", pictures: [] };
 
-/** The pictures are the picker's temporary files, which do not outlive the process. */
-function omitPictures({ drafts }: DraftState): DraftState {
-  const entries = Object.entries(drafts)
-    .filter(([, draft]) => draft.body !== "")
-    .map(([key, draft]) => [key, { ...draft, pictures: [] }]);
+function isDraftUnused({ body, pictures }: Draft): boolean {
+  return body === "" && pictures.length === 0;
+}
+
+function omitUnusedDrafts({ drafts }: DraftState): DraftState {
+  const entries = Object.entries(drafts).filter(([, draft]) => !isDraftUnused(draft));
   return { drafts: Object.fromEntries(entries) };
 }
 
@@ -31,7 +38,7 @@ const useDraftStore = create<DraftState>()(
   persist(() => ({ drafts: {} }), {
     name: "drafts",
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: omitPictures,
+    partialize: omitUnusedDrafts,
     // The stored drafts replace, rather than join, those of the previous user.
     merge: (storedState) => (storedState as DraftState | undefined) ?? { drafts: {} },
     skipHydration: true,
@@ -43,9 +50,15 @@ export async function loadDrafts(userId: string): Promise<void> {
   await useDraftStore.persist.rehydrate();
 }
 
-export function clearDrafts(): void {
+async function deletePictureFiles(pictures: DraftPicture[]): Promise<void> {
+  await Promise.all(pictures.map(({ id }) => deleteAttachmentFile(id)));
+}
+
+export async function clearDrafts(): Promise<void> {
+  const { drafts } = useDraftStore.getState();
   useDraftStore.setState({ drafts: {} });
   useDraftStore.persist.clearStorage();
+  await deletePictureFiles(Object.values(drafts).flatMap(({ pictures }) => pictures));
 }
 
 export function getDraft(key: string): Draft {
@@ -61,10 +74,24 @@ export function updateDraft(key: string, changes: Partial<Draft>): void {
   useDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
 }
 
+/** Copies the picker's temporary files, which do not outlive the process, and attaches the copies. */
+export async function addDraftPictures(key: string, pictures: PickedPicture[]): Promise<void> {
+  await Promise.all(pictures.map(({ id, uri }) => saveAttachmentFile(id, uri)));
+  updateDraft(key, {
+    pictures: [...getDraft(key).pictures, ...pictures.map(({ id }) => ({ id }))],
+  });
+}
+
+export async function removeDraftPictures(key: string, pictures: DraftPicture[]): Promise<void> {
+  updateDraft(key, {
+    pictures: getDraft(key).pictures.filter((other) => !pictures.includes(other)),
+  });
+  await deletePictureFiles(pictures);
+}
+
 /** Moves a draft unless that would overwrite another. */
 export function moveDraft(sourceKey: string, targetKey: string): void {
-  const target = getDraft(targetKey);
-  if (target.body !== "" || target.pictures.length > 0) return;
+  if (!isDraftUnused(getDraft(targetKey))) return;
   updateDraft(targetKey, getDraft(sourceKey));
   updateDraft(sourceKey, EMPTY_DRAFT);
 }

@@ -1,11 +1,18 @@
-import { enqueueEntry } from "@/lib/outbox";
-import { shrinkPictures } from "@/lib/pictures";
+import { enqueueEntry, loadAttachmentUri } from "@/lib/outbox";
+import { type PickedPicture, PictureError, shrinkPictures } from "@/lib/pictures";
 
-import { getDraft, updateDraft } from "./drafts";
+import { type DraftPicture, getDraft, removeDraftPictures, updateDraft } from "./drafts";
 import type { ThreadAddress } from "./types";
 
 export interface Destination extends ThreadAddress {
   threadId: string | null;
+}
+
+async function loadPicture({ id }: DraftPicture): Promise<PickedPicture> {
+  const uri = await loadAttachmentUri(id);
+  if (uri === null)
+    throw new PictureError("picture_unreadable", `Attachment file ${id} is missing`);
+  return { id, uri };
 }
 
 /**
@@ -14,12 +21,12 @@ export interface Destination extends ThreadAddress {
  */
 export async function sendDraft(draftKey: string, destination: Destination): Promise<void> {
   const { type, body, pictures } = getDraft(draftKey);
-  const shrunkPictures = await shrinkPictures(pictures);
+  const shrunkPictures = await shrinkPictures(await Promise.all(pictures.map(loadPicture)));
   await enqueueEntry({ ...destination, type, body: body.trim(), pictures: shrunkPictures });
 
   const laterDraft = getDraft(draftKey);
   updateDraft(draftKey, {
     body: laterDraft.body.startsWith(body) ? laterDraft.body.slice(body.length) : laterDraft.body,
-    pictures: laterDraft.pictures.filter((picture) => !pictures.includes(picture)),
   });
+  await removeDraftPictures(draftKey, pictures);
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { fileSizesByUri } from "./in-memory-file-system";
+import { fileSizesByUri, originalUrisByUri } from "./in-memory-file-system";
 
 interface FakeImage {
   width: number;
@@ -11,9 +11,16 @@ interface FakeImage {
 
 const imagesByUri = new Map<string, FakeImage>();
 
-/** Registers a decodable picture and returns its URI. Any other URI fails to decode. */
-export function createPictureFile(overrides: Partial<FakeImage> = {}): string {
+/** Creates a file that is not a decodable picture, and returns its URI. */
+export function createFile(): string {
   const uri = `file:///cache/${randomUUID()}.heic`;
+  fileSizesByUri.set(uri, 1);
+  return uri;
+}
+
+/** Creates a decodable picture and returns its URI. */
+export function createPictureFile(overrides: Partial<FakeImage> = {}): string {
+  const uri = createFile();
   imagesByUri.set(uri, { width: 4_000, height: 3_000, bytesPerPixel: 0.2, ...overrides });
   return uri;
 }
@@ -35,7 +42,10 @@ export const SaveFormat = { JPEG: "jpeg" };
 
 export const ImageManipulator = {
   manipulate(source: string | FakeImage): object {
-    let image = typeof source === "string" ? imagesByUri.get(source) : source;
+    let image =
+      typeof source === "string"
+        ? imagesByUri.get(originalUrisByUri.get(source) ?? source)
+        : source;
     return {
       release: () => {},
       resize: ({ width, height = 0 }: Partial<FakeImage>) => {

@@ -1,5 +1,7 @@
 /** The part of expo-file-system that the app uses, over a map from URI to size in bytes. */
 export const fileSizesByUri = new Map<string, number>();
+/** The original file of each copy, which stands for its content. */
+export const originalUrisByUri = new Map<string, string>();
 
 type PathSegment = string | { uri: string };
 
@@ -57,6 +59,7 @@ export class File {
   copy(destination: File): void {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     fileSizesByUri.set(destination.uri, this.size);
+    originalUrisByUri.set(destination.uri, originalUrisByUri.get(this.uri) ?? this.uri);
   }
 
   delete(): void {
