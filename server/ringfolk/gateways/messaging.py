@@ -96,6 +96,8 @@ class InboundMessage:
     # None where the protocol has no id. Such a message cannot be deduplicated.
     provider_id: str | None = None
     attachments: tuple[Attachment, ...] = ()
+    # The members of `to_addresses` that get their own copy from the carrier, with another provider id.
+    display_only_addresses: tuple[str, ...] = ()
 
 
 @dataclass(frozen=True)

@@ -61,7 +61,8 @@ def clean_identifier(text: str) -> str:
 def receive_message(inbound: InboundMessage) -> list[Message]:
     """Store a copy for each business number among the recipients. Return the copies, new or not."""
     recipients = [clean_identifier(address) for address in inbound.to_addresses]
-    numbers = _find_recipient_numbers(recipients)
+    destinations = [address for address in recipients if address not in inbound.display_only_addresses]
+    numbers = _find_recipient_numbers(destinations) or _find_recipient_numbers(recipients)
     if not numbers:
         logger.warning("No active number is among the recipients %s of an inbound message.", recipients)
     return [_receive_on_number(number, inbound, recipients) for number in numbers]

@@ -1,7 +1,6 @@
 """Submits picture messages and group texts to the carrier's MMSC."""
 
 import email.policy
-import mimetypes
 import uuid
 from collections.abc import Iterator
 from email.message import EmailMessage, MIMEPart
@@ -18,6 +17,7 @@ from ringfolk.gateways.messaging import (
     UnconfirmedSendError,
 )
 from ringfolk.gateways.mm7.config import Authentication, GroupMode, Mm7Config
+from ringfolk.gateways.mm7.content import build_content
 from ringfolk.gateways.mm7.soap import (
     InvalidMm7Error,
     add_element,
@@ -30,9 +30,12 @@ from ringfolk.gateways.mm7.soap import (
 SOAP_CONTENT_ID = "soap@ringfolk"
 MESSAGE_CONTENT_ID = "content@ringfolk"
 
-# TS 23.140, section 8.7.8.3: 1xxx is success, 3xxx a server error, and 4006 "service unavailable".
+# TS 23.140 defines the codes up to x008, and Sinch adds 2400, 3100 and 3500.
 SUCCESS_STATUS_PREFIX = "1"
-TEMPORARY_STATUS_CODES = {"3000", "3001", "4006"}
+# Server error, throughput exceeded, and service unavailable. 3001 is permanent: a blocked number at Sinch.
+TEMPORARY_STATUS_CODES = {"3000", "3100", "4006"}
+# The MMSC's own request to the mobile network timed out, so the recipient may have the message.
+UPSTREAM_TIMEOUT_STATUS_CODE = "3500"
 TEMPORARY_HTTP_STATUSES = {
     HTTPStatus.REQUEST_TIMEOUT,
     HTTPStatus.TOO_MANY_REQUESTS,
@@ -42,6 +45,7 @@ FAILURE_REASONS_BY_STATUS_CODE = {
     "2002": FailureReason.INVALID_DESTINATION,
     "2003": FailureReason.INVALID_DESTINATION,
     "2004": FailureReason.UNSUPPORTED,
+    "2400": FailureReason.TOO_LARGE,
     "3003": FailureReason.UNSUPPORTED,
 }
 
@@ -107,35 +111,15 @@ def build_multipart_body(envelope: bytes, message: OutboundMms) -> tuple[str, by
         envelope, "text", "xml", cte="binary", cid=f"<{SOAP_CONTENT_ID}>", params={"charset": "utf-8"}
     )
 
-    content = MIMEPart()
-    content.make_mixed()
-    content["Content-ID"] = f"<{MESSAGE_CONTENT_ID}>"
-    for index, attachment in enumerate(message.attachments, start=1):
-        # The upload's own file name is omitted, because it is not meant for the customer.
-        extension = mimetypes.guess_extension(attachment.mime) or ""
-        content.attach(
-            create_content_part(attachment.content, attachment.mime, f"attachment{index}{extension}")
-        )
-    if message.body:
-        content.attach(create_content_part(message.body.encode(), "text/plain", "text.txt", charset="utf-8"))
-
     boundary = uuid.uuid4().hex
     content_type = f'multipart/related; type="text/xml"; start="<{SOAP_CONTENT_ID}>"; boundary="{boundary}"'
     container = EmailMessage()
     container["Content-Type"] = content_type
-    container.set_payload([soap_part, content])
+    container.set_payload([soap_part, build_content(message, MESSAGE_CONTENT_ID)])
     _, _, body = container.as_bytes(policy=email.policy.HTTP.clone(max_line_length=998)).partition(
         b"\r\n\r\n"
     )
     return content_type, body
-
-
-def create_content_part(content: bytes, mime: str, filename: str, **params: str) -> MIMEPart:
-    maintype, _, subtype = mime.partition("/")
-    part = MIMEPart()
-    part.set_content(content, maintype, subtype, cid=f"<{filename}>", params={**params, "name": filename})
-    part["Content-Location"] = filename
-    return part
 
 
 def parse_submit_response(response: httpx.Response) -> str:
@@ -155,6 +139,8 @@ def parse_submit_response(response: httpx.Response) -> str:
     description = f"SubmitReq failed with status {status_code}: {get_text(operation, './/{*}StatusText')}"
     if status_code in TEMPORARY_STATUS_CODES or response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
         raise RetryableSendError(description, retry_after_seconds=get_retry_after_seconds(response))
+    if status_code == UPSTREAM_TIMEOUT_STATUS_CODE:
+        raise UnconfirmedSendError(description)
     reason = FAILURE_REASONS_BY_STATUS_CODE.get(status_code, FailureReason.REJECTED)
     raise PermanentSendError(description, reason=reason)
 

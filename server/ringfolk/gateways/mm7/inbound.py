@@ -1,7 +1,6 @@
 """Handles the requests that the carrier's MMSC sends: messages and delivery reports."""
 
 import base64
-import codecs
 import hashlib
 import hmac
 import logging
@@ -22,6 +21,7 @@ from ringfolk.gateways.messaging import (
 )
 from ringfolk.gateways.mm7.config import Mm7Config
 from ringfolk.gateways.mm7.soap import (
+    SMIL_MIME,
     XML_CONTENT_TYPE,
     Envelope,
     InvalidMm7Error,
@@ -30,6 +30,7 @@ from ringfolk.gateways.mm7.soap import (
     create_status_response,
     get_part_content,
     get_text,
+    has_byte_order_mark,
     parse_envelope,
     serialize_envelope,
 )
@@ -57,9 +58,9 @@ FAILURE_REASONS_BY_STATUS = {
     "unrecognized": FailureReason.UNSUPPORTED,
     "notsupported": FailureReason.UNSUPPORTED,
 }
-# Phones insert these when the sender wrote no subject.
-PLACEHOLDER_SUBJECTS = {"nosubject", "no subject"}
-LAYOUT_MIME = "application/smil"
+# Phones and MMSCs insert these when the sender wrote no subject.
+PLACEHOLDER_SUBJECTS = {"nosubject", "no subject", "(no subject)"}
+XML_TRUE_VALUES = {"true", "1"}
 UTF_16_CHARSETS = {"iso-10646-ucs-2", "ucs-2", "utf-16"}
 
 
@@ -126,7 +127,7 @@ def translate_message(envelope: Envelope) -> InboundMessage:
     for part in envelope.content_parts:
         if (text := decode_text_part(part)) is not None:
             texts.append(text)
-        elif part.get_content_type() != LAYOUT_MIME:
+        elif part.get_content_type() != SMIL_MIME:
             filename = part.get_filename() or str(part.get("Content-Location", ""))
             attachments.append(Attachment(part.get_content_type(), get_part_content(part), filename))
 
@@ -137,6 +138,7 @@ def translate_message(envelope: Envelope) -> InboundMessage:
         received_at=datetime.now(UTC),
         provider_id=derive_provider_id(envelope, senders[0]),
         attachments=tuple(attachments),
+        display_only_addresses=find_display_only_addresses(operation),
     )
 
 
@@ -147,8 +149,7 @@ def decode_text_part(part: Message) -> str | None:
     content, charset = get_part_content(part), part.get_content_charset("utf-8")
     if charset in UTF_16_CHARSETS:
         # RFC 2781: text without a byte order mark is big-endian.
-        has_byte_order_mark = content.startswith((codecs.BOM_UTF16_BE, codecs.BOM_UTF16_LE))
-        charset = "utf-16" if has_byte_order_mark else "utf-16-be"
+        charset = "utf-16" if has_byte_order_mark(content) else "utf-16-be"
     try:
         return content.decode(charset, errors="replace")
     except (LookupError, ValueError):
@@ -179,6 +180,16 @@ def translate_report(operation: Element) -> DeliveryReceipt | None:
             provider_id, ReceiptStatus.FAILED, FAILURE_REASONS_BY_STATUS[status], to_address
         )
     return None
+
+
+def find_display_only_addresses(operation: Element) -> tuple[str, ...]:
+    elements = operation.findall("{*}Recipients//*[@displayOnly]")
+    return tuple(
+        address
+        for element in elements
+        if element.get("displayOnly") in XML_TRUE_VALUES
+        for address in find_addresses(element)
+    )
 
 
 def find_addresses(parent: Element | None) -> tuple[str, ...]:

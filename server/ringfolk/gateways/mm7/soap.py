@@ -1,5 +1,6 @@
 """Reads and writes MM7's SOAP envelopes and the MIME container that carries them."""
 
+import codecs
 import email
 import email.policy
 from dataclasses import dataclass
@@ -18,6 +19,7 @@ MM7_NAMESPACES = {
     Mm7Version.RELEASE_6: f"{SCHEMA_BASE_URL}/REL-6-MM7-1-4",
 }
 XML_CONTENT_TYPE = "text/xml; charset=utf-8"
+SMIL_MIME = "application/smil"
 CRLF_POLICY = email.policy.compat32.clone(linesep="\r\n")
 
 
@@ -61,7 +63,7 @@ def parse_envelope(content_type: str, body: bytes) -> Envelope:
 
     start_id = str(container.get_param("start", "")).strip("<>")
     soap_part = next((part for part in parts if start_id and get_content_id(part) == start_id), parts[0])
-    document = parse_xml(get_part_content(soap_part))
+    document = parse_xml(get_part_content(soap_part), soap_part.get_content_charset())
     operation = document.find("{*}Body/*")
     if operation is None:
         raise InvalidMm7Error("The SOAP body is missing or empty")
@@ -73,7 +75,8 @@ def parse_envelope(content_type: str, body: bytes) -> Envelope:
 
 
 def list_leaf_parts(part: Message) -> list[Message]:
-    if part.get_content_maintype() != "multipart":
+    # Sinch labels a delivery report as multipart/related, without a boundary or any MIME framing.
+    if part.get_content_maintype() != "multipart" or part.get_boundary() is None:
         return [part]
     # A missing closing boundary means a truncated body, which must not be acknowledged.
     if part.defects:
@@ -85,13 +88,22 @@ def get_child_parts(part: Message) -> list[Message]:
     return [child for child in part.get_payload() if isinstance(child, Message)]
 
 
-def parse_xml(document: bytes) -> Element:
+def parse_xml(document: bytes, charset: str | None) -> Element:
+    """A byte order mark overrides `charset`, which overrides the XML declaration (RFC 7303).
+
+    Vibes declares UTF-16 in documents that it sends and labels as UTF-8.
+    """
     try:
-        root: Element = SafeElementTree.fromstring(document.lstrip(), forbid_dtd=True)
+        source = document.decode(charset) if charset and not has_byte_order_mark(document) else document
+        root: Element = SafeElementTree.fromstring(source.lstrip(), forbid_dtd=True)
     # defusedxml's errors and unsupported encodings are ValueErrors; unknown ones are LookupErrors.
     except (ParseError, ValueError, LookupError) as error:
         raise InvalidMm7Error(f"Invalid XML: {error}") from error
     return root
+
+
+def has_byte_order_mark(content: bytes) -> bool:
+    return content.startswith((codecs.BOM_UTF8, codecs.BOM_UTF16_BE, codecs.BOM_UTF16_LE))
 
 
 def get_content_id(part: Message) -> str:

@@ -18,6 +18,10 @@ class MessageIdFormat(StrEnum):
 
     IDENTICAL = "identical"
     HEX_TO_DECIMAL = "hex_to_decimal"
+    DECIMAL_TO_HEX = "decimal_to_hex"
+    # The same number in both, but with other leading zeros or letter case.
+    HEX = "hex"
+    DECIMAL = "decimal"
 
 
 @dataclass(frozen=True)

@@ -20,14 +20,15 @@ from ringfolk.gateways.smpp.pdus import Delivery, InvalidPduError, decode_c_stri
 InboundEvent = InboundMessage | InboundSegment | DeliveryReceipt
 
 ESM_MESSAGE_TYPE_MASK = 0x3C
-ESM_DELIVERY_RECEIPT = 0x04
+# Delivery receipt, delivery acknowledgement and intermediate notification. Each can have a final state.
+ESM_RECEIPT_TYPES = {0x04, 0x08, 0x20}
 ESM_USER_DATA_HEADER = 0x40
 MIN_INTERNATIONAL_DIGIT_COUNT = 8
 
 # Information element id to length: concatenation with an 8-bit and with a 16-bit reference.
 CONCATENATION_ELEMENT_LENGTHS = {0x00: 3, 0x08: 4}
 
-# SMPP 3.4, section 5.2.28 and appendix B. The remaining states are not final.
+# SMPP 3.4, section 5.2.28 and appendix B. The remaining states do not say whether the text arrived.
 STATES_BY_CODE = {2: "DELIVRD", 3: "EXPIRED", 4: "DELETED", 5: "UNDELIV", 8: "REJECTD"}
 FAILURE_REASONS_BY_STATE = {
     "EXPIRED": FailureReason.EXPIRED,
@@ -35,6 +36,14 @@ FAILURE_REASONS_BY_STATE = {
     "UNDELIV": FailureReason.UNREACHABLE,
     "REJECTD": FailureReason.REJECTED,
     "FAILED": FailureReason.REJECTED,
+}
+# The bases of the id in submit_sm_resp and in a receipt's text. None compares the ids as strings.
+MESSAGE_ID_BASES = {
+    MessageIdFormat.IDENTICAL: (None, None),
+    MessageIdFormat.HEX_TO_DECIMAL: (16, 10),
+    MessageIdFormat.DECIMAL_TO_HEX: (10, 16),
+    MessageIdFormat.HEX: (16, 16),
+    MessageIdFormat.DECIMAL: (10, 10),
 }
 
 
@@ -48,7 +57,7 @@ class Concatenation:
 def translate_delivery(delivery: Delivery, config: SmppConfig, received_at: datetime) -> InboundEvent | None:
     """Return None for a delivery that needs no action, such as an intermediate status."""
     message_type = delivery.esm_class & ESM_MESSAGE_TYPE_MASK
-    if message_type == ESM_DELIVERY_RECEIPT:
+    if message_type in ESM_RECEIPT_TYPES:
         return translate_receipt(delivery, config.message_id_format)
     if message_type:
         return None
@@ -117,12 +126,12 @@ def translate_receipt(delivery: Delivery, id_format: MessageIdFormat) -> Deliver
     fields = {name.lower(): value for name, value in re.findall(r"(\w+):([!-~]+)", fields_text)}
 
     option_id = decode_c_string(delivery.options.get("receipted_message_id", b""))
-    if id_format == MessageIdFormat.HEX_TO_DECIMAL:
-        provider_id = (
-            fields["id"].lstrip("0") if "id" in fields else normalize_message_id(option_id, id_format)
-        )
+    _, text_base = MESSAGE_ID_BASES[id_format]
+    text_id = convert_to_decimal(fields.get("id", ""), text_base)
+    if id_format == MessageIdFormat.IDENTICAL:
+        provider_id = option_id or text_id
     else:
-        provider_id = option_id or fields.get("id", "")
+        provider_id = text_id or normalize_message_id(option_id, id_format)
     if not provider_id:
         raise InvalidPduError("The receipt has neither receipted_message_id nor an id field")
 
@@ -136,7 +145,14 @@ def translate_receipt(delivery: Delivery, id_format: MessageIdFormat) -> Deliver
 
 
 def normalize_message_id(message_id: str, id_format: MessageIdFormat) -> str:
-    """Convert the id of submit_sm_resp to the form that the carrier's receipts use."""
-    if id_format == MessageIdFormat.HEX_TO_DECIMAL and re.fullmatch(r"[0-9A-Fa-f]{1,64}", message_id):
-        return str(int(message_id, 16))
-    return message_id
+    """Convert the id of submit_sm_resp or receipted_message_id to the form that is stored."""
+    response_base, _ = MESSAGE_ID_BASES[id_format]
+    return convert_to_decimal(message_id, response_base)
+
+
+def convert_to_decimal(message_id: str, base: int | None) -> str:
+    """An id that is not a number in `base` stays as it is."""
+    try:
+        return message_id if base is None else str(int(message_id, base))
+    except ValueError:
+        return message_id

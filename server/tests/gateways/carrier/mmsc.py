@@ -125,6 +125,7 @@ class SubmitRequest:
         contents = [
             (headers["content-type"].split(";")[0], base64.b64decode(content))
             for headers, content in self.parse_parts()[1]
+            if not headers["content-type"].startswith("application/smil")
         ]
         return Submission(
             from_e164=f"+{self.get_text('Number')}",

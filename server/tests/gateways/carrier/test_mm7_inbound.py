@@ -16,6 +16,7 @@ from tests.gateways.carrier.mmsc import (
     build_report,
 )
 from tests.messaging.helpers import CUSTOMER_E164, OTHER_CUSTOMER_E164
+from tests.numbers.factories import PhoneNumberFactory
 
 HELLO_PARTS = [("text/plain", b"Hello")]
 HELLO_REQUEST = build_deliver_request(HELLO_PARTS)
@@ -62,7 +63,24 @@ def test_group_text_opens_the_group_thread(number):
     assert Message.objects.get().thread.counterpart_e164s == [CUSTOMER_E164, OTHER_CUSTOMER_E164]
 
 
-@pytest.mark.parametrize(("subject", "expected_body"), [("Leak", "Leak\nHello"), ("NoSubject", "Hello")])
+def test_two_business_numbers_of_a_group_each_store_their_own_copy(number):
+    other_number = PhoneNumberFactory(workspace=number.workspace)
+
+    for index, (to, cc) in enumerate([(number, other_number), (other_number, number)]):
+        post_mm7_request(build_deliver_request(HELLO_PARTS, to=[to.e164], cc=[cc.e164], transaction_id=index))
+
+    assert sorted(Message.objects.values_list("number_id", flat=True)) == sorted([number.id, other_number.id])
+
+
+def test_message_is_stored_if_its_only_business_number_is_display_only(number):
+    post_mm7_request(build_deliver_request(HELLO_PARTS, to=[OTHER_CUSTOMER_E164], cc=[number.e164]))
+
+    assert Message.objects.get().number_id == number.id
+
+
+@pytest.mark.parametrize(
+    ("subject", "expected_body"), [("Leak", "Leak\nHello"), ("NoSubject", "Hello"), ("(no subject)", "Hello")]
+)
 def test_subject_precedes_the_text(subject, expected_body):
     _, [message] = handle_request(build_deliver_request(HELLO_PARTS, subject=subject))
 
@@ -99,6 +117,28 @@ def test_failed_report_has_a_reason():
     assert events == [DeliveryReceipt("mms-1", ReceiptStatus.FAILED, FailureReason.EXPIRED, "12125550142")]
 
 
+def test_report_may_be_labelled_multipart_without_a_boundary():
+    _, [receipt] = handle_request(build_report("mms-1", "Retrieved"), 'multipart/related; type="text/xml";')
+
+    assert receipt.provider_id == "mms-1"
+
+
+def test_charset_parameter_overrides_the_xml_declaration():
+    body = build_report("mms-é", "Retrieved").replace(b"UTF-8", b"utf-16")
+
+    _, [receipt] = handle_request(body, "text/xml; charset=utf-8")
+
+    assert receipt.provider_id == "mms-é"
+
+
+def test_byte_order_mark_overrides_the_charset_parameter():
+    body = build_report("mms-é", "Retrieved").decode().replace("UTF-8", "utf-16").encode("utf-16")
+
+    _, [receipt] = handle_request(body, "text/xml; charset=utf-8")
+
+    assert receipt.provider_id == "mms-é"
+
+
 def test_storage_failure_asks_the_carrier_to_retry():
     response, _ = handle_request(HELLO_REQUEST, failure_count=1)
 
@@ -116,8 +156,9 @@ def test_storage_failure_asks_the_carrier_to_retry():
     ],
     ids=["entity", "no_message_id", "empty", "unsupported", "no_addresses"],
 )
-def test_invalid_document_is_refused(body):
-    response, events = handle_request(body, "text/xml")
+@pytest.mark.parametrize("content_type", ["text/xml", "text/xml; charset=utf-8"])
+def test_invalid_document_is_refused(body, content_type):
+    response, events = handle_request(body, content_type)
 
     assert (response.status_code, events) == (400, [])
 

@@ -1,5 +1,6 @@
 import base64
 from dataclasses import replace
+from xml.dom import minidom
 
 import pytest
 
@@ -13,7 +14,7 @@ from ringfolk.gateways.messaging import (
     UnconfirmedSendError,
 )
 from tests.gateways.carrier.helpers import post_mm7_request
-from tests.gateways.carrier.mmsc import build_fault, build_report
+from tests.gateways.carrier.mmsc import build_fault, build_report, split_parts
 from tests.gateways.messaging_contract import Submission
 from tests.messaging.helpers import (
     BUSINESS_E164,
@@ -39,6 +40,34 @@ def test_text_and_binary_content_arrive_unchanged(mmsc):
     send_mms(replace(GROUP_MESSAGE, attachments=(Attachment("image/jpeg", content),)))
 
     assert mmsc.list_submissions() == [Submission(BUSINESS_E164, RECIPIENTS, GROUP_MESSAGE.body, (content,))]
+
+
+def test_presentation_has_a_slide_for_each_picture_and_then_the_text(mmsc):
+    attachments = tuple(
+        Attachment(mime, b"content") for mime in ["image/png", "application/pdf", "image/gif"]
+    )
+
+    send_mms(replace(GROUP_MESSAGE, attachments=attachments))
+
+    (_, smil), *parts = mmsc.requests[0].parse_parts()[1]
+    mimes = {headers["content-location"]: headers["content-type"].split(";")[0] for headers, _ in parts}
+    slides = minidom.parseString(base64.b64decode(smil)).getElementsByTagName("par")
+    assert [(slide.firstChild.tagName, mimes[slide.firstChild.getAttribute("src")]) for slide in slides] == [
+        ("img", "image/png"),
+        ("img", "image/gif"),
+        ("text", "text/plain"),
+    ]
+
+
+def test_presentation_is_the_root_of_the_content(mmsc):
+    send_mms()
+
+    request = mmsc.requests[0]
+    _, (content_headers, _) = split_parts(request.headers["Content-Type"], request.body)
+    smil_headers, _ = request.parse_parts()[1][0]
+    assert content_headers["content-type"].startswith(
+        f'multipart/related; type="application/smil"; start="{smil_headers["content-id"]}"'
+    )
 
 
 def test_lines_fit_the_mime_limit(mmsc):
@@ -112,9 +141,25 @@ def test_failure_is_classified(mmsc, response, expected_error):
 
 
 @pytest.mark.parametrize(
+    ("status_code", "expected_error"),
+    [(3100, RetryableSendError), (3001, PermanentSendError), (3500, UnconfirmedSendError)],
+    ids=["throughput_exceeded", "not_possible", "upstream_timeout"],
+)
+def test_server_error_status_is_classified(mmsc, status_code, expected_error):
+    mmsc.responses = [(200, build_fault(status_code))]
+
+    with pytest.raises(expected_error):
+        send_mms()
+
+
+@pytest.mark.parametrize(
     ("response", "expected_reason"),
-    [((500, build_fault(2002)), FailureReason.INVALID_DESTINATION), ((413, b""), FailureReason.TOO_LARGE)],
-    ids=["address", "size"],
+    [
+        ((500, build_fault(2002)), FailureReason.INVALID_DESTINATION),
+        ((500, build_fault(2400)), FailureReason.TOO_LARGE),
+        ((413, b""), FailureReason.TOO_LARGE),
+    ],
+    ids=["address", "content_size", "request_size"],
 )
 def test_refusal_has_a_reason(mmsc, response, expected_reason):
     mmsc.responses = [response]

@@ -1,4 +1,5 @@
 from contextlib import suppress
+from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
@@ -6,9 +7,9 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from ringfolk.gateways.messaging import DeliveryReceipt, FailureReason, ReceiptStatus
-from ringfolk.gateways.smpp.config import Alphabet, SmppConfig
+from ringfolk.gateways.smpp.config import Alphabet, MessageIdFormat, SmppConfig
 from ringfolk.gateways.smpp.encoding import DATA_CODING_UCS2, decode_text, encode_text
-from ringfolk.gateways.smpp.inbound import translate_delivery
+from ringfolk.gateways.smpp.inbound import normalize_message_id, translate_delivery
 from ringfolk.gateways.smpp.pdus import HEADER, CommandId, InvalidPduError, Pdu, build_pdu, parse_delivery
 
 CONFIG = SmppConfig("127.0.0.1", 0, "ringfolk", "secret")
@@ -20,8 +21,8 @@ def build_body(command_name="deliver_sm", **fields):
     return build_pdu(command_name, 1, **{**addresses, **fields})[HEADER.size :]
 
 
-def translate_body(body, command_id=CommandId.DELIVER_SM):
-    return translate_delivery(parse_delivery(Pdu(command_id, 0, 1, body)), CONFIG, datetime.now(UTC))
+def translate_body(body, command_id=CommandId.DELIVER_SM, config=CONFIG):
+    return translate_delivery(parse_delivery(Pdu(command_id, 0, 1, body)), config, datetime.now(UTC))
 
 
 @given(texts, st.sampled_from(Alphabet))
@@ -101,6 +102,32 @@ def test_empty_text_is_a_message():
 )
 def test_receipt_forms(fields, expected_receipt):
     assert translate_body(build_body(esm_class=4, **fields)) == expected_receipt
+
+
+@pytest.mark.parametrize("esm_class", [0x08, 0x20], ids=["acknowledgement", "intermediate_notification"])
+def test_final_state_counts_in_another_message_type(esm_class):
+    body = build_body(esm_class=esm_class, short_message=b"id:7 stat:DELIVRD")
+
+    assert translate_body(body) == DeliveryReceipt("7", ReceiptStatus.DELIVERED)
+
+
+@pytest.mark.parametrize(
+    ("id_format", "response_id", "receipt_id"),
+    [
+        (MessageIdFormat.HEX_TO_DECIMAL, "00FF", "0000000255"),
+        (MessageIdFormat.HEX_TO_DECIMAL, "0", "0000000000"),
+        (MessageIdFormat.DECIMAL_TO_HEX, "255", "00ff"),
+        (MessageIdFormat.HEX, "FF", "00ff"),
+        (MessageIdFormat.DECIMAL, "255", "0000000255"),
+        (MessageIdFormat.HEX, "not-a-number", "not-a-number"),
+    ],
+)
+def test_receipt_id_matches_the_response_id(id_format, response_id, receipt_id):
+    body = build_body(esm_class=4, short_message=f"id:{receipt_id} stat:DELIVRD".encode())
+
+    receipt = translate_body(body, config=replace(CONFIG, message_id_format=id_format))
+
+    assert receipt.provider_id == normalize_message_id(response_id, id_format)
 
 
 def test_every_truncation_of_a_delivery_is_rejected():
