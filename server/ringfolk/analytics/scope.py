@@ -10,7 +10,7 @@ from ringfolk.accounts.models import User, Workspace
 from ringfolk.accounts.selectors import get_workspace
 from ringfolk.core.dates import get_day_end, get_day_start, require_ordered_days
 from ringfolk.core.errors import InvalidInputError
-from ringfolk.numbers.selectors import get_visible_number, get_visible_number_ids
+from ringfolk.numbers.selectors import list_visible_numbers
 
 DEFAULT_DAY_COUNT = 7
 MAX_DAY_COUNT = 20 * 366
@@ -50,5 +50,5 @@ def build_scope(user: User, first_day: date | None, last_day: date | None, numbe
             f"from {first_day} and to {last_day} span more than {MAX_DAY_COUNT} days.",
             {"from": ["date_range_too_long"]},
         )
-    number_ids = [get_visible_number(user, number_id).id] if number_id else get_visible_number_ids(user)
+    number_ids = [number.id for number in list_visible_numbers(user, number_id)]
     return Scope(workspace, number_ids, first_day, last_day)

@@ -56,7 +56,7 @@ def publish_change(call: Call, event: Event = events.CALL_UPDATED) -> None:
     """Save and publish a locked call after a change to its recording, voicemail or summary."""
     call.version += 1
     call.save()
-    call.refresh_from_db(fields=["recordings"])
+    call.loaded_recordings = None
     load_call_details([call])
     publish_event(event, call, get_number_audience_ids(call.number))
 

@@ -63,6 +63,7 @@ class Call(UuidModel):
 
     # Set by `load_call_details`.
     contact: "Contact | None" = None
+    loaded_recordings: "list[Recording] | None" = None
 
     class Meta:
         constraints = [
@@ -148,7 +149,8 @@ class Call(UuidModel):
         """Recordings are created when the call ends, so a live call needs no query."""
         if self.ended_at is None:
             return None
-        return next((recording for recording in self.recordings.all() if recording.kind == kind), None)
+        recordings = self.recordings.all() if self.loaded_recordings is None else self.loaded_recordings
+        return next((recording for recording in recordings if recording.kind == kind), None)
 
 
 class Recording(UuidModel):

@@ -2,7 +2,7 @@ from collections import Counter
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from django.db.models import Prefetch, QuerySet, prefetch_related_objects
+from django.db.models import QuerySet, prefetch_related_objects
 
 from ringfolk.accounts.models import User
 from ringfolk.calls.choices import LIVE_STATES, CallState, RecordingKind
@@ -11,7 +11,8 @@ from ringfolk.contacts.selectors import get_contacts_by_e164
 from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import NotFoundError
 from ringfolk.core.pagination import Page, paginate_by_keyset
-from ringfolk.numbers.selectors import get_visible_number, get_visible_number_ids, require_number_access
+from ringfolk.numbers.models import PhoneNumber
+from ringfolk.numbers.selectors import list_visible_numbers, require_number_access
 
 MAX_CALLS_PER_MEMBER = 2
 CALL_PAGE_SIZE = 30
@@ -44,21 +45,19 @@ def require_call_access(user: User, call: Call | None) -> Call:
     return call
 
 
-def filter_visible_calls(user: User, number_id: UUID | None = None) -> QuerySet[Call]:
-    number_ids = [get_visible_number(user, number_id).id] if number_id else get_visible_number_ids(user)
-    return Call.objects.filter(workspace=user.workspace, number_id__in=number_ids, is_blocked=False)
-
-
 def list_calls(
     user: User, *, number_id: UUID | None = None, state: Sequence[str] = (), cursor: str | None = None
 ) -> Page[Call]:
-    calls = filter_visible_calls(user, number_id)
+    numbers = {number.id: number for number in list_visible_numbers(user, number_id)}
+    calls = _filter_calls(user, numbers.values())
     page_size = CALL_PAGE_SIZE
     if state:
         calls = calls.filter(state__in=state)
         if set(state) <= set(LIVE_STATES):
             calls, page_size = calls.filter(IS_LIVE), LIVE_CALL_PAGE_SIZE
     page = paginate_by_keyset(calls, ("-started_at", "-id"), cursor, page_size)
+    for call in page.results:
+        call.number = numbers[call.number_id]
     return Page(load_call_details(page.results), page.next)
 
 
@@ -68,9 +67,7 @@ def load_call_details(calls: Iterable[Call]) -> list[Call]:
     if not calls:
         return calls
     prefetch_related_objects(calls, "number")
-    if ended_calls := [call for call in calls if call.ended_at]:
-        recordings = Recording.objects.select_related("media")
-        prefetch_related_objects(ended_calls, Prefetch("recordings", recordings))
+    _load_recordings([call for call in calls if call.ended_at and call.loaded_recordings is None])
     e164s = [call.counterpart_e164 for call in calls if call.counterpart_e164]
     contacts = get_contacts_by_e164(calls[0].workspace_id, e164s)
     for call in calls:
@@ -79,7 +76,7 @@ def load_call_details(calls: Iterable[Call]) -> list[Call]:
 
 
 def count_unheard_voicemails(user: User, number_id: UUID | None = None) -> int:
-    calls = filter_visible_calls(user, number_id).filter(state=CallState.VOICEMAIL)
+    calls = _filter_calls(user, list_visible_numbers(user, number_id)).filter(state=CallState.VOICEMAIL)
     newest_calls = calls.order_by("-started_at", "-id")[:MAX_COUNTED_VOICEMAILS]
     voicemails = Recording.objects.filter(kind=RecordingKind.VOICEMAIL, call__in=newest_calls)
     return voicemails.exclude(heard_by__contains=[user.id]).count()
@@ -97,3 +94,19 @@ def get_busy_user_ids(call: Call) -> set[UUID]:
     return transferring_ids | {
         user_id for user_id, count in call_counts.items() if count >= MAX_CALLS_PER_MEMBER
     }
+
+
+def _filter_calls(user: User, numbers: Iterable[PhoneNumber]) -> QuerySet[Call]:
+    number_ids = [number.id for number in numbers]
+    return Call.objects.filter(workspace=user.workspace, number_id__in=number_ids, is_blocked=False)
+
+
+def _load_recordings(calls: Sequence[Call]) -> None:
+    """`prefetch_related` would build a QuerySet for each call, which costs more than the query."""
+    if not calls:
+        return
+    recordings: dict[UUID, list[Recording]] = {call.id: [] for call in calls}
+    for recording in Recording.objects.filter(call_id__in=list(recordings)).select_related("media"):
+        recordings[recording.call_id].append(recording)
+    for call in calls:
+        call.loaded_recordings = recordings[call.id]

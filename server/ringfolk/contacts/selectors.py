@@ -3,12 +3,12 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from django.contrib.postgres.fields import ArrayField
-from django.db.models import CharField, OuterRef, QuerySet, Subquery, Value
+from django.db.models import OuterRef, QuerySet, Subquery
 
 from ringfolk.accounts.models import User, Workspace
 from ringfolk.accounts.selectors import get_workspace
 from ringfolk.contacts.models import Contact, DeletedContact, RevisionCounter
+from ringfolk.core.compiled_queries import CompiledQuery, OpaqueArray, Parameter
 from ringfolk.core.errors import NotFoundError
 from ringfolk.search_index.matching import build_match_condition
 from ringfolk.search_index.models import EntryKind, SearchEntry
@@ -27,6 +27,9 @@ CHANGE_FIELDS = (
     "updated_at",
     "revision",
 )
+CONTACTS_BY_E164_QUERY = CompiledQuery(
+    Contact.objects.filter(workspace_id=Parameter("workspace_id"), e164s__overlap=OpaqueArray("e164s"))
+)
 
 
 @dataclass(frozen=True)
@@ -43,9 +46,7 @@ def get_contacts_by_e164(workspace_id: UUID, e164s: Iterable[str]) -> dict[str, 
     requested_e164s = set(e164s)
     if not requested_e164s:
         return {}
-    # One array parameter: Django would compile an expression for each element of a plain list.
-    e164_array = Value(list(requested_e164s), ArrayField(CharField()))
-    contacts = Contact.objects.filter(workspace_id=workspace_id, e164s__overlap=e164_array)
+    contacts = CONTACTS_BY_E164_QUERY.fetch_all(workspace_id=workspace_id, e164s=list(requested_e164s))
     newest_first = sorted(contacts, key=lambda contact: (contact.created_at, contact.id), reverse=True)
     return {e164: contact for contact in newest_first for e164 in contact.e164s if e164 in requested_e164s}
 

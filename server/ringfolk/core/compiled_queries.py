@@ -23,6 +23,17 @@ class Parameter(Expression):
         return "%s", [self]
 
 
+class OpaqueArray(Parameter):
+    """A list of strings for `__overlap`, in a subquery that hides its length from the planner.
+
+    PostgreSQL expects each element to match 0.5% of the rows, so a page of phone numbers would make it
+    scan the table instead of the GIN index.
+    """
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
+        return "(SELECT %s::text[])", [self]
+
+
 @Field.register_lookup
 class AnyLookup(Lookup):  # type: ignore[type-arg]
     """`field__any=Parameter(...)` is `field__in` for a list whose length differs between executions."""

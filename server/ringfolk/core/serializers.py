@@ -1,13 +1,25 @@
 from collections.abc import Callable, Mapping
-from datetime import UTC
+from datetime import UTC, datetime
 from functools import cache
 from operator import attrgetter, itemgetter
-from typing import Any
+from typing import Any, NamedTuple
 from zoneinfo import available_timezones
 
 from rest_framework import serializers
 from rest_framework.fields import SkipField
 from rest_framework.request import Request
+
+
+def format_time(time: datetime) -> str:
+    return time.astimezone(UTC).isoformat().replace("+00:00", "Z")
+
+
+CONVERTERS_BY_FIELD_TYPE: dict[type, Callable[[Any], Any]] = {
+    serializers.CharField: str,
+    serializers.DateTimeField: format_time,
+    serializers.IntegerField: int,
+    serializers.UUIDField: str,
+}
 
 
 @cache
@@ -32,7 +44,7 @@ class ApiSerializer(serializers.Serializer[Any]):
     def to_representation(self, instance: Any) -> dict[str, Any]:
         """Return what DRF would, several times faster. Output cannot depend on `self.context`."""
         representation = {}
-        for name, field, get_value in build_output_fields(type(self), isinstance(instance, Mapping)):
+        for name, field, get_value, convert in build_output_fields(type(self), isinstance(instance, Mapping)):
             try:
                 value = get_value(instance)
             except (AttributeError, KeyError, TypeError):
@@ -43,19 +55,22 @@ class ApiSerializer(serializers.Serializer[Any]):
                     continue
             if callable(value):
                 value = field.get_attribute(instance)
-            representation[name] = None if value is None else field.to_representation(value)
+            representation[name] = None if value is None else convert(value)
         return representation
 
 
+class OutputField(NamedTuple):
+    name: str
+    field: "serializers.Field[Any, Any, Any, Any]"
+    get_value: Callable[[Any], Any]
+    convert: Callable[[Any], Any]
+
+
 @cache
-def build_output_fields(
-    serializer_class: type[ApiSerializer], is_mapping: bool
-) -> list[tuple[str, "serializers.Field[Any, Any, Any, Any]", Callable[[Any], Any]]]:
-    """Return the name, field and getter of each output field. DRF copies the fields for every response."""
+def build_output_fields(serializer_class: type[ApiSerializer], is_mapping: bool) -> list[OutputField]:
+    """Describe the output fields once. DRF copies the fields for every response."""
     output_fields = []
     for name, field in serializer_class().fields.items():
-        if isinstance(field, serializers.DateTimeField):
-            field.timezone = UTC
         get_value: Callable[[Any], Any] = field.get_attribute
         has_plain_source = type(field).get_attribute is serializers.Field.get_attribute
         if has_plain_source and field.source_attrs and not is_mapping:
@@ -63,8 +78,16 @@ def build_output_fields(
         elif has_plain_source and len(field.source_attrs) == 1:
             get_value = itemgetter(field.source_attrs[0])
         if not field.write_only:
-            output_fields.append((name, field, get_value))
+            output_fields.append(OutputField(name, field, get_value, build_converter(field)))
     return output_fields
+
+
+def build_converter(field: "serializers.Field[Any, Any, Any, Any]") -> Callable[[Any], Any]:
+    """Return `field.to_representation`, or a faster equivalent."""
+    if type(field) is serializers.ListField:
+        convert_item = build_converter(field.child)
+        return lambda items: [None if item is None else convert_item(item) for item in items]
+    return CONVERTERS_BY_FIELD_TYPE.get(type(field), field.to_representation)
 
 
 get_timezone_names = cache(available_timezones)

@@ -24,6 +24,11 @@ ACTIVE_NUMBERS_QUERY = CompiledQuery(
     PhoneNumber.objects.filter(e164__any=Parameter("e164s"), status=NumberStatus.ACTIVE)
 )
 WORKSPACE_QUERY = CompiledQuery(Workspace.objects.filter(id=Parameter("id")))
+VISIBLE_NUMBERS_QUERY = CompiledQuery(
+    PhoneNumber.objects.filter(
+        workspace_id=Parameter("workspace_id"), shared_with__contains=Parameter("user_ids")
+    ).defer("shared_with")
+)
 
 
 def can_access_number(user: User, number: PhoneNumber) -> bool:
@@ -32,8 +37,9 @@ def can_access_number(user: User, number: PhoneNumber) -> bool:
 
 
 def filter_visible_numbers(user: User) -> QuerySet[PhoneNumber]:
-    numbers = PhoneNumber.objects.filter(workspace_id=get_workspace(user).id)
-    return numbers if user.is_admin else numbers.filter(shared_with__contains=[user.id])
+    return PhoneNumber.objects.filter(
+        workspace_id=get_workspace(user).id, shared_with__contains=_list_required_user_ids(user)
+    )
 
 
 def get_audience_statuses(number: PhoneNumber) -> dict[UUID, str]:
@@ -46,7 +52,16 @@ def filter_number_audience(number: PhoneNumber) -> QuerySet[User]:
 
 
 def get_visible_number_ids(user: User) -> list[UUID]:
-    return list(filter_visible_numbers(user).values_list("id", flat=True))
+    return [number.id for number in list_visible_numbers(user)]
+
+
+def list_visible_numbers(user: User, number_id: UUID | None = None) -> list[PhoneNumber]:
+    """Return the numbers that a list or a report covers: the one with `number_id`, or else all."""
+    if number_id is not None:
+        return [get_visible_number(user, number_id)]
+    return VISIBLE_NUMBERS_QUERY.fetch_all(
+        workspace_id=get_workspace(user).id, user_ids=_list_required_user_ids(user)
+    )
 
 
 def get_number_audience_ids(number: PhoneNumber) -> list[UUID]:
@@ -89,3 +104,8 @@ def find_active_number(e164: str) -> PhoneNumber | None:
 def require_active_number(number: PhoneNumber) -> None:
     if not number.is_active:
         raise ConflictError("number_released", f"Number {number.id} is released and its history read-only.")
+
+
+def _list_required_user_ids(user: User) -> list[UUID]:
+    """Return the ids that a number's `shared_with` must contain for `user` to see the number."""
+    return [] if user.is_admin else [user.id]

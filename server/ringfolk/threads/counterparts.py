@@ -10,6 +10,7 @@ from django.db import models
 
 from ringfolk.contacts.models import Contact
 from ringfolk.contacts.selectors import get_contacts_by_e164
+from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.phone_numbers import format_phone_number
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.threads.models import CounterpartStatus, Thread
@@ -17,6 +18,11 @@ from ringfolk.threads.models import CounterpartStatus, Thread
 MAX_RECIPIENTS = 10
 # An E.164 number or a short code. An alphanumeric sender name cannot receive messages.
 REPLY_ADDRESS_PATTERN = re.compile(r"\+?[0-9]{3,15}")
+STATUSES_QUERY = CompiledQuery(
+    CounterpartStatus.objects.filter(
+        workspace_id=Parameter("workspace_id"), address__any=Parameter("addresses")
+    )
+)
 
 
 class SendRestriction(models.TextChoices):
@@ -86,13 +92,13 @@ def load_counterparts(
     Pass `contacts`, by address, if they are already loaded.
     """
     distinct_addresses = list(set(addresses))
+    if not distinct_addresses:
+        return {}
     if contacts is None:
         contacts = get_contacts_by_e164(workspace_id, distinct_addresses)
     statuses = {
         status.address: status
-        for status in CounterpartStatus.objects.filter(
-            workspace_id=workspace_id, address__in=distinct_addresses
-        )
+        for status in STATUSES_QUERY.fetch_all(workspace_id=workspace_id, addresses=distinct_addresses)
     }
     counterparts = {}
     for address in distinct_addresses:

@@ -10,9 +10,7 @@ from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import NotFoundError
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import (
-    filter_visible_numbers,
     get_number,
-    get_visible_number,
     get_visible_number_ids,
     require_number_access,
 )
@@ -46,12 +44,6 @@ def filter_visible_threads(user: User) -> QuerySet[Thread]:
     return threads if user.is_admin else threads.filter(number_id__in=get_visible_number_ids(user))
 
 
-def list_inbox_numbers(user: User, number_id: UUID | None) -> list[PhoneNumber]:
-    if number_id is not None:
-        return [get_visible_number(user, number_id)]
-    return list(filter_visible_numbers(user).only("status"))
-
-
 def filter_inbox_threads(
     user: User,
     numbers: Sequence[PhoneNumber],
@@ -59,7 +51,7 @@ def filter_inbox_threads(
     thread_filter: str | None = None,
     counterpart_addresses: Sequence[str] = (),
 ) -> QuerySet[Thread]:
-    """`numbers` comes from `list_inbox_numbers`."""
+    """`numbers` comes from `list_visible_numbers`."""
     threads = Thread.objects.filter(number_id__in=[number.id for number in numbers])
     if len(numbers) > 1:
         # Redundant, but one index then returns the threads of several numbers in time order.

@@ -11,6 +11,7 @@ from ringfolk.accounts.selectors import get_workspace
 from ringfolk.core.pagination import PageQuerySerializer, build_page_serializer, paginate_by_keyset
 from ringfolk.core.phone_numbers import normalize_inbound_address
 from ringfolk.core.serializers import parse_body, parse_query
+from ringfolk.numbers.selectors import list_visible_numbers
 from ringfolk.threads.assignment import ThreadUpdate, update_thread
 from ringfolk.threads.counterparts import get_thread_details, load_thread_details
 from ringfolk.threads.restrictions import block_address, unblock_address
@@ -19,7 +20,6 @@ from ringfolk.threads.selectors import (
     filter_blocks,
     filter_inbox_threads,
     get_visible_thread,
-    list_inbox_numbers,
 )
 from ringfolk.threads.serializers import (
     BlockAddressSerializer,
@@ -44,7 +44,7 @@ class ThreadListView(APIView):
     )
     def get(self, request: Request) -> Response:
         user, query = get_user(request), parse_query(ThreadListQuerySerializer, request)
-        numbers = list_inbox_numbers(user, query.get("number_id"))
+        numbers = list_visible_numbers(user, query.get("number_id"))
         threads = filter_inbox_threads(
             user,
             numbers,

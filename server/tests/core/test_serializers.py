@@ -18,6 +18,7 @@ class SampleSerializer(ApiSerializer):
     owner = OwnerSerializer(allow_null=True)
     owner_id = serializers.UUIDField(source="owner.user_id", allow_null=True)
     label = serializers.CharField(required=False)
+    counts = serializers.ListField(child=serializers.IntegerField(), required=False)
     secret = serializers.CharField(write_only=True)
 
 
@@ -29,6 +30,7 @@ CREATED_AT = datetime(2027, 1, 1, tzinfo=ZoneInfo("America/New_York"))
     "values",
     [
         {"owner": None},
+        {"owner": None, "counts": [1, None, "2"]},
         {"owner": {"user_id": uuid4()}, "label": "Main", "secret": "hidden"},
         {"owner": SimpleNamespace(user_id=uuid4()), "label": lambda: "Computed"},
     ],
