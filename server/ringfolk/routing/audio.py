@@ -1,14 +1,17 @@
-"""Converts uploads to the telephone network's format, and measures audio in that format."""
+"""Converts uploads to the telephone network's format, and measures audio in that format.
+
+`av` and `numpy` are imported on first use: they add 27 MB to a process, and few requests need them.
+"""
 
 import wave
 from collections.abc import Iterator
 from dataclasses import dataclass
-from typing import IO
-
-import av
-import numpy as np
+from typing import IO, TYPE_CHECKING
 
 from ringfolk.core.errors import InvalidInputError
+
+if TYPE_CHECKING:
+    from av import AudioFrame
 
 TELEPHONE_SAMPLE_RATE = 8000
 SAMPLE_BYTES = 2
@@ -29,6 +32,8 @@ class AudioMeasurement:
 
 def transcode_to_telephone_wav(source: IO[bytes], destination: IO[bytes], max_duration_seconds: int) -> None:
     """Write `source` as 8 kHz mono 16-bit WAV, and rewind `destination`."""
+    import av
+
     with wave.open(destination, "wb") as output:
         output.setparams((1, SAMPLE_BYTES, TELEPHONE_SAMPLE_RATE, 0, "NONE", ""))
         try:
@@ -45,6 +50,8 @@ def transcode_to_telephone_wav(source: IO[bytes], destination: IO[bytes], max_du
 
 def measure_wav(file: IO[bytes]) -> AudioMeasurement:
     """Measure a 16-bit WAV file, reading one waveform bar at a time, and rewind it."""
+    import numpy as np
+
     file.seek(0)
     with wave.open(file, "rb") as audio:
         frame_count = audio.getnframes()
@@ -58,11 +65,15 @@ def measure_wav(file: IO[bytes]) -> AudioMeasurement:
 
 def _compute_level(frames: bytes) -> float:
     """Return the root mean square of 16-bit samples."""
+    import numpy as np
+
     samples = np.frombuffer(frames, "<i2", len(frames) // SAMPLE_BYTES).astype(np.float32)
     return float(np.sqrt(np.mean(samples**2))) if samples.size else 0
 
 
-def _decode_telephone_frames(source: IO[bytes]) -> Iterator[av.AudioFrame]:
+def _decode_telephone_frames(source: IO[bytes]) -> Iterator["AudioFrame"]:
+    import av
+
     resampler = av.AudioResampler(format="s16", layout="mono", rate=TELEPHONE_SAMPLE_RATE)
     options = {"format_whitelist": UPLOAD_FORMATS}
     with av.open(source, "r", container_options=options) as container:
