@@ -1,15 +1,23 @@
 """Writes contacts as CSV that a spreadsheet opens safely and that the import reads back."""
 
-import csv
-import io
+import codecs
 import re
+from typing import IO
+
+from django.db import connection
+from django.db.models import Max
 
 from ringfolk.accounts.models import Workspace
 from ringfolk.contacts.selectors import CONTACT_ORDERING
 
 # A spreadsheet evaluates a cell that starts with one of these characters. Leading apostrophes are
-# part of the pattern so that `unescape_cell` restores every text exactly.
+# part of the pattern so that `unescape_cell` restores every text exactly. PostgreSQL uses it too.
 FORMULA_START = re.compile(r"'*[=+\-@\t\r]")
+# Quoting keeps a cell whole in spreadsheets that split at semicolons.
+COPY_SQL = """
+    COPY (SELECT {cells} FROM contacts_contact WHERE workspace_id = %(workspace_id)s ORDER BY {ordering})
+    TO STDOUT (FORMAT csv, HEADER, FORCE_QUOTE *)
+"""
 
 
 def escape_cell(text: str) -> str:
@@ -20,19 +28,37 @@ def unescape_cell(text: str) -> str:
     return text.removeprefix("'") if FORMULA_START.match(text) else text
 
 
-def export_contacts(workspace: Workspace) -> bytes:
-    contacts = workspace.contacts.order_by(*CONTACT_ORDERING).values_list(
-        "name", "company", "external_id", "e164s"
+def export_contacts(workspace: Workspace, output: IO[bytes]) -> None:
+    """PostgreSQL produces the rows, several times faster than Python's `csv` module."""
+    phone_column_count = workspace.contacts.aggregate(count=Max("e164s__len", default=1))["count"]
+    cells_by_header = {
+        "Name": build_text_cell_sql("name"),
+        "Company": build_text_cell_sql("company"),
+        **{
+            f"Phone {index}": build_phone_cell_sql(index, phone_column_count)
+            for index in range(1, phone_column_count + 1)
+        },
+        "External ID": build_text_cell_sql("external_id"),
+    }
+    statement = COPY_SQL.format(
+        cells=", ".join(f'{cell} AS "{header}"' for header, cell in cells_by_header.items()),
+        ordering=", ".join(CONTACT_ORDERING),
     )
-    phone_column_count = max((len(e164s) for *_, e164s in contacts), default=1)
-    output = io.StringIO()
-    # Quoting keeps a cell whole in spreadsheets that split at semicolons.
-    writer = csv.writer(output, quoting=csv.QUOTE_ALL)
-    writer.writerow(
-        ["Name", "Company", *(f"Phone {index + 1}" for index in range(phone_column_count)), "External ID"]
-    )
-    for name, company, external_id, e164s in contacts:
-        padding = [""] * (phone_column_count - len(e164s))
-        writer.writerow(escape_cell(cell or "") for cell in [name, company, *e164s, *padding, external_id])
+    parameters = {"workspace_id": workspace.id, "formula_start": f"^{FORMULA_START.pattern}"}
     # Excel reads UTF-8 only after a byte order mark.
-    return output.getvalue().encode("utf-8-sig")
+    output.write(codecs.BOM_UTF8)
+    with connection.cursor() as cursor, cursor.copy(statement, parameters) as rows:
+        output.writelines(rows)
+
+
+def build_text_cell_sql(column: str) -> str:
+    """Return `escape_cell` as an SQL expression."""
+    return f"CASE WHEN {column} ~ %(formula_start)s THEN '''' || {column} ELSE {column} END"
+
+
+def build_phone_cell_sql(index: int, column_count: int) -> str:
+    """A number starts with "+", so it is always escaped. `index` is from 1."""
+    if index < column_count:
+        return f"'''' || e164s[{index}]"
+    # The last column also takes any number that a concurrent write added after the count.
+    return f"'''' || nullif(array_to_string(e164s[{index}:], '; '), '')"

@@ -1,6 +1,7 @@
+from tempfile import TemporaryFile
 from uuid import UUID
 
-from django.http import HttpResponse
+from django.http import StreamingHttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -22,6 +23,7 @@ from ringfolk.contacts.services import create_contact, delete_contact, update_co
 from ringfolk.core.pagination import build_page_serializer, paginate_by_keyset
 from ringfolk.core.phone_numbers import normalize_inbound_address
 from ringfolk.core.serializers import parse_body, parse_query
+from ringfolk.core.streaming import build_streaming_response, read_file_chunks
 
 ContactPageSerializer = build_page_serializer(ContactSerializer)
 
@@ -79,9 +81,17 @@ class ContactLookupView(APIView):
 
 class ContactExportView(APIView):
     @extend_schema(operation_id="exportContacts", responses={(200, "text/csv"): OpenApiTypes.STR})
-    def get(self, request: Request) -> HttpResponse:
-        return HttpResponse(
-            export_contacts(get_workspace(get_user(request))),
+    def get(self, request: Request) -> StreamingHttpResponse:
+        workspace = get_workspace(get_user(request))
+        # A file, so that a slow download holds neither memory nor a database connection.
+        file = TemporaryFile()  # noqa: SIM115 (`read_file_chunks` closes it)
+        export_contacts(workspace, file)
+        return build_streaming_response(
+            request,
+            read_file_chunks(file),
             content_type="text/csv; charset=utf-8",
-            headers={"Content-Disposition": 'attachment; filename="contacts.csv"'},
+            headers={
+                "Content-Disposition": 'attachment; filename="contacts.csv"',
+                "Content-Length": file.tell(),
+            },
         )

@@ -3,22 +3,19 @@
 Django's `FileResponse` ignores `Range`, and under ASGI it reads the whole file into memory.
 """
 
-import asyncio
 import re
-from collections.abc import AsyncIterator, Generator
+from collections.abc import Generator
 
 from django.core.files.storage import default_storage
-from django.core.handlers.asgi import ASGIRequest
-from django.db import close_old_connections
-from django.http import HttpRequest, HttpResponseBase, JsonResponse, StreamingHttpResponse
+from django.http import HttpRequest, HttpResponseBase, JsonResponse
 from django.utils.http import content_disposition_header
 from rest_framework.request import Request
 
 from ringfolk.core.errors import NotFoundError
+from ringfolk.core.streaming import CHUNK_BYTES, build_streaming_response
 from ringfolk.media.inspection import BINARY_MIME
 from ringfolk.media.models import Media
 
-CHUNK_BYTES = 256 * 1024
 RANGE_PATTERN = re.compile(r"bytes=([0-9]{0,18})-([0-9]{0,18})")
 # Types that no browser runs as a page or script. Every other type is served as binary data.
 PASSIVE_MIME_PATTERN = re.compile(
@@ -60,13 +57,9 @@ def build_media_response(request: Request | HttpRequest, media: Media) -> HttpRe
             headers={"Content-Range": f"bytes */{media.byte_count}"},
         )
     offsets = byte_range or range(media.byte_count)
-    chunks = _read_chunks(path, offsets)
-    is_asgi = isinstance(request._request if isinstance(request, Request) else request, ASGIRequest)
-    if is_asgi:
-        # Return the connection to the pool, so that slow downloads cannot exhaust it.
-        close_old_connections()
-    response = StreamingHttpResponse(
-        _iterate_in_thread(chunks) if is_asgi else chunks,
+    response = build_streaming_response(
+        request,
+        _read_chunks(path, offsets),
         status=206 if byte_range else 200,
         content_type=media.mime if PASSIVE_MIME_PATTERN.fullmatch(media.mime) else BINARY_MIME,
         headers={
@@ -88,9 +81,3 @@ def _read_chunks(path: str, offsets: range) -> Generator[bytes, None, None]:
         file.seek(offsets.start)
         for offset in offsets[::CHUNK_BYTES]:
             yield file.read(min(CHUNK_BYTES, offsets.stop - offset))
-
-
-async def _iterate_in_thread(chunks: Generator[bytes, None, None]) -> AsyncIterator[bytes]:
-    # After a disconnect, the file closes when `chunks` is released; a read can still be running.
-    while chunk := await asyncio.to_thread(next, chunks, b""):
-        yield chunk
