@@ -19,6 +19,8 @@ EXTRA_EMERGENCY_NUMBERS_BY_COUNTRY = {
 
 def remove_invisible_characters(text: str) -> str:
     """Remove control and format characters, such as the direction marks that pasted numbers carry."""
+    if text.isprintable():
+        return text.strip()
     return "".join(char for char in text if unicodedata.category(char) not in {"Cc", "Cf"}).strip()
 
 
@@ -28,6 +30,10 @@ def find_valid_number(text: str, country: str | None) -> PhoneNumber | None:
         number = phonenumbers.parse(cleaned_text, country)
     except phonenumbers.NumberParseException:
         return None
+    # `is_valid_number` matches a number twice if regions share its country code, as with +1 and +44.
+    main_region = phonenumbers.region_code_for_country_code(number.country_code or 0)
+    if phonenumbers.is_valid_number_for_region(number, main_region):
+        return number
     return number if phonenumbers.is_valid_number(number) else None
 
 

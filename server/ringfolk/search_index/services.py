@@ -8,6 +8,7 @@ from uuid import UUID
 
 from django.db import connection
 
+from ringfolk.core.json import encode_json
 from ringfolk.search_index.models import EntryKind, SearchEntry
 from ringfolk.search_index.tokenizer import tokenize_text
 
@@ -21,12 +22,11 @@ UPSERT_ITEM_SQL = """
 UPSERT_CONTACTS_SQL = """
     INSERT INTO search_index_searchentry (workspace_id, kind, object_id, occurred_at, text, tokens)
     SELECT %s, %s, object_id, occurred_at, text, array_to_tsvector(string_to_array(tokens, ' '))
-    FROM unnest(%s::uuid[], %s::timestamptz[], %s::text[], %s::text[])
-        AS document (object_id, occurred_at, text, tokens)
+    FROM json_to_recordset(%s::json)
+        AS document (object_id uuid, occurred_at timestamptz, text text, tokens text)
     ON CONFLICT (object_id, kind) DO UPDATE
     SET occurred_at = excluded.occurred_at, text = excluded.text, tokens = excluded.tokens
 """
-CONTACT_BATCH_SIZE = 5000
 
 
 class ThreadReference(Protocol):
@@ -73,19 +73,20 @@ def remove_item(*, kind: EntryKind, object_id: UUID) -> None:
 
 
 def index_contacts(workspace_id: UUID, documents: Iterable[ContactDocument]) -> None:
-    """Create or replace the entries of contacts, with one statement per batch."""
-    distinct_documents = list({document.contact_id: document for document in documents}.values())
-    for start in range(0, len(distinct_documents), CONTACT_BATCH_SIZE):
-        batch = distinct_documents[start : start + CONTACT_BATCH_SIZE]
-        texts = [document.text for document in batch]
-        columns: list[list[Any]] = [
-            [document.contact_id for document in batch],
-            [document.updated_at for document in batch],
-            texts,
-            [" ".join(tokenize_text(text)) for text in texts],
-        ]
-        with connection.cursor() as cursor:
-            cursor.execute(UPSERT_CONTACTS_SQL, [workspace_id, EntryKind.CONTACT.value, *columns])
+    """Create or replace the entries of distinct contacts, in one statement."""
+    rows = [
+        {
+            "object_id": document.contact_id,
+            "occurred_at": document.updated_at,
+            "text": (text := document.text),
+            "tokens": " ".join(tokenize_text(text)),
+        }
+        for document in documents
+    ]
+    with connection.cursor() as cursor:
+        cursor.execute(
+            UPSERT_CONTACTS_SQL, [workspace_id, EntryKind.CONTACT.value, encode_json(rows).decode()]
+        )
 
 
 def remove_contacts(contact_ids: Iterable[UUID]) -> None:

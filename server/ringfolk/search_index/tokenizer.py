@@ -70,14 +70,17 @@ def iterate_word_tokens(text: str) -> Iterator[Token]:
             for index in range(chunk.start(), chunk.end()):
                 end = min(index + 2, chunk.end())
                 yield Token(normalize_word(text[index:end]), index, end)
+        elif len(spans := chunk.spans("word")) == 1:
+            yield Token(normalize_word(chunk[0]), *spans[0])
         else:
-            yield from _iterate_compound_tokens(text, chunk.spans("word"))
+            yield from _iterate_compound_tokens(text, spans)
 
 
 def iterate_phone_number_tokens(text: str) -> Iterator[Token]:
     for match in PHONE_NUMBER_PATTERN.finditer(text):
+        start, end = match.span()
         for suffix in _list_number_suffixes(NON_DIGIT_PATTERN.sub("", match[0])):
-            yield Token(suffix, match.start(), match.end())
+            yield Token(suffix, start, end)
 
 
 def tokenize_text(text: str) -> list[str]:

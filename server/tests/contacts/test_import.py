@@ -1,6 +1,7 @@
 import pytest
 
 from ringfolk.contacts.importing.services import MAX_FILTERED_RECORD_COUNT
+from ringfolk.contacts.limits import MAX_REPORTED_VALUE_COUNT
 from ringfolk.contacts.models import Contact
 from tests.contacts.helpers import (
     generate_e164s,
@@ -194,6 +195,23 @@ def test_large_import_matches_existing_contacts_by_number_and_by_external_id(mem
     report = import_file(member_client, "\n".join(["Name,Phone,External ID", *rows])).json()
 
     assert (report["updatedCount"], report["createdCount"]) == (2, len(e164s) - 2)
+
+
+def test_report_counts_more_skipped_rows_than_it_lists(member_client):
+    content = "Name,Phone\n" + "Ana,none\n" * (MAX_REPORTED_VALUE_COUNT + 1)
+
+    report = import_file(member_client, content).json()
+
+    assert report["skippedCount"] == MAX_REPORTED_VALUE_COUNT + 1
+    assert len(report["skippedRows"]) == MAX_REPORTED_VALUE_COUNT
+
+
+def test_upload_that_django_stores_on_disk_is_imported(member_client, settings):
+    settings.FILE_UPLOAD_MAX_MEMORY_SIZE = 0
+
+    import_file(member_client, PRIYA_FILE)
+
+    assert list_names(member_client) == ["Priya Nair"]
 
 
 @pytest.mark.django_db(transaction=True)

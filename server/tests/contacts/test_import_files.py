@@ -9,6 +9,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from ringfolk.contacts.importing.csv_records import collect_records, map_columns
+from ringfolk.contacts.importing.records import open_collector
 from ringfolk.contacts.importing.table import read_table
 from ringfolk.core.errors import ApiError
 from tests.contacts.helpers import get_skip_reasons, import_file, list_contacts, summarize_contacts
@@ -170,7 +171,9 @@ def test_cell_can_hold_several_numbers(member_client, separator):
     ("name", "encoding"), [("Renée™", "utf-8"), ("Иван", "utf-8"), ("王伟", "utf-16"), ("Renée™", "cp1252")]
 )
 def test_short_file_is_decoded_exactly(name, encoding):
-    assert read_table(f"Name,Phone\n{name},718-555-0177".encode(encoding)).rows[0].cells[0] == name
+    table = read_table(io.BytesIO(f"Name,Phone\n{name},718-555-0177".encode(encoding)))
+
+    assert next(table.iterate_rows()).cells[0] == name
 
 
 CSV_FRAGMENTS = ["Name", "Phone", "Record ID", "José", "2125550142", "2.1E+09", *",;\t\"\n\r \0=+'"]
@@ -182,9 +185,10 @@ CSV_FRAGMENTS = ["Name", "Phone", "Record ID", "José", "2125550142", "2.1E+09",
 )
 def test_any_content_gives_an_api_error_or_accounts_for_every_row(content):
     try:
-        table = read_table(content)
+        table = read_table(io.BytesIO(content))
     except ApiError:
         return
-    collector = collect_records(table, map_columns(table, {}), "US")
+    with open_collector("US") as collector:
+        collect_records(table, map_columns(table, {}), collector)
 
-    assert len(collector.records) + len(collector.skipped_rows) == len(table.rows)
+    assert len(collector.records) + collector.skipped_rows.count == len(list(table.iterate_rows()))

@@ -40,37 +40,43 @@ def find_missing_fields(columns: list[Column]) -> list[ContactField]:
     return missing_phone + missing_name
 
 
-def collect_records(table: Table, columns: list[Column], country: str) -> RecordCollector:
+def collect_records(table: Table, columns: list[Column], collector: RecordCollector) -> None:
     columns_by_field = {
         field: [column for column in columns if column.field == field] for field in ContactField
     }
     # A contact's first number is the default for texts, so mobile numbers come first.
     phone_columns = sorted(columns_by_field[ContactField.PHONE], key=is_mobile_column, reverse=True)
     label_columns = [find_label_column(column, columns) for column in phone_columns]
+    name_columns = columns_by_field[ContactField.NAME]
+    name_part_columns = [columns_by_field[field] for field in NAME_PART_FIELDS]
 
-    def get_first_value(row: Row, field: ContactField) -> str:
-        return next(filter(None, (get_cell(row, column) for column in columns_by_field[field])), "")
-
-    collector = RecordCollector(country)
-    for row in table.rows:
-        name_parts = [get_first_value(row, field) for field in NAME_PART_FIELDS]
-        name = get_first_value(row, ContactField.NAME) or " ".join(name_parts)
+    for row in table.iterate_rows():
+        name = get_first_cell(row, name_columns) or " ".join(
+            [get_first_cell(row, part_columns) for part_columns in name_part_columns]
+        )
         # An unquoted delimiter inside a cell has moved the following cells into other columns.
         if extra_text := " ".join(row.cells[len(columns) :]).strip():
-            collector.skip_row(row.number, SkipReason.EXTRA_CELLS, name, extra_text)
+            collector.skipped_rows.add_value(row.number, SkipReason.EXTRA_CELLS, name, extra_text)
             continue
         collector.add_row(
             row.number,
             name=name,
-            company=get_first_value(row, ContactField.COMPANY),
-            external_id=get_first_value(row, ContactField.EXTERNAL_ID),
+            company=get_first_cell(row, columns_by_field[ContactField.COMPANY]),
+            external_id=get_first_cell(row, columns_by_field[ContactField.EXTERNAL_ID]),
             phone_texts=[
                 get_cell(row, column)
                 for column, label_column in zip(phone_columns, label_columns, strict=True)
                 if label_column is None or not NON_VOICE_LABEL.search(get_cell(row, label_column))
             ],
         )
-    return collector
+
+
+def get_first_cell(row: Row, columns: list[Column]) -> str:
+    """Return the first cell of `columns` that is not blank."""
+    for column in columns:
+        if cell := get_cell(row, column):
+            return cell
+    return ""
 
 
 def get_cell(row: Row, column: Column) -> str:

@@ -1,12 +1,17 @@
 """Validates raw names and numbers, from a file or an address book, into records."""
 
 import re
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from decimal import Decimal
+from tempfile import TemporaryFile
+from typing import IO, NamedTuple
 
+import orjson
 from django.db import models
 
-from ringfolk.contacts.limits import MAX_NUMBERS_PER_CONTACT, MAX_TEXT_LENGTH
+from ringfolk.contacts.limits import MAX_NUMBERS_PER_CONTACT, MAX_REPORTED_VALUE_COUNT, MAX_TEXT_LENGTH
 from ringfolk.contacts.text import clean_text
 from ringfolk.core.phone_numbers import find_e164
 
@@ -30,8 +35,7 @@ class SkipReason(models.TextChoices):
     EXTRA_CELLS = "extra_cells"
 
 
-@dataclass(frozen=True, slots=True)
-class ContactRecord:
+class ContactRecord(NamedTuple):
     row: int
     name: str
     e164s: tuple[str, ...]
@@ -49,15 +53,54 @@ class SkippedValue:
     value: str = ""
 
 
+class RecordFile:
+    """Keeps records out of memory, one on each line of `file`. Iterations must not overlap."""
+
+    def __init__(self, file: IO[bytes]) -> None:
+        self._file = file
+        self._record_count = 0
+
+    def append(self, record: ContactRecord) -> None:
+        self._file.write(orjson.dumps(tuple(record), option=orjson.OPT_APPEND_NEWLINE))
+        self._record_count += 1
+
+    def __len__(self) -> int:
+        return self._record_count
+
+    def __iter__(self) -> Iterator[ContactRecord]:
+        self._file.seek(0)
+        for line in self._file:
+            row, name, e164s, company, external_id = orjson.loads(line)
+            yield ContactRecord(row, name, tuple(e164s), company, external_id)
+
+
+# Unlike an iterator, both can be read several times.
+Records = list[ContactRecord] | RecordFile
+
+
+@dataclass
+class SkipLog:
+    """Counts every skipped value, and keeps as many as a report lists."""
+
+    count: int = 0
+    values: list[SkippedValue] = field(default_factory=list)
+
+    def add_value(self, row: int, reason: SkipReason, name: str, value: str = "") -> None:
+        self.count += 1
+        if self.count <= MAX_REPORTED_VALUE_COUNT:
+            name, value = (clean_text(text)[:MAX_TEXT_LENGTH] for text in (name, value))
+            self.values.append(SkippedValue(row, reason, name, value))
+
+
 @dataclass
 class RecordCollector:
     """Sorts rows into records and skipped rows, parsing numbers for `country`."""
 
     country: str
-    records: list[ContactRecord] = field(default_factory=list)
-    skipped_rows: list[SkippedValue] = field(default_factory=list)
+    records: RecordFile
+    skipped_rows: SkipLog = field(default_factory=SkipLog)
     # Unusable numbers of rows that also have a usable one.
-    skipped_numbers: list[SkippedValue] = field(default_factory=list)
+    skipped_numbers: SkipLog = field(default_factory=SkipLog)
 
     def add_row(
         self, row: int, *, name: str, company: str, phone_texts: list[str], external_id: str = ""
@@ -66,31 +109,29 @@ class RecordCollector:
         external_id = DECIMAL_ID.sub(r"\1", clean_text(external_id))
         name = clean_text(name) or company
         e164s, failures = parse_phone_texts(phone_texts, self.country)
-        long_text = next((text for text in (name, company, external_id) if len(text) > MAX_TEXT_LENGTH), "")
+        long_texts = [text for text in (name, company, external_id) if len(text) > MAX_TEXT_LENGTH]
 
         if not e164s:
             reason, value = failures[0] if failures else (SkipReason.MISSING_PHONE_NUMBER, "")
-            self.skip_row(row, reason, name, value)
+            self.skipped_rows.add_value(row, reason, name, value)
         elif not name:
-            self.skip_row(row, SkipReason.MISSING_NAME, name, e164s[0])
+            self.skipped_rows.add_value(row, SkipReason.MISSING_NAME, name, e164s[0])
         elif SHORTENED_ID.fullmatch(external_id):
-            self.skip_row(row, SkipReason.SCIENTIFIC_NOTATION, name, external_id)
-        elif long_text:
-            self.skip_row(row, SkipReason.TEXT_TOO_LONG, name, long_text)
+            self.skipped_rows.add_value(row, SkipReason.SCIENTIFIC_NOTATION, name, external_id)
+        elif long_texts:
+            self.skipped_rows.add_value(row, SkipReason.TEXT_TOO_LONG, name, long_texts[0])
         elif len(e164s) > MAX_NUMBERS_PER_CONTACT:
-            self.skip_row(row, SkipReason.TOO_MANY_NUMBERS, name)
+            self.skipped_rows.add_value(row, SkipReason.TOO_MANY_NUMBERS, name)
         else:
             self.records.append(ContactRecord(row, name, e164s, company or None, external_id or None))
-            self.skipped_numbers += [
-                create_skipped_value(row, reason, name, value) for reason, value in failures
-            ]
-
-    def skip_row(self, row: int, reason: SkipReason, name: str, value: str = "") -> None:
-        self.skipped_rows.append(create_skipped_value(row, reason, name, value))
+            for reason, value in failures:
+                self.skipped_numbers.add_value(row, reason, name, value)
 
 
-def create_skipped_value(row: int, reason: SkipReason, name: str, value: str) -> SkippedValue:
-    return SkippedValue(row, reason, clean_text(name)[:MAX_TEXT_LENGTH], clean_text(value)[:MAX_TEXT_LENGTH])
+@contextmanager
+def open_collector(country: str) -> Iterator[RecordCollector]:
+    with TemporaryFile() as file:
+        yield RecordCollector(country, RecordFile(file))
 
 
 def parse_phone_texts(texts: list[str], country: str) -> tuple[tuple[str, ...], list[tuple[SkipReason, str]]]:

@@ -2,9 +2,12 @@
 
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
-from typing import TypedDict
+from itertools import islice
+from typing import IO, Any, TypedDict
 
 from django.db import transaction
+from django.db.models import BooleanField, QuerySet
+from django.db.models.expressions import RawSQL
 
 from ringfolk.accounts.models import Workspace
 from ringfolk.contacts.importing.columns import ContactField
@@ -15,19 +18,27 @@ from ringfolk.contacts.importing.csv_records import (
     map_columns,
 )
 from ringfolk.contacts.importing.merge import ContactDraft, MergeResult, merge_records
-from ringfolk.contacts.importing.records import ContactRecord, RecordCollector, SkippedValue
+from ringfolk.contacts.importing.records import RecordCollector, Records, SkippedValue, open_collector
 from ringfolk.contacts.importing.table import read_table
-from ringfolk.contacts.limits import MAX_TEXT_LENGTH
+from ringfolk.contacts.limits import MAX_REPORTED_VALUE_COUNT, MAX_TEXT_LENGTH
 from ringfolk.contacts.models import Contact, ContactSource
 from ringfolk.contacts.services import lock_contacts, save_contacts
 from ringfolk.contacts.text import clean_text
 from ringfolk.core.errors import InvalidInputError
+from ringfolk.core.json import encode_json
 
-MAX_REPORTED_VALUE_COUNT = 1000
 SAMPLE_CONTACT_COUNT = 5
 SAMPLE_SEARCH_ROW_COUNT = 100
-# Above this count, reading the whole workspace is faster than comparing arrays of numbers.
+# Above this count, scanning the whole workspace is faster than comparing arrays of numbers.
 MAX_FILTERED_RECORD_COUNT = 200
+# PostgreSQL builds one hash table from each JSON array, so the scan is linear. Without IS TRUE, it
+# would make the inner IN a join, which parses its array again for each contact.
+SCAN_CONDITION_SQL = """
+    external_id IN (SELECT json_array_elements_text(%s::json))
+    OR EXISTS (
+        SELECT FROM unnest(e164s) AS e164 WHERE (e164 IN (SELECT json_array_elements_text(%s::json))) IS TRUE
+    )
+"""
 
 
 class AddressBookEntry(TypedDict):
@@ -64,10 +75,10 @@ class ImportReport:
 
 
 def import_csv(
-    workspace: Workspace, content: bytes, *, mapping: Mapping[str, str], dry_run: bool
+    workspace: Workspace, file: IO[bytes], *, mapping: Mapping[str, str], dry_run: bool
 ) -> ImportReport:
     """A dry run reports a missing column instead of raising, so that the user can assign one."""
-    table = read_table(content)
+    table = read_table(file)
     columns = map_columns(table, mapping)
     missing_fields = find_missing_fields(columns)
     if missing_fields and not dry_run:
@@ -77,33 +88,32 @@ def import_csv(
             f"file has no {field} column among {[column.name for column in columns]}. Assign one in mapping.",
         )
 
-    sample_rows = table.rows[:SAMPLE_SEARCH_ROW_COUNT]
+    sample_rows = list(islice(table.iterate_rows(), SAMPLE_SEARCH_ROW_COUNT))
     column_reports = []
     for column in columns:
         sample = next(filter(None, (get_cell(row, column) for row in sample_rows)), "")
         column_reports.append(ColumnReport(column.name, column.field, clean_text(sample)[:MAX_TEXT_LENGTH]))
-    collector = collect_records(table, columns, workspace.country)
-    # Frees the cells before the merge, which needs the most memory.
-    del table
-    result = apply_records(workspace, collector.records, ContactSource.CSV, dry_run=dry_run)
+    with open_collector(workspace.country) as collector:
+        collect_records(table, columns, collector)
+        result = apply_records(workspace, collector.records, ContactSource.CSV, dry_run=dry_run)
     return build_report(collector, result, dry_run, column_reports, missing_fields)
 
 
 def import_address_book(
     workspace: Workspace, entries: Sequence[AddressBookEntry], *, dry_run: bool
 ) -> ImportReport:
-    collector = RecordCollector(workspace.country)
-    for row, entry in enumerate(entries, start=1):
-        collector.add_row(
-            row, name=entry["name"], company=entry["company"], phone_texts=entry["phone_numbers"]
-        )
-    result = apply_records(workspace, collector.records, ContactSource.DEVICE, dry_run=dry_run)
+    with open_collector(workspace.country) as collector:
+        for row, entry in enumerate(entries, start=1):
+            collector.add_row(
+                row, name=entry["name"], company=entry["company"], phone_texts=entry["phone_numbers"]
+            )
+        result = apply_records(workspace, collector.records, ContactSource.DEVICE, dry_run=dry_run)
     return build_report(collector, result, dry_run)
 
 
 @transaction.atomic
 def apply_records(
-    workspace: Workspace, records: list[ContactRecord], source: ContactSource, *, dry_run: bool
+    workspace: Workspace, records: Records, source: ContactSource, *, dry_run: bool
 ) -> MergeResult:
     counter = None if dry_run else lock_contacts(workspace.id)
     result = merge_records(load_merge_candidates(workspace, records), records)
@@ -113,17 +123,24 @@ def apply_records(
     return result
 
 
-def load_merge_candidates(workspace: Workspace, records: list[ContactRecord]) -> Iterator[ContactDraft]:
-    """Yield the contacts that share an external id or a number with one of `records`."""
-    record_ids = {record.external_id for record in records if record.external_id}
-    record_e164s = {e164 for record in records for e164 in record.e164s}
+def load_merge_candidates(workspace: Workspace, records: Records) -> Iterator[ContactDraft]:
+    rows = filter_merge_candidates(workspace, records).iterator()
+    for contact_id, name, company, external_id, e164s, external_e164s in rows:
+        draft = ContactDraft(contact_id, name, company, external_id, tuple(e164s))
+        draft.set_external_e164s(tuple(external_e164s))
+        yield draft
+
+
+def filter_merge_candidates(workspace: Workspace, records: Records) -> QuerySet[Contact, Any]:
+    """Select the contacts that share an external id or a number with one of `records`."""
+    external_ids = [record.external_id for record in records if record.external_id]
+    e164s = [e164 for record in records for e164 in record.e164s]
     rows = workspace.contacts.values_list("id", "name", "company", "external_id", "e164s", "external_e164s")
     if len(records) <= MAX_FILTERED_RECORD_COUNT:
         # A union, so that each condition uses its index.
-        rows = rows.filter(external_id__in=record_ids).union(rows.filter(e164s__overlap=list(record_e164s)))
-    for contact_id, name, company, external_id, e164s, external_e164s in rows.iterator():
-        if external_id in record_ids or not record_e164s.isdisjoint(e164s):
-            yield ContactDraft(contact_id, name, company, external_id, tuple(e164s), tuple(external_e164s))
+        return rows.filter(external_id__in=external_ids).union(rows.filter(e164s__overlap=e164s))
+    arrays = [encode_json(values).decode() for values in (external_ids, e164s)]
+    return rows.filter(RawSQL(SCAN_CONDITION_SQL, arrays, BooleanField()))
 
 
 def build_contact(workspace: Workspace, source: ContactSource, draft: ContactDraft) -> Contact:
@@ -148,19 +165,22 @@ def build_report(
     missing_fields: Sequence[ContactField] = (),
 ) -> ImportReport:
     contacts = result.created + result.updated + result.unchanged
-    skipped_rows = sorted(collector.skipped_rows + result.skipped_rows, key=lambda skipped: skipped.row)
-    row_count = len(collector.records) + len(collector.skipped_rows)
+    skipped_rows = sorted(
+        collector.skipped_rows.values + result.skipped_rows, key=lambda skipped: skipped.row
+    )
+    skipped_count = collector.skipped_rows.count + len(result.skipped_rows)
+    row_count = len(collector.records) + collector.skipped_rows.count
     return ImportReport(
         dry_run=dry_run,
         row_count=row_count,
         created_count=len(result.created),
         updated_count=len(result.updated),
         unchanged_count=len(result.unchanged),
-        merged_count=row_count - len(contacts) - len(skipped_rows),
-        skipped_count=len(skipped_rows),
-        skipped_number_count=len(collector.skipped_numbers),
+        merged_count=row_count - len(contacts) - skipped_count,
+        skipped_count=skipped_count,
+        skipped_number_count=collector.skipped_numbers.count,
         skipped_rows=skipped_rows[:MAX_REPORTED_VALUE_COUNT],
-        skipped_numbers=collector.skipped_numbers[:MAX_REPORTED_VALUE_COUNT],
+        skipped_numbers=collector.skipped_numbers.values,
         sample_contacts=contacts[:SAMPLE_CONTACT_COUNT],
         columns=columns,
         missing_fields=missing_fields,

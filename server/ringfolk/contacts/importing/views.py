@@ -24,7 +24,7 @@ class CsvImportView(APIView):
     def post(self, request: Request) -> Response:
         body = parse_body(CsvImportSerializer, request)
         workspace = get_workspace(get_user(request))
-        report = import_csv(workspace, body["file"].read(), mapping=body["mapping"], dry_run=body["dry_run"])
+        report = import_csv(workspace, body["file"], mapping=body["mapping"], dry_run=body["dry_run"])
         return Response(ImportReportSerializer(report).data)
 
 
