@@ -31,7 +31,7 @@ MAX_CALLS_BETWEEN_BUSINESS_NUMBERS = 3
 PROVIDER_CALL_QUERY = CompiledQuery(Call.objects.filter(provider_id=Parameter("provider_id")))
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def receive_inbound_call(event: InboundLegArrived) -> Call | None:
     """Start routing a call, or reject it and return None if it is for no active number or is looping."""
     if call := PROVIDER_CALL_QUERY.fetch_first(provider_id=event.leg_id):
@@ -71,7 +71,7 @@ def receive_inbound_call(event: InboundLegArrived) -> Call | None:
     return call
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def receive_leg_event(event: LegEvent) -> None:
     if call := lock_leg_call(event.leg_id):
         advance_call(call, event)
