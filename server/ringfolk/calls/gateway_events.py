@@ -9,7 +9,7 @@ from ringfolk.calls.choices import CallDirection
 from ringfolk.calls.command_queue import enqueue_commands
 from ringfolk.calls.locks import lock_calls, lock_leg_call
 from ringfolk.calls.machine import commands, events
-from ringfolk.calls.machine.state import MACHINE_ADAPTER, CallMachine
+from ringfolk.calls.machine.state import CallMachine
 from ringfolk.calls.models import Call
 from ringfolk.calls.selectors import filter_live_calls
 from ringfolk.calls.transitions import advance_call
@@ -45,7 +45,9 @@ def receive_inbound_call(event: InboundLegArrived) -> Call | None:
     call = Call(
         workspace_id=number.workspace_id,
         number=number,
-        thread=get_or_create_thread(number, [caller]) if caller else create_withheld_thread(number),
+        thread=get_or_create_thread(number, [caller], lock=True)
+        if caller
+        else create_withheld_thread(number),
         direction=CallDirection.INBOUND,
         from_e164=caller,
         to_e164=number.e164,
@@ -55,7 +57,7 @@ def receive_inbound_call(event: InboundLegArrived) -> Call | None:
         started_at=event.occurred_at,
     )
     flow = get_number_flow(number)
-    machine = CallMachine(
+    call.machine = CallMachine(
         call_id=call.id,
         direction=CallDirection.INBOUND,
         business_e164=number.e164,
@@ -65,7 +67,6 @@ def receive_inbound_call(event: InboundLegArrived) -> Call | None:
         greetings=get_flow_greetings(number.workspace_id, flow),
         is_open=is_open_at(get_schedule(number.workspace), event.occurred_at),
     )
-    call.machine_json = MACHINE_ADAPTER.dump_python(machine, mode="json")
     # The first transition always changes the machine, so it inserts the row.
     advance_call(call, events.InboundCallStarted(event.leg_id, call.is_blocked))
     return call

@@ -15,7 +15,7 @@ from ringfolk.calls.gateway import get_voice_gateway
 from ringfolk.calls.gateway_events import receive_leg_event
 from ringfolk.calls.locks import lock_calls, lock_member_calls, lock_visible_call
 from ringfolk.calls.machine import events
-from ringfolk.calls.machine.state import MACHINE_ADAPTER, CallMachine, TransferKind
+from ringfolk.calls.machine.state import CallMachine, TransferKind
 from ringfolk.calls.models import Call
 from ringfolk.calls.selectors import (
     MAX_CALLS_PER_MEMBER,
@@ -187,7 +187,7 @@ def _build_outbound_call(user: User, number: PhoneNumber, client_id: str, to_e16
     call = Call(
         workspace_id=number.workspace_id,
         number=number,
-        thread=get_or_create_thread(number, [to_e164]),
+        thread=get_or_create_thread(number, [to_e164], lock=True),
         direction=CallDirection.OUTBOUND,
         from_e164=number.e164,
         to_e164=to_e164,
@@ -196,10 +196,9 @@ def _build_outbound_call(user: User, number: PhoneNumber, client_id: str, to_e16
         placed_by=user,
         started_at=timezone.now(),
     )
-    machine = CallMachine(
+    call.machine = CallMachine(
         call_id=call.id, direction=CallDirection.OUTBOUND, business_e164=number.e164, customer_e164=to_e164
     )
-    call.machine_json = MACHINE_ADAPTER.dump_python(machine, mode="json")
     return call
 
 

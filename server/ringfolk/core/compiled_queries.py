@@ -47,13 +47,21 @@ class AnyLookup(Lookup):  # type: ignore[type-arg]
 
 
 class CompiledQuery(Generic[ModelT]):
-    """Runs `queryset` as `Manager.raw` does, so `select_related` and `prefetch_related` do not apply."""
+    """Loads the model's own columns: `queryset` cannot select related models or annotations."""
 
     def __init__(self, queryset: QuerySet[ModelT, Any]) -> None:
         self._queryset = queryset
 
     def fetch_all(self, **arguments: object) -> list[ModelT]:
-        return list(self._queryset.raw(*self._bind_arguments(arguments)))
+        with connection.cursor() as cursor:
+            cursor.execute(*self._bind_arguments(arguments))
+            if not (rows := cursor.fetchall()):
+                return []
+            fields = [self._fields_by_column[column.name] for column in cursor.description]
+        names = [field.attname for field in fields]
+        return [
+            self._queryset.model.from_db(connection.alias, names, _convert_row(fields, row)) for row in rows
+        ]
 
     def fetch_first(self, **arguments: object) -> ModelT | None:
         return next(iter(self.fetch_all(**arguments)), None)
@@ -72,3 +80,15 @@ class CompiledQuery(Generic[ModelT]):
     @cached_property
     def _statement_and_values(self) -> tuple[str, tuple[Any, ...]]:
         return self._queryset.query.sql_with_params()
+
+    @cached_property
+    def _fields_by_column(self) -> dict[str | None, "Field[Any, Any]"]:
+        return {field.column: field for field in self._queryset.model._meta.concrete_fields}
+
+
+def _convert_row(fields: list["Field[Any, Any]"], row: tuple[Any, ...]) -> list[Any]:
+    """The driver decodes every column except those of fields with `from_db_value`, such as JSON."""
+    return [
+        field.from_db_value(value, None, connection) if hasattr(field, "from_db_value") else value
+        for field, value in zip(fields, row, strict=True)
+    ]

@@ -25,7 +25,7 @@ from ringfolk.numbers.selectors import list_active_numbers
 from ringfolk.threads.counterparts import Counterpart
 from ringfolk.threads.models import Direction, Thread, ThreadState
 from ringfolk.threads.restrictions import apply_consent_keyword
-from ringfolk.threads.selectors import find_thread, is_blocked, lock_thread
+from ringfolk.threads.selectors import find_thread, is_blocked
 from ringfolk.threads.services import ThreadChange, UnreadChange, create_withheld_thread, get_or_create_thread
 from ringfolk.threads.snippets import shorten_text
 
@@ -134,11 +134,11 @@ def _find_duplicate(number: PhoneNumber, provider_id: str | None) -> Message | N
 def _lock_inbound_thread(number: PhoneNumber, participants: set[str], sender: str) -> Thread:
     addresses = participants - {number.e164, ""}
     if not addresses:
-        return lock_thread(create_withheld_thread(number).id)
+        return create_withheld_thread(number)
     if thread := find_thread(number, addresses, lock=True):
         return thread
     initial_state = ThreadState.DONE if is_blocked(number.workspace_id, sender) else ThreadState.OPEN
-    return lock_thread(get_or_create_thread(number, addresses, initial_state=initial_state).id)
+    return get_or_create_thread(number, addresses, initial_state=initial_state, lock=True)
 
 
 def _store_attachment(number: PhoneNumber, attachment: Attachment) -> MediaDescriptor:

@@ -89,11 +89,18 @@ def is_latest_item(thread: Thread, item_id: UUID) -> bool:
 
 @transaction.atomic(savepoint=False)
 def get_or_create_thread(
-    number: PhoneNumber, addresses: Iterable[str], *, initial_state: ThreadState = ThreadState.OPEN
+    number: PhoneNumber,
+    addresses: Iterable[str],
+    *,
+    initial_state: ThreadState = ThreadState.OPEN,
+    lock: bool = False,
 ) -> Thread:
-    """Return the thread of `number` with the normalized `addresses`, which can be in any order."""
+    """Return the thread of `number` with the normalized `addresses`, which can be in any order.
+
+    `lock` locks an existing thread. A new one is invisible to other transactions until the commit.
+    """
     counterpart_addresses = sorted(set(addresses))
-    if thread := find_thread(number, counterpart_addresses):
+    if thread := find_thread(number, counterpart_addresses, lock=lock):
         return thread
     thread = Thread(
         workspace_id=number.workspace_id,
@@ -106,7 +113,7 @@ def get_or_create_thread(
         with transaction.atomic():
             thread.save(force_insert=True)
     except IntegrityError:
-        if concurrent_thread := find_thread(number, counterpart_addresses):
+        if concurrent_thread := find_thread(number, counterpart_addresses, lock=lock):
             return concurrent_thread
         raise
     index_item(
