@@ -1,10 +1,9 @@
 """Counts calls and messages. Each table is scanned once, for every grouping together.
 
-`width_bucket` finds a row's day among the precomputed day starts. That follows daylight saving
-changes, and is several times faster than converting each row's time to the workspace's zone.
+A row's day is found among the precomputed day starts. That follows daylight saving changes, and is
+several times faster than converting each row's time to the workspace's zone.
 """
 
-from datetime import timedelta
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -13,8 +12,7 @@ from django.db import connection
 from ringfolk.analytics.scope import Scope
 
 CALL_COUNTS_SQL = """
-    -- Without MATERIALIZED, the planner overestimates the groups and sorts once for each grouping.
-    WITH counted_call AS MATERIALIZED (
+    WITH counted_call AS (
         SELECT
             width_bucket(started_at, %(day_starts)s::timestamptz[]) - 1 AS day_index,
             date_part('hour', started_at AT TIME ZONE %(timezone)s)::integer AS hour,
@@ -26,7 +24,7 @@ CALL_COUNTS_SQL = """
                 WHEN state = 'voicemail' THEN 'voicemail'
                 ELSE 'missed'
             END AS outcome,
-            answered_at - started_at AS wait
+            date_part('epoch', answered_at - started_at) AS wait_seconds
         FROM calls_call
         WHERE workspace_id = %(workspace_id)s
             AND number_id = ANY(%(number_ids)s::uuid[])
@@ -34,6 +32,8 @@ CALL_COUNTS_SQL = """
             AND NOT is_blocked
             -- An inbound call that is still ringing has no outcome yet.
             AND (direction = 'out' OR answered_at IS NOT NULL OR ended_at IS NOT NULL)
+        -- Without this optimization fence, the planner overestimates the groups and sorts for each grouping.
+        OFFSET 0
     )
     SELECT
         CASE
@@ -42,18 +42,29 @@ CALL_COUNTS_SQL = """
             WHEN grouping(campaign_tag) = 0 THEN 'campaign'
             ELSE 'member'
         END,
-        day_index, hour, campaign_tag, user_id, outcome, count(*), sum(wait)
+        day_index, hour, campaign_tag, user_id, outcome, count(*), coalesce(sum(wait_seconds), 0)
     FROM counted_call
     GROUP BY outcome, GROUPING SETS (day_index, hour, campaign_tag, user_id)
 """
 # The conditions on is_blocked and status are those of the index message_counted.
 MESSAGE_COUNTS_SQL = """
-    SELECT width_bucket(created_at, %(day_starts)s::timestamptz[]) - 1, direction, sender_user_id, count(*)
-    FROM messaging_message
-    WHERE number_id = ANY(%(number_ids)s::uuid[])
-        AND created_at >= %(start)s AND created_at < %(end)s
-        AND NOT is_blocked AND status NOT IN ('queued', 'failed')
-    GROUP BY 1, 2, 3
+    WITH daily_count AS (
+        -- One index range for each day is faster than computing and hashing each message's day.
+        SELECT day.ordinal - 1 AS day_index, sender_count.*
+        FROM unnest(%(day_starts)s::timestamptz[], %(day_ends)s::timestamptz[])
+            WITH ORDINALITY AS day (start_at, end_at, ordinal),
+        LATERAL (
+            SELECT sender_user_id, count(*) AS total, count(*) FILTER (WHERE direction = 'out') AS sent
+            FROM messaging_message
+            WHERE number_id = ANY(%(number_ids)s::uuid[])
+                AND created_at >= day.start_at AND created_at < day.end_at
+                AND NOT is_blocked AND status NOT IN ('queued', 'failed')
+            GROUP BY sender_user_id
+        ) AS sender_count
+    )
+    SELECT day_index, sender_user_id, sum(sent)::bigint, sum(total - sent)::bigint
+    FROM daily_count
+    GROUP BY GROUPING SETS (day_index, sender_user_id)
 """
 
 
@@ -66,14 +77,15 @@ class CallGroup(NamedTuple):
     user_id: UUID | None
     outcome: str
     call_count: int
-    total_wait: timedelta | None
+    total_wait_seconds: float
 
 
 class MessageGroup(NamedTuple):
-    day_index: int
-    direction: str
+    # None if the row counts the messages of `sender_id` on every day.
+    day_index: int | None
     sender_id: UUID | None
-    message_count: int
+    sent_count: int
+    received_count: int
 
 
 def count_calls(scope: Scope) -> list[CallGroup]:
@@ -94,6 +106,7 @@ def _build_parameters(scope: Scope) -> dict[str, Any]:
         "timezone": scope.workspace.timezone,
         "number_ids": scope.number_ids,
         "day_starts": scope.day_starts,
+        "day_ends": [*scope.day_starts[1:], scope.end],
         "start": scope.day_starts[0],
         "end": scope.end,
     }

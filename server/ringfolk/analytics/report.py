@@ -1,12 +1,11 @@
 from collections import defaultdict
 from dataclasses import dataclass, field
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from ringfolk.accounts.models import User
 from ringfolk.analytics.queries import CallGroup, MessageGroup, count_calls, count_messages
 from ringfolk.analytics.scope import Scope
-from ringfolk.threads.models import Direction
 
 
 @dataclass
@@ -15,7 +14,7 @@ class CallCounts:
     voicemail: int = 0
     missed: int = 0
     outbound: int = 0
-    total_wait: timedelta = timedelta()
+    total_wait_seconds: float = 0
 
     @property
     def inbound(self) -> int:
@@ -23,13 +22,13 @@ class CallCounts:
 
     @property
     def average_wait_seconds(self) -> float | None:
-        return round(self.total_wait.total_seconds() / self.answered, 2) if self.answered else None
+        return round(self.total_wait_seconds / self.answered, 2) if self.answered else None
 
     def add_group(self, group: CallGroup) -> None:
         match group.outcome:
             case "answered":
                 self.answered += group.call_count
-                self.total_wait += group.total_wait or timedelta()
+                self.total_wait_seconds += group.total_wait_seconds
             case "voicemail":
                 self.voicemail += group.call_count
             case "missed":
@@ -44,10 +43,8 @@ class MessageCounts:
     received: int = 0
 
     def add_group(self, group: MessageGroup) -> None:
-        if group.direction == Direction.OUTBOUND:
-            self.sent += group.message_count
-        else:
-            self.received += group.message_count
+        self.sent += group.sent_count
+        self.received += group.received_count
 
 
 @dataclass
@@ -109,9 +106,11 @@ def build_report(scope: Scope) -> Report:
             case "member":
                 calls_by_user[call_group.user_id].add_group(call_group)
     for message_group in count_messages(scope):
-        messages.add_group(message_group)
-        days[message_group.day_index].messages.add_group(message_group)
-        messages_by_user[message_group.sender_id].add_group(message_group)
+        if message_group.day_index is None:
+            messages_by_user[message_group.sender_id].add_group(message_group)
+        else:
+            messages.add_group(message_group)
+            days[message_group.day_index].messages.add_group(message_group)
     members = _list_members(scope, calls_by_user, messages_by_user)
     return Report(scope, calls, messages, days, hours, _list_campaigns(calls_by_tag), members)
 
