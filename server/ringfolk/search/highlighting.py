@@ -1,6 +1,5 @@
 """Cuts a result's text to an excerpt and marks the words that match the query."""
 
-from collections.abc import Iterator
 from typing import NamedTuple
 
 from ringfolk.search_index.tokenizer import QueryTerm, Token, iterate_phone_number_tokens, iterate_word_tokens
@@ -41,10 +40,9 @@ def _find_match_spans(text: str, terms: list[QueryTerm]) -> list[Span]:
     """Return sorted spans that neither overlap nor touch."""
     prefixes = tuple(prefix for term in terms for alternative in term for prefix in alternative)
     end_by_start: dict[int, int] = {}
-    for token in _iterate_candidate_tokens(text, prefixes):
-        if token.value.startswith(prefixes):
-            # A word comes before its compound, so "jane" marks less than "jane@acme.com".
-            end_by_start.setdefault(token.start, token.end)
+    for token in _list_matching_tokens(text, prefixes):
+        # A word comes before its compound, so "jane" marks less than "jane@acme.com".
+        end_by_start.setdefault(token.start, token.end)
     spans: list[Span] = []
     for start, end in sorted(end_by_start.items()):
         if spans and start <= spans[-1][1]:
@@ -54,18 +52,25 @@ def _find_match_spans(text: str, terms: list[QueryTerm]) -> list[Span]:
     return spans
 
 
-def _iterate_candidate_tokens(text: str, prefixes: tuple[str, ...]) -> Iterator[Token]:
-    """Tokenize only what can match. Most words are plain ASCII, which needs no regular expression."""
+def _list_matching_tokens(text: str, prefixes: tuple[str, ...]) -> list[Token]:
+    """Omit the words that are too far after the first match to be in the excerpt."""
+    tokens: list[Token] = []
     offset = 0
     for word in text.split(" "):
-        if not (word.isascii() and word.isalpha()):
+        if tokens and offset > tokens[0].start + MAX_EXCERPT_LENGTH:
+            break
+        letters = word.rstrip(".,!?")
+        # Most words are plain ASCII, which needs no regular expression.
+        if not (letters.isascii() and letters.isalpha()):
             for value, start, end in iterate_word_tokens(word):
-                yield Token(value, offset + start, offset + end)
-        elif word.lower().startswith(prefixes):
-            yield Token(word.lower(), offset, offset + len(word))
+                if value.startswith(prefixes):
+                    tokens.append(Token(value, offset + start, offset + end))
+        elif letters.lower().startswith(prefixes):
+            tokens.append(Token(letters.lower(), offset, offset + len(letters)))
         offset += len(word) + 1
     if any(prefix.isdigit() for prefix in prefixes):
-        yield from iterate_phone_number_tokens(text)
+        tokens += (token for token in iterate_phone_number_tokens(text) if token.value.startswith(prefixes))
+    return tokens
 
 
 def _find_excerpt_start(text: str, match_start: int) -> int:

@@ -1,94 +1,85 @@
-"""Reads a page of matching index entries.
+"""Reads a page of matching index entries. The SQL of each strategy leaves the planner no other choice."""
 
-PostgreSQL cannot estimate how frequent a prefix is, and either wrong plan is slow: a scan in time
-order for a rare word, or the GIN index for a frequent one. So a sample of the newest entries
-measures each term's frequency, and the SQL of each strategy leaves the planner no other choice.
-"""
-
-from dataclasses import dataclass
 from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db import connection
 
+from ringfolk.contacts.models import Contact
+from ringfolk.search import planning
+from ringfolk.search.scope import Scope
+from ringfolk.search_index.models import OWNER_IDS_SQL, WEEK_SQL
 from ringfolk.search_index.tokenizer import QueryTerm, format_tsquery
-
-SAMPLE_SIZE = 1000
-# A scan in time order stops after this many entries.
-MAX_SCANNED_ENTRIES = 40_000
-# A scan starts only if the sample predicts this multiple of the matches that it needs.
-SCAN_MARGIN = 2
-# Reading a more frequent term from the GIN index costs more than testing it on the candidates.
-MAX_INDEXED_TERM_SHARE = 0.02
 
 ENTRY_COLUMNS = "id, kind, object_id, thread_id, number_id, occurred_at, text"
 NEWEST_FIRST = "ORDER BY occurred_at DESC, id DESC"
 SAMPLE_SQL = f"""
-    SELECT count(*), {{counts}}
+    SELECT
+        count(*),
+        max(id) - min(id) + 1,
+        max(occurred_at),
+        min(occurred_at),
+        greatest(%(start)s::timestamptz, (
+            SELECT min(occurred_at) FROM search_index_searchentry
+            WHERE workspace_id = %(workspace_id)s AND kind <> 'contact'
+        )),
+        {{counts}}
     FROM (
-        SELECT tokens FROM search_index_searchentry WHERE {{scope}} {NEWEST_FIRST} LIMIT %(sample_size)s
+        SELECT id, occurred_at, tokens FROM search_index_searchentry
+        WHERE {{condition}} {NEWEST_FIRST} LIMIT %(sample_size)s
     ) AS sample
 """
 SCAN_SQL = f"""
     SELECT {ENTRY_COLUMNS}
     FROM (
-        SELECT * FROM search_index_searchentry WHERE {{scope}} {NEWEST_FIRST} LIMIT %(scan_limit)s
+        SELECT {ENTRY_COLUMNS}, tokens FROM search_index_searchentry
+        WHERE {{condition}} {NEWEST_FIRST} LIMIT %(scan_limit)s
     ) AS newest
     WHERE tokens @@ %(query)s::tsquery
     {NEWEST_FIRST} LIMIT %(limit)s OFFSET %(offset)s
 """
 # ts_match_vq is the function behind @@. Written as a function, it cannot use the index.
 GIN_SQL = f"""
-    WITH candidate AS MATERIALIZED (
-        SELECT {ENTRY_COLUMNS} FROM search_index_searchentry
-        WHERE {{scope}} AND tokens @@ %(indexed_query)s::tsquery AND ts_match_vq(tokens, %(query)s::tsquery)
-    )
-    SELECT * FROM candidate {NEWEST_FIRST} LIMIT %(limit)s OFFSET %(offset)s
+    SELECT {ENTRY_COLUMNS} FROM search_index_searchentry AS candidate
+    WHERE {{condition}} AND tokens @@ %(indexed_query)s::tsquery AND ts_match_vq(tokens, %(query)s::tsquery)
+    {NEWEST_FIRST} LIMIT %(limit)s OFFSET %(offset)s
 """
-CONTACTS_SQL = """
-    SELECT object_id FROM search_index_searchentry
-    WHERE workspace_id = %(workspace_id)s AND kind = 'contact' AND tokens @@ %(query)s::tsquery
-    ORDER BY text, id LIMIT %(limit)s OFFSET %(offset)s
-"""
+COUNT_SQL = "SELECT count(*) FROM search_index_searchentry WHERE {condition} AND tokens @@ %(query)s::tsquery"
+# Each entry reads only the table of its kind. Five joins would take longer to plan than this takes to run.
 ADD_FACTS_SQL = """
     SELECT
-        entry.kind, entry.object_id, entry.thread_id, entry.number_id, entry.occurred_at, entry.text,
-        thread.counterpart_e164s,
-        coalesce(message.direction, call.direction),
-        coalesce(message.sender_user_id, note.author_id, call.answered_by_id, call.placed_by_id),
-        coalesce(round(media.duration_ms / 1000.0)::integer, call.duration_sec)
+        kind, object_id, thread_id, number_id, occurred_at, text,
+        (SELECT counterpart_e164s FROM threads_thread WHERE id = entry.thread_id),
+        source.*
     FROM ({entries}) AS entry
-    JOIN threads_thread AS thread ON thread.id = entry.thread_id
-    LEFT JOIN messaging_message AS message ON message.id = entry.object_id
-    LEFT JOIN notes_note AS note ON note.id = entry.object_id
-    LEFT JOIN calls_call AS call ON call.id = entry.object_id
-    LEFT JOIN calls_recording AS voicemail ON voicemail.call_id = call.id AND voicemail.kind = entry.kind
-    LEFT JOIN media_media AS media ON media.key = voicemail.media_id
-    ORDER BY entry.occurred_at DESC, entry.id DESC
+    LEFT JOIN LATERAL (
+        SELECT direction, sender_user_id, NULL::integer FROM messaging_message
+        WHERE entry.kind = 'message' AND id = entry.object_id
+        UNION ALL
+        SELECT NULL, author_id, NULL FROM notes_note WHERE entry.kind = 'note' AND id = entry.object_id
+        UNION ALL
+        SELECT direction, coalesce(answered_by_id, placed_by_id), coalesce((
+            SELECT round(duration_ms / 1000.0)::integer FROM media_media
+            WHERE entry.kind = 'voicemail' AND key = (
+                SELECT media_id FROM calls_recording WHERE call_id = entry.object_id AND kind = 'voicemail'
+            )
+        ), duration_sec)
+        FROM calls_call WHERE entry.kind IN ('transcript', 'voicemail', 'summary') AND id = entry.object_id
+        LIMIT 1
+    ) AS source ON true
+    ORDER BY occurred_at DESC, id DESC
 """
-
-
-@dataclass(frozen=True)
-class ItemScope:
-    workspace_id: UUID
-    # None for every number of the workspace.
-    number_ids: list[UUID] | None
-    start: datetime | None
-    end: datetime | None
-
-    def format_condition(self) -> str:
-        """Return SQL whose parameters are this object's fields."""
-        has_one_number = len(self.number_ids or []) == 1
-        conditions = {
-            "workspace_id = %(workspace_id)s AND kind <> 'contact'": True,
-            "number_id = ANY(%(number_ids)s::uuid[])": self.number_ids is not None and not has_one_number,
-            # Only with an equality can the index of a number return its entries in time order.
-            "number_id = (%(number_ids)s::uuid[])[1]": has_one_number,
-            "occurred_at >= %(start)s": self.start is not None,
-            "occurred_at < %(end)s": self.end is not None,
-        }
-        return " AND ".join(condition for condition, is_applied in conditions.items() if is_applied)
+CONTACTS_SQL = """
+    SELECT contact.id, name, company, e164s, updated_at
+    FROM (
+        SELECT id, object_id, text FROM search_index_searchentry
+        WHERE workspace_id = %(workspace_id)s AND kind = 'contact' AND tokens @@ %(query)s::tsquery
+        ORDER BY text, id LIMIT %(limit)s OFFSET %(offset)s
+    ) AS entry
+    JOIN contacts_contact AS contact ON contact.id = entry.object_id
+    ORDER BY entry.text, entry.id
+"""
 
 
 class ItemMatch(NamedTuple):
@@ -104,56 +95,101 @@ class ItemMatch(NamedTuple):
     duration_sec: int | None
 
 
-def find_items(scope: ItemScope, terms: list[QueryTerm], offset: int, limit: int) -> list[ItemMatch]:
+def find_items(scope: Scope, terms: list[QueryTerm], offset: int, limit: int) -> list[ItemMatch]:
     """Return matching entries other than contacts, newest first."""
-    sample_size, match_count, *term_counts = _count_in_sample(scope, terms)
-    parameters = {
-        "query": format_tsquery(terms),
-        "scan_limit": MAX_SCANNED_ENTRIES,
-        "offset": offset,
-        "limit": limit,
-    }
-    if sample_size < SAMPLE_SIZE:
-        return _fetch_matches(SCAN_SQL, scope, parameters)
-    if match_count / SAMPLE_SIZE * MAX_SCANNED_ENTRIES >= SCAN_MARGIN * (offset + limit):
-        matches = _fetch_matches(SCAN_SQL, scope, parameters)
+    page = {**_build_parameters(scope), "query": format_tsquery(terms), "offset": offset, "limit": limit}
+    scan_sql = SCAN_SQL.format(condition=_format_scan_condition(scope))
+    sample = _take_sample(scope, terms)
+    if sample is None:
+        return _fetch_matches(scan_sql, {**page, "scan_limit": None})
+    if scan_limit := planning.choose_scan_limit(sample, offset + limit):
+        matches = _fetch_matches(scan_sql, {**page, "scan_limit": scan_limit})
         if len(matches) == limit:
             return matches
-    max_term_count = max(min(term_counts), SAMPLE_SIZE * MAX_INDEXED_TERM_SHARE)
-    indexed_terms = [term for term, count in zip(terms, term_counts, strict=True) if count <= max_term_count]
-    return _fetch_matches(GIN_SQL, scope, {**parameters, "indexed_query": format_tsquery(indexed_terms)})
+    indexed_query = format_tsquery(planning.choose_indexed_terms(sample, offset + limit))
+    for weeks in planning.iterate_week_ranges(
+        sample, offset + limit, has_dates=bool(scope.start or scope.end)
+    ):
+        condition = _format_gin_condition(
+            scope, index_owner=not sample.is_scope_dominant, index_weeks=bool(weeks)
+        )
+        gin_sql = GIN_SQL.format(condition=condition)
+        matches = _fetch_matches(
+            gin_sql, {**page, "indexed_query": indexed_query, "weeks": list(weeks or [])}
+        )
+        if len(matches) == limit:
+            break
+    return matches
 
 
-def find_contact_ids(workspace_id: UUID, terms: list[QueryTerm], offset: int, limit: int) -> list[UUID]:
-    parameters = {
-        "workspace_id": workspace_id,
-        "query": format_tsquery(terms),
-        "offset": offset,
-        "limit": limit,
-    }
-    return [contact_id for (contact_id,) in _fetch_rows(CONTACTS_SQL, parameters)]
+def find_contacts(scope: Scope, terms: list[QueryTerm], offset: int, limit: int) -> list[Contact]:
+    page = {**_build_parameters(scope), "query": format_tsquery(terms), "offset": offset, "limit": limit}
+    return list(Contact.objects.raw(CONTACTS_SQL, page))
 
 
-def count_items(scope: ItemScope, terms: list[QueryTerm]) -> int:
-    statement = f"""
-        SELECT count(*) FROM search_index_searchentry
-        WHERE {scope.format_condition()} AND tokens @@ %(query)s::tsquery
-    """
-    return int(_fetch_rows(statement, {**vars(scope), "query": format_tsquery(terms)})[0][0])
+def count_items(scope: Scope, terms: list[QueryTerm]) -> int:
+    condition = _format_gin_condition(scope, index_owner=True, index_weeks=False)
+    statement = COUNT_SQL.format(condition=condition)
+    return int(_fetch_rows(statement, {**_build_parameters(scope), "query": format_tsquery(terms)})[0][0])
 
 
-def _count_in_sample(scope: ItemScope, terms: list[QueryTerm]) -> tuple[int, ...]:
-    """Return the size of the sample, its matches of the whole query, and its matches of each term."""
+def _take_sample(scope: Scope, terms: list[QueryTerm]) -> planning.Sample | None:
+    """Return None if the whole scope is smaller than a sample."""
     queries = [format_tsquery(terms), *(format_tsquery([term]) for term in terms)]
     queries_by_name = {f"query_{index}": query for index, query in enumerate(queries)}
     counts = ", ".join(f"count(*) FILTER (WHERE tokens @@ %({name})s::tsquery)" for name in queries_by_name)
-    statement = SAMPLE_SQL.format(counts=counts, scope=scope.format_condition())
-    return _fetch_rows(statement, {**vars(scope), **queries_by_name, "sample_size": SAMPLE_SIZE})[0]
+    statement = SAMPLE_SQL.format(counts=counts, condition=_format_scan_condition(scope))
+    parameters = {**_build_parameters(scope), **queries_by_name, "sample_size": planning.SAMPLE_SIZE}
+    size, id_span, newest_at, oldest_at, history_start, match_count, *term_counts = _fetch_rows(
+        statement, parameters
+    )[0]
+    if size < planning.SAMPLE_SIZE:
+        return None
+    term_shares = {term: count / size for term, count in zip(terms, term_counts, strict=True)}
+    return planning.Sample(
+        match_count / size, term_shares, newest_at, oldest_at, history_start, size / id_span
+    )
 
 
-def _fetch_matches(entries_sql: str, scope: ItemScope, parameters: dict[str, Any]) -> list[ItemMatch]:
-    statement = ADD_FACTS_SQL.format(entries=entries_sql.format(scope=scope.format_condition()))
-    return [ItemMatch(*row) for row in _fetch_rows(statement, {**vars(scope), **parameters})]
+def _format_scan_condition(scope: Scope) -> str:
+    """Restrict the entries to `scope` in the form that the time indexes support."""
+    conditions = ["workspace_id = %(workspace_id)s"]
+    if scope.number_ids is not None:
+        # Only with an equality can the index of a number return its entries in time order.
+        has_one_number = len(scope.number_ids) == 1
+        value = "(%(number_ids)s::uuid[])[1]" if has_one_number else "ANY(%(number_ids)s::uuid[])"
+        conditions.append(f"number_id = {value}")
+    return _format_item_condition(scope, conditions)
+
+
+def _format_gin_condition(scope: Scope, *, index_owner: bool, index_weeks: bool) -> str:
+    """Restrict the entries to `scope` in the form that only the GIN index supports."""
+    owner_ids = "ARRAY[%(workspace_id)s]" if scope.number_ids is None else "%(number_ids)s"
+    # arrayoverlap is the function behind &&.
+    owner_template = "{} && {}::uuid[]" if index_owner else "arrayoverlap({}, {}::uuid[])"
+    conditions = [owner_template.format(OWNER_IDS_SQL, owner_ids)]
+    if index_weeks:
+        conditions.append(f"{WEEK_SQL} && %(weeks)s::integer[]")
+    return _format_item_condition(scope, conditions)
+
+
+def _format_item_condition(scope: Scope, conditions: list[str]) -> str:
+    start_conditions = ["occurred_at >= %(start)s"] if scope.start else []
+    end_conditions = ["occurred_at < %(end)s"] if scope.end else []
+    return " AND ".join(["kind <> 'contact'", *conditions, *start_conditions, *end_conditions])
+
+
+def _build_parameters(scope: Scope) -> dict[str, Any]:
+    return {
+        "workspace_id": scope.workspace.id,
+        "number_ids": scope.number_ids,
+        "start": scope.start,
+        "end": scope.end,
+    }
+
+
+def _fetch_matches(entries_sql: str, parameters: dict[str, Any]) -> list[ItemMatch]:
+    return [ItemMatch(*row) for row in _fetch_rows(ADD_FACTS_SQL.format(entries=entries_sql), parameters)]
 
 
 def _fetch_rows(statement: str, parameters: dict[str, Any]) -> list[tuple[Any, ...]]:

@@ -3,19 +3,34 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from ringfolk.accounts.models import User
-from ringfolk.accounts.selectors import get_workspace
 from ringfolk.contacts.models import Contact
+from ringfolk.core.compiled_queries import CompiledQuery, OpaqueArray, Parameter
 from ringfolk.core.phone_numbers import format_phone_number
 from ringfolk.search.highlighting import Segment, build_excerpt
 from ringfolk.search.queries import ItemMatch
+from ringfolk.search.scope import Scope
 from ringfolk.search.selectors import Match
 from ringfolk.search_index.models import EntryKind
 from ringfolk.search_index.tokenizer import QueryTerm
 from ringfolk.threads.counterparts import Counterpart, load_counterparts
-from ringfolk.threads.selectors import filter_visible_threads
+from ringfolk.threads.models import Thread
+
+THREADS_BY_E164_QUERY = CompiledQuery(
+    Thread.objects.filter(
+        workspace_id=Parameter("workspace_id"), counterpart_e164s__overlap=OpaqueArray("e164s")
+    ).values_list("last_activity_at", "id", "number_id", "counterpart_e164s")
+)
+
+
+class DirectThread(NamedTuple):
+    """A thread with one counterpart."""
+
+    id: UUID
+    number_id: UUID
+    e164: str
 
 
 @dataclass(frozen=True)
@@ -33,20 +48,17 @@ class SearchResult:
     duration_sec: int | None = None
 
 
-def build_results(user: User, matches: Sequence[Match], terms: list[QueryTerm]) -> list[SearchResult]:
-    workspace = get_workspace(user)
+def build_results(scope: Scope, matches: Sequence[Match], terms: list[QueryTerm]) -> list[SearchResult]:
+    country = scope.workspace.country
     addresses = (address for match in matches if isinstance(match, ItemMatch) for address in match.addresses)
-    counterparts = load_counterparts(workspace.id, addresses)
-    contact_ids = [match for match in matches if isinstance(match, UUID)]
-    contact_results = _build_contact_results(user, contact_ids, terms) if contact_ids else {}
-    results = []
-    for match in matches:
-        if isinstance(match, ItemMatch):
-            results.append(_build_item_result(match, counterparts, terms, workspace.country))
-        # A contact can have been deleted since its entry was read.
-        elif match in contact_results:
-            results.append(contact_results[match])
-    return results
+    counterparts = load_counterparts(scope.workspace.id, addresses)
+    threads = _list_direct_threads(scope, [match for match in matches if isinstance(match, Contact)])
+    return [
+        _build_item_result(match, counterparts, terms, country)
+        if isinstance(match, ItemMatch)
+        else _build_contact_result(match, threads, terms, country)
+        for match in matches
+    ]
 
 
 def _build_item_result(
@@ -69,32 +81,29 @@ def _build_item_result(
     )
 
 
-def _build_contact_results(
-    user: User, contact_ids: list[UUID], terms: list[QueryTerm]
-) -> dict[UUID, SearchResult]:
-    contacts = list(Contact.objects.filter(id__in=contact_ids))
-    e164s = [e164 for contact in contacts for e164 in contact.e164s]
-    threads = filter_visible_threads(user).filter(counterpart_e164s__overlap=e164s)
-    # Sorted here: ORDER BY would make the planner walk the time index instead of using the GIN index.
-    latest_threads = sorted(
-        threads.values_list("last_activity_at", "id", "number_id", "counterpart_e164s"), reverse=True
+def _build_contact_result(
+    contact: Contact, threads: list[DirectThread], terms: list[QueryTerm], country: str
+) -> SearchResult:
+    thread = next((thread for thread in threads if thread.e164 in contact.e164s), None)
+    numbers = [format_phone_number(e164, country) for e164 in contact.e164s]
+    return SearchResult(
+        type=EntryKind.CONTACT,
+        id=contact.id,
+        thread_id=thread.id if thread else None,
+        number_id=thread.number_id if thread else None,
+        excerpt=build_excerpt(" · ".join(filter(None, [contact.company, *numbers])), terms),
+        occurred_at=contact.updated_at,
+        contact_name=build_excerpt(contact.name, terms),
     )
-    results = {}
-    for contact in contacts:
-        own_threads = (
-            (thread_id, number_id)
-            for _, thread_id, number_id, addresses in latest_threads
-            if len(addresses) == 1 and addresses[0] in contact.e164s
-        )
-        thread_id, number_id = next(own_threads, (None, None))
-        numbers = [format_phone_number(e164, get_workspace(user).country) for e164 in contact.e164s]
-        results[contact.id] = SearchResult(
-            type=EntryKind.CONTACT,
-            id=contact.id,
-            thread_id=thread_id,
-            number_id=number_id,
-            excerpt=build_excerpt(" · ".join(filter(None, [contact.company, *numbers])), terms),
-            occurred_at=contact.updated_at,
-            contact_name=build_excerpt(contact.name, terms),
-        )
-    return results
+
+
+def _list_direct_threads(scope: Scope, contacts: list[Contact]) -> list[DirectThread]:
+    """Return the visible one-to-one threads with `contacts`, the most recently active first."""
+    e164s = [e164 for contact in contacts for e164 in contact.e164s]
+    rows = THREADS_BY_E164_QUERY.fetch_rows(workspace_id=scope.workspace.id, e164s=e164s) if e164s else []
+    # Sorted here: ORDER BY would make the planner walk the time index instead of using the GIN index.
+    return [
+        DirectThread(thread_id, number_id, addresses[0])
+        for _, thread_id, number_id, addresses in sorted(rows, reverse=True)
+        if len(addresses) == 1 and scope.includes_number(number_id)
+    ]

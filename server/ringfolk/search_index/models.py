@@ -1,7 +1,8 @@
+from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.contrib.postgres.search import SearchVectorField
 from django.db import models
-from django.db.models import Q
+from django.db.models import F, Func, Q
 
 
 class EntryKind(models.TextChoices):
@@ -16,6 +17,10 @@ class EntryKind(models.TextChoices):
 
 
 IS_CONTACT = Q(kind=EntryKind.CONTACT)
+SECONDS_PER_WEEK = 7 * 24 * 3600
+# Two further keys of the items' GIN index. They are arrays, because GIN has no operator class for scalars.
+OWNER_IDS_SQL = "ARRAY[workspace_id, number_id]"
+WEEK_SQL = f"ARRAY[floor(date_part('epoch', occurred_at AT TIME ZONE 'UTC') / {SECONDS_PER_WEEK})::integer]"
 
 
 class SearchEntry(models.Model):
@@ -38,7 +43,14 @@ class SearchEntry(models.Model):
         # Search uses a GIN index for rare words, and a time index for frequent ones.
         # fastupdate is off because merging GIN's pending list stalls the insert that triggers it.
         indexes = [
-            GinIndex(fields=["tokens"], fastupdate=False, condition=~IS_CONTACT, name="search_item_tokens"),
+            GinIndex(
+                F("tokens"),
+                Func(template=OWNER_IDS_SQL, output_field=ArrayField(models.UUIDField())),
+                Func(template=WEEK_SQL, output_field=ArrayField(models.IntegerField())),
+                fastupdate=False,
+                condition=~IS_CONTACT,
+                name="search_item_tokens_owner_week",
+            ),
             GinIndex(fields=["tokens"], fastupdate=False, condition=IS_CONTACT, name="search_contact_tokens"),
             models.Index(
                 fields=["workspace", "occurred_at", "id"], condition=~IS_CONTACT, name="search_workspace_time"
