@@ -21,7 +21,7 @@ from ringfolk.calls.routing_log import ROUTING_LOG_ADAPTER, RoutingLogEntry
 from ringfolk.core.models import UuidModel
 
 if TYPE_CHECKING:
-    from ringfolk.contacts.models import Contact
+    from ringfolk.contacts.selectors import ContactLabel
 
 IS_LIVE = Q(ended_at=None)
 
@@ -62,7 +62,7 @@ class Call(UuidModel):
     participant_ids = ArrayField(models.UUIDField(), default=list)
 
     # Set by `load_call_details`.
-    contact: "Contact | None" = None
+    contact: "ContactLabel | None" = None
     loaded_recordings: "list[Recording] | None" = None
 
     class Meta:

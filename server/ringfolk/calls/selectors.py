@@ -1,4 +1,4 @@
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
@@ -11,6 +11,7 @@ from ringfolk.contacts.selectors import get_contacts_by_e164
 from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import NotFoundError
 from ringfolk.core.pagination import Page, paginate_by_keyset
+from ringfolk.media.models import Media
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import list_visible_numbers, require_number_access
 
@@ -26,6 +27,8 @@ def filter_live_calls() -> QuerySet[Call]:
     return Call.objects.filter(IS_LIVE)
 
 
+RECORDINGS_QUERY = CompiledQuery(Recording.objects.filter(call__id__any=Parameter("call_ids")))
+WAVEFORMS_QUERY = CompiledQuery(Media.objects.filter(key__any=Parameter("keys")).only("duration_ms", "peaks"))
 LIVE_PARTICIPANTS_QUERY = CompiledQuery(
     filter_live_calls()
     .filter(workspace_id=Parameter("workspace_id"))
@@ -62,7 +65,7 @@ def list_calls(
 
 
 def load_call_details(calls: Iterable[Call]) -> list[Call]:
-    """Load what `CallSerializer` reads for the calls of one workspace, in at most three queries."""
+    """Load what `CallSerializer` reads for the calls of one workspace, in at most four queries."""
     calls = list(calls)
     if not calls:
         return calls
@@ -105,8 +108,12 @@ def _load_recordings(calls: Sequence[Call]) -> None:
     """`prefetch_related` would build a QuerySet for each call, which costs more than the query."""
     if not calls:
         return
-    recordings: dict[UUID, list[Recording]] = {call.id: [] for call in calls}
-    for recording in Recording.objects.filter(call_id__in=list(recordings)).select_related("media"):
-        recordings[recording.call_id].append(recording)
+    recordings = RECORDINGS_QUERY.fetch_all(call_ids=[call.id for call in calls])
+    if recordings_by_key := {recording.media_id: recording for recording in recordings if recording.media_id}:
+        for media in WAVEFORMS_QUERY.fetch_all(keys=list(recordings_by_key)):
+            recordings_by_key[media.key].media = media
+    recordings_by_call_id = defaultdict(list)
+    for recording in recordings:
+        recordings_by_call_id[recording.call_id].append(recording)
     for call in calls:
-        call.loaded_recordings = recordings[call.id]
+        call.loaded_recordings = recordings_by_call_id[call.id]

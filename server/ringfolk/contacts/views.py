@@ -75,7 +75,8 @@ class ContactLookupView(APIView):
         workspace = get_workspace(get_user(request))
         number = parse_query(ContactLookupQuerySerializer, request)["number"]
         e164 = normalize_inbound_address(number, workspace.country)
-        contact = get_contacts_by_e164(workspace.id, [e164]).get(e164)
+        label = get_contacts_by_e164(workspace.id, [e164]).get(e164)
+        contact = workspace.contacts.filter(id=label.id).first() if label else None
         return Response(ContactLookupSerializer({"contact": contact}).data)
 
 

@@ -8,8 +8,7 @@ from uuid import UUID
 
 from django.db import models
 
-from ringfolk.contacts.models import Contact
-from ringfolk.contacts.selectors import get_contacts_by_e164
+from ringfolk.contacts.selectors import ContactLabel, get_contacts_by_e164
 from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.phone_numbers import format_phone_number
 from ringfolk.numbers.models import PhoneNumber
@@ -85,7 +84,7 @@ def build_counterpart_key(addresses: Iterable[str]) -> str:
 
 
 def load_counterparts(
-    workspace_id: UUID, addresses: Iterable[str], contacts: Mapping[str, Contact | None] | None = None
+    workspace_id: UUID, addresses: Iterable[str], contacts: Mapping[str, ContactLabel | None] | None = None
 ) -> dict[str, Counterpart]:
     """Return the counterpart of each address, with a constant number of queries.
 
@@ -131,7 +130,9 @@ def load_thread_details(threads: Sequence[Thread], numbers: Iterable[PhoneNumber
     ]
 
 
-def get_thread_details(thread: Thread, contacts: Mapping[str, Contact | None] | None = None) -> ThreadDetails:
+def get_thread_details(
+    thread: Thread, contacts: Mapping[str, ContactLabel | None] | None = None
+) -> ThreadDetails:
     counterparts = load_counterparts(thread.workspace_id, thread.counterpart_e164s, contacts)
     return ThreadDetails(
         thread, [counterparts[address] for address in thread.counterpart_e164s], thread.number.is_active

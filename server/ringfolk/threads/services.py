@@ -8,7 +8,7 @@ from django.db.models import F
 
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_workspace
-from ringfolk.contacts.models import Contact
+from ringfolk.contacts.selectors import ContactLabel
 from ringfolk.core.errors import InvalidInputError
 from ringfolk.core.phone_numbers import normalize_inbound_address, parse_dial_target
 from ringfolk.events.publisher import publish_event
@@ -42,7 +42,7 @@ class ThreadChange:
         self,
         locked_thread: Thread,
         *,
-        contacts: Mapping[str, Contact | None] | None = None,
+        contacts: Mapping[str, ContactLabel | None] | None = None,
         audience_ids: Sequence[UUID] | None = None,
     ) -> None:
         """`contacts` (by address) and `audience_ids` each save a query if the caller has loaded them."""

@@ -84,7 +84,7 @@ def test_query_count_does_not_grow_with_the_list(line, number, clock, member_cli
     add_voicemail(SECOND_CUSTOMER_E164)
     CallFactory.create_batch(5, thread__number=number)
 
-    assert count_queries() == first_count == 5
+    assert count_queries() == first_count == 6
 
 
 def test_every_route_follows_the_visibility_rule(line, unshared_member, foreign_admin):
