@@ -12,6 +12,8 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { DetailHeader } from "@/components/ui/detail-header";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { Screen } from "@/components/ui/screen";
+import { SettingsGroup } from "@/components/ui/settings-group";
+import { SettingsRow } from "@/components/ui/settings-row";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useUnsavedChangesGuard } from "@/hooks/use-unsaved-changes-guard";
@@ -86,6 +88,17 @@ export function ContactFormScreen({ contact, initialE164 }: ContactFormScreenPro
       }
     >
       {saveContact.error && <Banner tone="danger" message={getErrorMessage(saveContact.error)} />}
+      {initialE164 ? (
+        <SettingsGroup>
+          <SettingsRow
+            icon="assign"
+            label={t("addNumber.action")}
+            onPress={() =>
+              router.replace({ pathname: "/contacts/add-number", params: { number: initialE164 } })
+            }
+          />
+        </SettingsGroup>
+      ) : null}
       <View className="items-center pt-1">
         <Avatar name={name} colorKey={contact?.id ?? initialE164 ?? ""} size={72} />
       </View>

@@ -19,9 +19,16 @@ interface ContactListProps {
   contacts: Contact[];
   query: ReturnType<typeof useContacts>;
   hasHeadings: boolean;
+  /** Makes the list a picker, whose rows neither open nor call their contact. */
+  onPick?: (contact: Contact) => void;
 }
 
-export function ContactList({ contacts, query, hasHeadings }: ContactListProps): ReactElement {
+export function ContactList({
+  contacts,
+  query,
+  hasHeadings,
+  onPick,
+}: ContactListProps): ReactElement {
   const router = useRouter();
   const { startAction, numberSheetProps } = useContactActions();
   const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
@@ -54,8 +61,8 @@ export function ContactList({ contacts, query, hasHeadings }: ContactListProps):
             <ContactRow
               contact={item.contact}
               hasDivider={items[index + 1]?.type === "contact"}
-              onOpen={openContact}
-              onCall={callContact}
+              onOpen={onPick ?? openContact}
+              onCall={onPick ? undefined : callContact}
             />
           )
         }

@@ -16,7 +16,8 @@ interface ContactRowProps {
   contact: Contact;
   hasDivider: boolean;
   onOpen: (contact: Contact) => void;
-  onCall: (contact: Contact) => void;
+  /** Adds a call button. */
+  onCall?: (contact: Contact) => void;
 }
 
 /** "(212) 555-0142 +1 · Muñoz Café", where +1 counts the other numbers. */
@@ -54,12 +55,14 @@ export const ContactRow = memo(function ContactRow({
             </Text>
           </View>
         </Pressable>
-        <IconButton
-          icon="call"
-          variant="tinted"
-          label={t("callName", { name: contact.name })}
-          onPress={() => onCall(contact)}
-        />
+        {onCall && (
+          <IconButton
+            icon="call"
+            variant="tinted"
+            label={t("callName", { name: contact.name })}
+            onPress={() => onCall(contact)}
+          />
+        )}
       </View>
       {hasDivider && <Divider className="ml-[76px]" />}
     </View>

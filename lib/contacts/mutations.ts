@@ -1,6 +1,6 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, useMutation, useQueryClient } from "@tanstack/react-query";
 
-import { apiClient, type Schemas } from "@/lib/api";
+import { apiClient, fetchJson, type Schemas } from "@/lib/api";
 import { openDownload } from "@/lib/media";
 import { type PagedList, removeListItem, updateListItem } from "@/lib/query";
 
@@ -8,6 +8,15 @@ import { refreshContactNames } from "./events";
 import { type Contact, contactKeys } from "./queries";
 
 export type ContactInput = Schemas["ContactInput"];
+
+function cacheSavedContact(queryClient: QueryClient, contact: Contact): void {
+  queryClient.setQueryData(contactKeys.detail(contact.id), contact);
+  queryClient.setQueriesData<PagedList<Contact>>(
+    { queryKey: contactKeys.lists },
+    (list) => list && updateListItem(list, contact.id, () => contact),
+  );
+  refreshContactNames(queryClient);
+}
 
 /** Creates a contact, or updates the one with `contactId`. */
 export function useSaveContact(contactId?: string) {
@@ -19,14 +28,21 @@ export function useSaveContact(contactId?: string) {
         : await apiClient.post<Contact>("/contacts", input);
       return response.data;
     },
-    onSuccess: (contact) => {
-      queryClient.setQueryData(contactKeys.detail(contact.id), contact);
-      queryClient.setQueriesData<PagedList<Contact>>(
-        { queryKey: contactKeys.lists },
-        (list) => list && updateListItem(list, contact.id, () => contact),
-      );
-      refreshContactNames(queryClient);
+    onSuccess: (contact) => cacheSavedContact(queryClient, contact),
+  });
+}
+
+export function useAddContactNumber(contactId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (e164: string) => {
+      const path = `/contacts/${contactId}`;
+      // The update replaces every number, and a cached contact can lack one that a teammate added.
+      const { e164s } = await fetchJson<Contact>(path);
+      const response = await apiClient.patch<Contact>(path, { e164s: [...e164s, e164] });
+      return response.data;
     },
+    onSuccess: (contact) => cacheSavedContact(queryClient, contact),
   });
 }
 

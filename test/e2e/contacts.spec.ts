@@ -30,6 +30,30 @@ test("a contact created from a thread names it on a teammate's device", async ({
   await expect(danaPage.getByRole("button", { name: /^Maria Santos/ })).toBeVisible();
 });
 
+test("a thread's unknown number is added to an existing contact", async ({
+  workspace,
+  openApp,
+}) => {
+  const number = await workspace.buyNumber();
+  const { api } = workspace.admin;
+  const { id } = await api.post<Contact>("/contacts", { ...MARIA, e164s: ["+12125550142"] });
+  await simulator.sendText({ to: number.e164, body: "This is my new number." });
+  const page = await openApp(workspace.admin);
+  await page.getByRole("button", { name: /This is my new number/ }).click();
+  await page.getByRole("heading", { name: /555-0242/ }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Add contact" }).click();
+
+  await page.getByRole("button", { name: "Add to existing contact" }).click();
+  await page.getByLabel("Search contacts").fill("santos");
+  await page.getByRole("button", { name: /^Maria Santos/ }).click();
+  await page.getByRole("button", { name: "Add number" }).click();
+
+  await expect(page).toHaveURL(/\/threads\//);
+  await expect(page.getByRole("heading", { name: "Maria Santos", exact: true })).toBeVisible();
+  const contact = await api.get<Contact>(`/contacts/${id}`);
+  expect(contact.e164s).toEqual(["+12125550142", CUSTOMER_E164]);
+});
+
 test("a deleted contact's thread stays and shows the number", async ({ workspace, openApp }) => {
   const number = await workspace.buyNumber();
   await workspace.admin.api.post("/contacts", MARIA);

@@ -81,6 +81,19 @@ test("new contact", async ({ openApp }) => {
   await captureScreen(page, "contact-new-invalid");
 });
 
+test("adding a number to an existing contact", async ({ openApp }) => {
+  const page = await openApp(await signInToDemo(), "/contacts/new?number=%2B16465550199");
+  await expect(page.getByLabel("Name")).toBeVisible();
+  await captureScreen(page, "contact-new-from-number");
+
+  await page.getByRole("button", { name: "Add to existing contact" }).click();
+  await expect(page.getByText("Aaron Blake")).toBeVisible();
+  await captureScreen(page, "contact-picker");
+
+  await page.getByRole("button", { name: /^Aaron Blake/ }).click();
+  await captureScreen(page, "contact-picker-confirm");
+});
+
 test("file import", async ({ workspace, openApp }) => {
   const page = await openApp(workspace.admin, "/contacts/import");
   await expect(page.getByText("From a CSV file")).toBeVisible();
