@@ -5,7 +5,7 @@ from ringfolk.events.publisher import define_event
 
 
 class ContactsChangedSerializer(ApiSerializer):
-    """One event covers a whole write, which can be an import of 100,000 contacts."""
+    """One event covers a whole write, which can be thousands of imported contacts."""
 
     last_revision = serializers.IntegerField()
 

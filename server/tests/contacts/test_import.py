@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from ringfolk.contacts.importing.services import MAX_FILTERED_RECORD_COUNT
@@ -195,6 +197,25 @@ def test_large_import_matches_existing_contacts_by_number_and_by_external_id(mem
     report = import_file(member_client, "\n".join(["Name,Phone,External ID", *rows])).json()
 
     assert (report["updatedCount"], report["createdCount"]) == (2, len(e164s) - 2)
+
+
+def test_rows_of_one_contact_merge_across_a_partition_boundary(member_client, monkeypatch):
+    monkeypatch.setattr("ringfolk.contacts.importing.partitions.PARTITION_SIZE", 1)
+    post_contact(member_client, e164s=["212-555-0142", "212-555-0143"])
+    content = "Name,Phone,Company\nMaria,212-555-0142,\nPriya,718-555-0177,\nMaria,212-555-0143,Acme"
+
+    report = import_file(member_client, content).json()
+
+    assert (report["createdCount"], report["updatedCount"], report["mergedCount"]) == (1, 1, 1)
+
+
+def test_failure_in_a_later_partition_imports_nothing(member_client, monkeypatch):
+    monkeypatch.setattr("ringfolk.contacts.importing.partitions.PARTITION_SIZE", 1)
+    monkeypatch.setattr("ringfolk.contacts.services.index_contacts", Mock(side_effect=[None, RuntimeError]))
+
+    with pytest.raises(RuntimeError):
+        import_file(member_client, "Name,Phone\nAna,212-555-0142\nBen,718-555-0177")
+    assert list_contacts(member_client) == []
 
 
 def test_report_counts_more_skipped_rows_than_it_lists(member_client):

@@ -1,7 +1,11 @@
+from collections import Counter
+from unittest.mock import patch
+
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from ringfolk.contacts.importing.merge import merge_records
+from ringfolk.contacts.importing.partitions import partition_records
 from ringfolk.contacts.importing.records import ContactRecord
 from tests.contacts.helpers import generate_e164s
 
@@ -17,6 +21,10 @@ record_lists = st.lists(
     ),
     max_size=6,
 )
+
+
+def get_keys(holder):
+    return {holder.external_id, *holder.e164s} - {None}
 
 
 def apply_records(contacts, records):
@@ -43,3 +51,25 @@ def test_every_merged_number_belongs_to_a_contact(earlier_records, records):
 
     stored_e164s = {e164 for contact in contacts for e164 in contact.e164s}
     assert {e164 for record in records for e164 in record.e164s} <= stored_e164s
+
+
+@settings(max_examples=500)
+@given(record_lists, record_lists)
+def test_partitions_share_no_matching_contact_and_no_key(earlier_records, records):
+    contacts, _ = apply_records([], earlier_records)
+    contact_keys = [(contact.external_id, contact.e164s) for contact in contacts]
+
+    with patch("ringfolk.contacts.importing.partitions.PARTITION_SIZE", 1):
+        partitions = list(partition_records(records, contact_keys))
+
+    key_sets = [set().union(*map(get_keys, partition)) for partition in partitions]
+    for holder in [*contacts, *records]:
+        assert sum(not keys.isdisjoint(get_keys(holder)) for keys in key_sets) <= 1
+
+
+@given(record_lists)
+def test_partitions_contain_each_record_once(records):
+    with patch("ringfolk.contacts.importing.partitions.PARTITION_SIZE", 2):
+        partitions = list(partition_records(records, []))
+
+    assert Counter(record for partition in partitions for record in partition) == Counter(records)

@@ -4,17 +4,16 @@ A record with an external id is authoritative for its contact. Any other record 
 contact lacks, because a name from one person's address book should not replace the team's.
 """
 
-import hashlib
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from dataclasses import dataclass, field
-from functools import reduce
 from uuid import UUID
 
-from ringfolk.contacts.importing.records import ContactRecord, Records, SkippedValue, SkipReason
+from ringfolk.contacts.importing.records import ContactRecord, SkippedValue, SkipReason
 from ringfolk.contacts.limits import MAX_NUMBERS_PER_CONTACT
 from ringfolk.core.ids import generate_ordered_uuid
-from ringfolk.core.json import encode_json
+
+ContactState = tuple[str, str | None, str | None, tuple[str, ...], tuple[str, ...]]
 
 
 @dataclass(slots=True, eq=False)
@@ -28,14 +27,6 @@ class ContactDraft:
     e164s: tuple[str, ...] = ()
     external_e164s: tuple[str, ...] = ()
 
-    def set_external_e164s(self, e164s: tuple[str, ...]) -> None:
-        # They usually equal `e164s`, and sharing that tuple saves a sixth of the draft's memory.
-        self.external_e164s = self.e164s if e164s == self.e164s else e164s
-
-    def compute_digest(self) -> bytes:
-        """Return a value that changes with any field, and is much smaller than a copy."""
-        return hashlib.blake2b(encode_json(self), digest_size=12).digest()
-
 
 @dataclass
 class MergeResult:
@@ -45,11 +36,10 @@ class MergeResult:
     skipped_rows: list[SkippedValue] = field(default_factory=list)
 
 
-def merge_records(existing_contacts: Iterable[ContactDraft], records: Records) -> MergeResult:
+def merge_records(existing_contacts: Iterable[ContactDraft], records: list[ContactRecord]) -> MergeResult:
     """Mutate and classify the matching `existing_contacts` without saving them."""
-    repeated_records = find_repeated_records(records)
     merger = ContactMerger(existing_contacts)
-    for record in combine_external_records(records, repeated_records):
+    for record in combine_external_records(records):
         merger.merge_external_record(record)
     for record in records:
         if record.external_id is None:
@@ -57,51 +47,37 @@ def merge_records(existing_contacts: Iterable[ContactDraft], records: Records) -
     return merger.build_result()
 
 
-def find_repeated_records(records: Records) -> dict[str, list[ContactRecord]]:
-    """Return the records after the first of each external id, since some exports have one row per number."""
-    seen_ids: set[str] = set()
-    repeated_records = defaultdict(list)
+def combine_external_records(records: list[ContactRecord]) -> Iterable[ContactRecord]:
+    """Return one record per external id, since some exports have one row per number."""
+    combined: dict[str, ContactRecord] = {}
     for record in records:
-        if record.external_id in seen_ids:
-            repeated_records[record.external_id].append(record)
-        elif record.external_id is not None:
-            seen_ids.add(record.external_id)
-    return repeated_records
-
-
-def combine_external_records(
-    records: Records, repeated_records: dict[str, list[ContactRecord]]
-) -> Iterator[ContactRecord]:
-    """Yield one record per external id, in the order of their first rows."""
-    combined_ids = set()
-    for record in records:
-        if record.external_id is None or record.external_id in combined_ids:
+        if record.external_id is None:
             continue
-        if record.external_id in repeated_records:
-            combined_ids.add(record.external_id)
-        yield reduce(combine_records, repeated_records.pop(record.external_id, []), record)
+        first = combined.setdefault(record.external_id, record)
+        if first is not record and len(first.e164s) <= MAX_NUMBERS_PER_CONTACT:
+            e164s = tuple(dict.fromkeys(first.e164s + record.e164s))
+            combined[record.external_id] = first._replace(
+                e164s=e164s, company=first.company or record.company
+            )
+    return combined.values()
 
 
-def combine_records(first: ContactRecord, later: ContactRecord) -> ContactRecord:
-    if len(first.e164s) > MAX_NUMBERS_PER_CONTACT:
-        return first
-    e164s = tuple(dict.fromkeys(first.e164s + later.e164s))
-    return first._replace(e164s=e164s, company=first.company or later.company)
+def get_state(contact: ContactDraft) -> ContactState:
+    return contact.name, contact.company, contact.external_id, contact.e164s, contact.external_e164s
 
 
 class ContactMerger:
     def __init__(self, existing_contacts: Iterable[ContactDraft]) -> None:
         self._contacts_by_external_id: dict[str, ContactDraft] = {}
-        # Tuples, which need half the memory of lists.
-        self._contacts_by_e164: dict[str, tuple[ContactDraft, ...]] = {}
-        # The digest before the first change; None for a new contact.
-        self._initial_digests: dict[ContactDraft, bytes | None] = {}
+        self._contacts_by_e164: dict[str, list[ContactDraft]] = defaultdict(list)
+        # The state before the first change; None for a new contact.
+        self._initial_states: dict[ContactDraft, ContactState | None] = {}
         self._skipped_rows: list[SkippedValue] = []
         for contact in existing_contacts:
             if contact.external_id is not None:
                 self._contacts_by_external_id[contact.external_id] = contact
             for e164 in contact.e164s:
-                self._contacts_by_e164[e164] = (*self._get_owners(e164), contact)
+                self._contacts_by_e164[e164].append(contact)
 
     def merge_external_record(self, record: ContactRecord) -> None:
         contact = self._contacts_by_external_id.get(record.external_id or "")
@@ -115,38 +91,35 @@ class ContactMerger:
         if contact is None:
             return
         contact.name = record.name
-        contact.external_id = contact.external_id or record.external_id
-        contact.set_external_e164s(tuple(sorted(record.e164s)))
+        contact.external_id = record.external_id
+        contact.external_e164s = tuple(sorted(record.e164s))
         if record.company is not None:
             contact.company = record.company or None
 
     def merge_plain_record(self, record: ContactRecord) -> None:
         contact = self._find_by_number(record, is_linked_allowed=True)
-        unowned_e164s = [e164 for e164 in record.e164s if not self._get_owners(e164)]
+        unowned_e164s = [e164 for e164 in record.e164s if not self._contacts_by_e164[e164]]
         contact = self._assign_numbers(contact, record, (*(contact.e164s if contact else ()), *unowned_e164s))
         if contact is not None:
             contact.company = contact.company or record.company
 
     def build_result(self) -> MergeResult:
         result = MergeResult(skipped_rows=self._skipped_rows)
-        for contact, initial_digest in self._initial_digests.items():
-            if initial_digest is None:
+        for contact, initial_state in self._initial_states.items():
+            if initial_state is None:
                 result.created.append(contact)
-            elif initial_digest == contact.compute_digest():
+            elif initial_state == get_state(contact):
                 result.unchanged.append(contact)
             else:
                 result.updated.append(contact)
         return result
-
-    def _get_owners(self, e164: str) -> tuple[ContactDraft, ...]:
-        return self._contacts_by_e164.get(e164, ())
 
     def _find_by_number(self, record: ContactRecord, *, is_linked_allowed: bool) -> ContactDraft | None:
         """Among the contacts that have one of the numbers, prefer the one with the same name."""
         candidates = [
             contact
             for e164 in record.e164s
-            for contact in self._get_owners(e164)
+            for contact in self._contacts_by_e164[e164]
             if is_linked_allowed or contact.external_id is None
         ]
         return min(candidates, key=lambda contact: (contact.name != record.name, contact.id), default=None)
@@ -160,14 +133,11 @@ class ContactMerger:
             return None
         if contact is None:
             contact = ContactDraft(generate_ordered_uuid(), record.name)
-            self._initial_digests[contact] = None
-        elif contact not in self._initial_digests:
-            self._initial_digests[contact] = contact.compute_digest()
+            self._initial_states[contact] = None
+        self._initial_states.setdefault(contact, get_state(contact))
         for e164 in set(contact.e164s) - set(e164s):
-            self._contacts_by_e164[e164] = tuple(
-                owner for owner in self._get_owners(e164) if owner != contact
-            )
+            self._contacts_by_e164[e164].remove(contact)
         for e164 in set(e164s) - set(contact.e164s):
-            self._contacts_by_e164[e164] = (*self._get_owners(e164), contact)
+            self._contacts_by_e164[e164].append(contact)
         contact.e164s = e164s
         return contact

@@ -74,10 +74,6 @@ class RecordFile:
             yield ContactRecord(row, name, tuple(e164s), company, external_id)
 
 
-# Unlike an iterator, both can be read several times.
-Records = list[ContactRecord] | RecordFile
-
-
 @dataclass
 class SkipLog:
     """Counts every skipped value, and keeps as many as a report lists."""

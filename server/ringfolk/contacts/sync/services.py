@@ -57,13 +57,12 @@ def upsert_external_contact(
     """Return the contact and whether it is new. `company` None keeps the present one; "" removes it."""
     numbers = tuple(parse_contact_numbers(e164s, workspace.country))
     record = ContactRecord(row=1, name=name, e164s=numbers, company=company, external_id=external_id)
-    result = apply_records(workspace, [record], ContactSource.EXTERNAL, dry_run=False)
-    if result.skipped_rows:
+    summary = apply_records(workspace, [record], ContactSource.EXTERNAL, dry_run=False)
+    if summary.skipped_rows:
         raise InvalidInputError(
             "too_many_numbers", f"The contact would exceed {MAX_NUMBERS_PER_CONTACT} numbers."
         )
-    [draft] = result.created + result.updated + result.unchanged
-    return workspace.contacts.get(id=draft.id), bool(result.created)
+    return workspace.contacts.get(external_id=external_id), bool(summary.created_count)
 
 
 @transaction.atomic
