@@ -48,7 +48,7 @@ def publish_transition(
 
     if machine.was_abandoned and machine.final_state:
         report_unanswered_call(call, audience_ids)
-    elif call.version == 1 or machine.call_state != previous.call_state:
+    elif call.version == 1 or _get_snippet_state(machine) != _get_snippet_state(previous):
         _record_progress(call, audience_ids)
 
 
@@ -116,6 +116,11 @@ def build_snippet(call: Call) -> Snippet:
         call_state=call.state,
         duration_sec=call.voicemail.duration_sec if call.voicemail else call.duration_sec,
     )
+
+
+def _get_snippet_state(machine: CallMachine) -> CallState:
+    """An answer changes the thread once its device has audio, because routing resumes otherwise."""
+    return machine.call_state if machine.was_connected or machine.final_state else CallState.RINGING
 
 
 def _record_progress(call: Call, audience_ids: Sequence[UUID]) -> None:

@@ -181,6 +181,22 @@ def test_missed_call_sends_the_auto_reply(line, number):
     assert [message.body for message in Message.objects.all()] == [number.auto_reply_text]
 
 
+def test_thread_shows_the_member_on_a_connected_call(line, member, member_client):
+    call = line.receive_answered_call(member_client)
+
+    snippet = get_thread(member_client, call)["snippet"]
+
+    assert (snippet["callState"], snippet["userId"]) == ("active", str(member.id))
+
+
+def test_thread_shows_ringing_until_the_winner_has_audio(line, member_client, disconnect_devices):
+    disconnect_devices()
+
+    call = line.receive_answered_call(member_client)
+
+    assert get_thread(member_client, call)["snippet"]["callState"] == "ringing"
+
+
 def test_ring_resumes_when_the_winner_has_no_audio(
     line, clock, teammate, member_client, events, disconnect_devices
 ):
