@@ -16,7 +16,7 @@ class PushSerializer(ApiSerializer):
     title = serializers.CharField(allow_null=True)
     body = serializers.CharField(allow_null=True)
     badge_count = serializers.IntegerField(allow_null=True)
-    data_ = serializers.JSONField(source="data")
+    data = serializers.JSONField()  # type: ignore[assignment]
 
 
 class PushListView(PublicView):
