@@ -43,7 +43,7 @@ describe("access", () => {
   });
 
   test("a 401 returns to sign-in and says why", async () => {
-    apiMock.onGet("/me").reply(401, buildErrorBody("not_authenticated"));
+    apiMock.onGet("/me").reply(401, buildErrorBody("unauthenticated"));
 
     await renderApp({ url: "/settings" });
 

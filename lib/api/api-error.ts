@@ -9,7 +9,7 @@ const errorBodySchema = z.object({
 
 /** Codes for responses that come from a proxy and so lack the API's error body. */
 const CODES_BY_STATUS: Record<number, string> = {
-  401: "not_authenticated",
+  401: "unauthenticated",
   403: "permission_denied",
   404: "not_found",
   413: "payload_too_large",

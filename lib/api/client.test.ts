@@ -53,7 +53,7 @@ describe("apiClient", () => {
   });
 
   it("reports a 401 for the current token", async () => {
-    apiMock.onGet("/me").reply(401, buildErrorBody("not_authenticated"));
+    apiMock.onGet("/me").reply(401, buildErrorBody("unauthenticated"));
     await expect(fetchJson("/me")).rejects.toMatchObject({ status: 401 });
     expect(onUnauthorized).toHaveBeenCalledTimes(1);
   });
@@ -61,7 +61,7 @@ describe("apiClient", () => {
   it("ignores a late 401 for an earlier token", async () => {
     apiMock.onGet("/me").reply(() => {
       configureApi({ token: "token-2" });
-      return [401, buildErrorBody("not_authenticated")];
+      return [401, buildErrorBody("unauthenticated")];
     });
     await expect(fetchJson("/me")).rejects.toMatchObject({ status: 401 });
     expect(onUnauthorized).not.toHaveBeenCalled();

@@ -102,7 +102,7 @@ test("the token of an offline sign-out is revoked before the next sign-in", asyn
 });
 
 test("a 401 ends the session", async () => {
-  apiMock.onGet("/me").reply(401, buildErrorBody("not_authenticated"));
+  apiMock.onGet("/me").reply(401, buildErrorBody("unauthenticated"));
 
   await expect(fetchJson("/me")).rejects.toThrow();
 

@@ -79,7 +79,7 @@ it("reconnects after the server closes a session whose token is still valid", as
 
 it("learns from a request that the server revoked its token", async () => {
   await renderConnected();
-  apiMock.onGet(`/threads/${THREAD_ID}`).reply(401, buildErrorBody("not_authenticated"));
+  apiMock.onGet(`/threads/${THREAD_ID}`).reply(401, buildErrorBody("unauthenticated"));
   server.validTokens.clear();
   server.disconnectClients();
   await waitFor(() => expect(onUnauthorized).toHaveBeenCalled());
