@@ -232,6 +232,14 @@ paths:
           maxLength: 2000
           minLength: 1
       - in: query
+        name: direction
+        schema:
+          enum:
+          - in
+          - out
+          type: string
+          minLength: 1
+      - in: query
         name: numberId
         schema:
           type: string
@@ -2574,6 +2582,30 @@ paths:
               schema:
                 $ref: '#/components/schemas/TransferResult'
           description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/voicemails/heard:
+    post:
+      operationId: markVoicemailsHeard
+      description: Marks the voicemails that `countUnheardVoicemails` counts. Other
+        devices get no event.
+      parameters:
+      - in: query
+        name: numberId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - voicemails
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: An error
           content:

@@ -4,7 +4,7 @@ import { VoicemailList } from "@/components/voicemail/voicemail-list";
 import { upsertCall } from "@/lib/calls/call-cache";
 import type { Call } from "@/lib/calls/types";
 import { apiMock, buildPage, getRequestBodies } from "@/test/api-mock";
-import { ALEX } from "@/test/factories/accounts";
+import { ALEX, DANA } from "@/test/factories/accounts";
 import {
   buildCall,
   buildMissedCall,
@@ -60,6 +60,34 @@ describe("Calls", () => {
   });
 });
 
+describe("Missed calls", () => {
+  async function renderMissedCalls(): ReturnType<typeof renderList> {
+    const rendered = await renderList(CallList, []);
+    apiMock.onGet("/calls").reply(({ params }) => {
+      const isMissedQuery = params.state === "missed" && params.direction === "in";
+      return [200, buildPage(isMissedQuery ? [buildMissedCall()] : [])];
+    });
+    fireEvent.press(screen.getByRole("button", { name: "Missed calls" }));
+    await screen.findByText("Missed");
+    return rendered;
+  }
+
+  it("leaves out an unanswered outbound call", async () => {
+    const { queryClient } = await renderMissedCalls();
+    await act(async () => {
+      upsertCall(queryClient, buildMissedCall({ id: "call-2", direction: "out" }));
+      await jest.advanceTimersByTimeAsync(0);
+    });
+    expect(screen.getAllByText("James Okafor")).toHaveLength(1);
+  });
+
+  it("drops a call whose voicemail arrives late", async () => {
+    const { queryClient } = await renderMissedCalls();
+    act(() => upsertCall(queryClient, buildVoicemailCall()));
+    expect(await screen.findByText("No missed calls")).toBeOnTheScreen();
+  });
+});
+
 describe("Voicemail", () => {
   async function playVoicemail(): Promise<void> {
     await renderList(VoicemailList, [buildVoicemailCall()]);
@@ -82,6 +110,25 @@ describe("Voicemail", () => {
     act(() => getLatestAudioPlayer().emitStatus({ didJustFinish: true }));
     await screen.findByRole("button", { name: "Mark unheard" });
     expect(getRequestBodies("post", `/calls/${CALL_ID}/heard`)).toEqual([{ isHeard: true }]);
+  });
+
+  it("names the teammate who has heard it", async () => {
+    await renderList(VoicemailList, [buildVoicemailCall({ heardBy: [DANA.id] })]);
+    expect(await screen.findByText("Heard by Dana")).toBeOnTheScreen();
+  });
+
+  it("marks all as heard", async () => {
+    apiMock.onGet("/voicemails/unheard-count").reply(200, { count: 3 });
+    apiMock.onPost("/voicemails/heard").reply(() => {
+      apiMock.onGet("/voicemails/unheard-count").reply(200, { count: 0 });
+      return [204];
+    });
+    await renderList(VoicemailList, [buildVoicemailCall()]);
+    await screen.findByText("3 new voicemails");
+
+    fireEvent.press(screen.getByRole("button", { name: "Mark all heard" }));
+
+    await waitFor(() => expect(screen.queryByText("3 new voicemails")).toBeNull());
   });
 
   it("leaves out a call without a voicemail", async () => {

@@ -1,9 +1,10 @@
 import { useRouter } from "expo-router";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
+import { Chip, ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Pressable } from "@/components/ui/pressable";
@@ -72,16 +73,43 @@ const CallRow = memo(function CallRow({ call, onOpen }: CallRowProps): ReactElem
   );
 });
 
+const FILTER_PARAMS = { all: {}, missed: { state: "missed", direction: "in" } } as const;
+const FILTERS = ["all", "missed"] as const;
+
 export function CallList({ numberId }: { numberId: string | null }): ReactElement {
-  const { t } = useTranslation("calls");
+  const { t } = useTranslation("calls", { keyPrefix: "list" });
   const router = useRouter();
-  const empty = (
-    <EmptyState
-      icon="call"
-      title={t("list.emptyTitle")}
-      message={t("list.emptyMessage")}
-      action={{ label: t("list.emptyAction"), onPress: () => router.navigate("/keypad") }}
-    />
+  const [selectedFilter, setSelectedFilter] = useState<(typeof FILTERS)[number]>("all");
+  const empty =
+    selectedFilter === "missed" ? (
+      <EmptyState icon="check-circle" title={t("noMissedTitle")} message={t("noMissedMessage")} />
+    ) : (
+      <EmptyState
+        icon="call"
+        title={t("emptyTitle")}
+        message={t("emptyMessage")}
+        action={{ label: t("emptyAction"), onPress: () => router.navigate("/keypad") }}
+      />
+    );
+
+  return (
+    <>
+      <ChipRow className="px-5 pb-3 pt-0.5">
+        {FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            label={t(`filters.${filter}`)}
+            isSelected={filter === selectedFilter}
+            onPress={() => setSelectedFilter(filter)}
+          />
+        ))}
+      </ChipRow>
+      <CallDayList
+        key={selectedFilter}
+        params={{ numberId, ...FILTER_PARAMS[selectedFilter] }}
+        Row={CallRow}
+        empty={empty}
+      />
+    </>
   );
-  return <CallDayList params={{ numberId }} Row={CallRow} empty={empty} />;
 }

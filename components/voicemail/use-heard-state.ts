@@ -1,8 +1,11 @@
 import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 
 import { showErrorToast } from "@/components/ui/toast";
 import { useCurrentUser } from "@/lib/auth";
-import type { Call } from "@/lib/calls/types";
+import type { Call, Voicemail } from "@/lib/calls/types";
+import { formatList, getFirstName } from "@/lib/format/name";
+import { useMemberName } from "@/lib/members";
 import { subscribeToPlaybackFinish } from "@/lib/playback/playback-store";
 import { useSetVoicemailHeard } from "@/lib/voicemail/queries";
 
@@ -21,6 +24,14 @@ export function useHeardState({ id: callId, voicemail }: Call): HeardState {
     isSaving: isPending,
     toggleHeard: () => mutate({ callId, isHeard: !isHeard }, { onError: showErrorToast }),
   };
+}
+
+/** "Heard by Dana and Alex", or null if nobody has heard it. */
+export function useHeardByText({ heardBy }: Voicemail): string | null {
+  const { t } = useTranslation("voicemail");
+  const getMemberName = useMemberName();
+  if (heardBy.length === 0) return null;
+  return t("heardBy", { names: formatList(heardBy.map((id) => getFirstName(getMemberName(id)))) });
 }
 
 /** Marks the call's voicemail as heard when it has played to its end. */

@@ -9,11 +9,9 @@ import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
 import { Text } from "@/components/ui/text";
 import type { Call, Voicemail } from "@/lib/calls/types";
-import { formatList, getFirstName } from "@/lib/format/name";
-import { useMemberName } from "@/lib/members";
 
 import { HeardButton } from "./heard-button";
-import { useMarkHeardOnFinish } from "./use-heard-state";
+import { useHeardByText, useMarkHeardOnFinish } from "./use-heard-state";
 
 /** A voicemail's player, its heard state and its transcript. */
 export function VoicemailCards({
@@ -24,9 +22,8 @@ export function VoicemailCards({
   voicemail: Voicemail;
 }): ReactElement {
   const { t } = useTranslation("voicemail");
-  const getMemberName = useMemberName();
+  const heardByText = useHeardByText(voicemail);
   useMarkHeardOnFinish(call);
-  const names = formatList(voicemail.heardBy.map((userId) => getFirstName(getMemberName(userId))));
 
   return (
     <>
@@ -35,7 +32,7 @@ export function VoicemailCards({
         <Divider />
         <View className="flex-row items-center gap-3">
           <Text variant="secondary" color="muted" className="flex-1">
-            {voicemail.heardBy.length > 0 ? t("heardBy", { names }) : t("notHeardYet")}
+            {heardByText ?? t("notHeardYet")}
           </Text>
           <HeardButton call={call} />
         </View>

@@ -23,7 +23,8 @@ import { formatDuration } from "@/lib/format/duration";
 import { usePlayback } from "@/lib/playback/use-playback";
 
 import { HeardButton } from "./heard-button";
-import { useHeardState, useMarkHeardOnFinish } from "./use-heard-state";
+import { UnheardBar } from "./unheard-bar";
+import { useHeardByText, useHeardState, useMarkHeardOnFinish } from "./use-heard-state";
 
 function RowActions({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation(["voicemail", "calls"]);
@@ -55,6 +56,9 @@ function RowContent({
   const { t } = useTranslation("voicemail");
   const { title, name, colorKey } = describeCounterpart(call, useWorkspace().country);
   const { isHeard } = useHeardState(call);
+  const heardByText = useHeardByText(voicemail);
+  // A teammate who has heard it may already have called back.
+  const teammateNotice = isHeard ? null : heardByText;
   const track = buildAudioTrack(voicemail);
   const { isSelected } = usePlayback(track.source);
   const transcript = describeTranscript(voicemail);
@@ -63,7 +67,14 @@ function RowContent({
   return (
     <View className="pb-3">
       <Pressable
-        aria-label={[title, !isHeard && t("unheard"), call.numberLabel, timing, transcript]
+        aria-label={[
+          title,
+          !isHeard && t("unheard"),
+          call.numberLabel,
+          timing,
+          transcript,
+          teammateNotice,
+        ]
           .filter(Boolean)
           .join(", ")}
         onPress={() => onOpen(call.threadId, call.id)}
@@ -102,6 +113,14 @@ function RowContent({
               {transcript}
             </Text>
           )}
+          {teammateNotice && (
+            <View className="mt-1 flex-row items-center gap-1">
+              <Icon name="check" size={13} color="success-text" />
+              <Text variant="caption" color="success-text" numberOfLines={1} className="shrink">
+                {teammateNotice}
+              </Text>
+            </View>
+          )}
         </View>
       </Pressable>
       <View className="absolute right-5 top-4">
@@ -127,5 +146,10 @@ const VoicemailRow = memo(function VoicemailRow(props: CallRowProps): ReactEleme
 export function VoicemailList({ numberId }: { numberId: string | null }): ReactElement {
   const { t } = useTranslation("voicemail");
   const empty = <EmptyState icon="voicemail" title={t("emptyTitle")} message={t("emptyMessage")} />;
-  return <CallDayList params={{ numberId, state: "voicemail" }} Row={VoicemailRow} empty={empty} />;
+  return (
+    <>
+      <UnheardBar numberId={numberId} />
+      <CallDayList params={{ numberId, state: "voicemail" }} Row={VoicemailRow} empty={empty} />
+    </>
+  );
 }

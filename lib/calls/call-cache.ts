@@ -4,6 +4,7 @@ import {
   findListItem,
   orderNewestFirst,
   type PagedList,
+  removeListItem,
   updateQueries,
   upsertListItem,
 } from "@/lib/query";
@@ -18,9 +19,10 @@ function isStale(call: Call, cachedCall: Call | undefined): boolean {
   return cachedCall !== undefined && cachedCall.version > call.version;
 }
 
-function matchesList(call: Call, { numberId, state }: CallListParams): boolean {
+function matchesList(call: Call, { numberId, state, direction }: CallListParams): boolean {
   const matchesNumber = numberId === null || numberId === call.numberId;
-  return !call.isBlocked && matchesNumber && (!state || state === call.state);
+  const matchesDirection = !direction || direction === call.direction;
+  return !call.isBlocked && matchesNumber && matchesDirection && (!state || state === call.state);
 }
 
 /** Applies a call from an event or a response, in either order. */
@@ -29,9 +31,13 @@ export function upsertCall(queryClient: QueryClient, call: Call): void {
     isStale(call, cachedCall) ? cachedCall : call,
   );
   updateQueries<PagedList<Call>>(queryClient, callKeys.lists, (list, queryKey) => {
-    const isListed = matchesList(call, queryKey.at(-1) as CallListParams);
-    if (!isListed || isStale(call, findListItem(list, call.id))) return list;
-    return upsertListItem(list, call, compareCalls);
+    const cachedCall = findListItem(list, call.id);
+    if (isStale(call, cachedCall)) return list;
+    if (matchesList(call, queryKey.at(-1) as CallListParams)) {
+      return upsertListItem(list, call, compareCalls);
+    }
+    // A missed call becomes a voicemail if its recording arrives late.
+    return cachedCall ? removeListItem(list, call.id) : list;
   });
   if (call.voicemail) void queryClient.invalidateQueries({ queryKey: callKeys.unheardCounts });
 }

@@ -1,7 +1,8 @@
 export interface CallListParams {
   /** Null selects every visible number. */
   numberId: string | null;
-  state?: "voicemail";
+  state?: "voicemail" | "missed";
+  direction?: "in";
 }
 
 export const callKeys = {

@@ -1,6 +1,11 @@
-import { type UseMutationResult, useQuery } from "@tanstack/react-query";
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 
-import { fetchJson, type Schemas } from "@/lib/api";
+import { apiClient, fetchJson, type Schemas } from "@/lib/api";
 import { postCallAction } from "@/lib/calls/api";
 import { callKeys } from "@/lib/calls/keys";
 import { useCallMutation } from "@/lib/calls/queries";
@@ -21,4 +26,15 @@ export function useSetVoicemailHeard(): UseMutationResult<
   { callId: string; isHeard: boolean }
 > {
   return useCallMutation(({ callId, isHeard }) => postCallAction(callId, "heard", { isHeard }));
+}
+
+/** Marks the voicemails that `useUnheardVoicemailCount` counts. */
+export function useMarkVoicemailsHeard(
+  numberId: string | null,
+): UseMutationResult<unknown, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => apiClient.post("/voicemails/heard", undefined, { params: { numberId } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: callKeys.all }),
+  });
 }

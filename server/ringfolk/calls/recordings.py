@@ -4,12 +4,14 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db import transaction
+from django.db.models import F, Func, Value
 
 from ringfolk.accounts.models import User
-from ringfolk.calls.choices import JobState
+from ringfolk.calls.choices import JobState, RecordingKind
 from ringfolk.calls.effects import can_summarize, publish_change
 from ringfolk.calls.locks import lock_visible_call
-from ringfolk.calls.models import Call
+from ringfolk.calls.models import Call, Recording
+from ringfolk.calls.selectors import filter_unheard_voicemails
 from ringfolk.calls.speech import index_call_text
 from ringfolk.calls.tasks import start_speech_job
 from ringfolk.core.errors import ConflictError, NotFoundError
@@ -32,6 +34,18 @@ def set_voicemail_heard(user: User, call_id: UUID, *, is_heard: bool = True) -> 
         voicemail.save(update_fields=["heard_by"])
         publish_change(call)
     return call
+
+
+@transaction.atomic
+def mark_voicemails_heard(user: User, number_id: UUID | None = None) -> None:
+    """Lock the calls in id order, so that two members who do this at once cannot deadlock."""
+    unheard_call_ids = filter_unheard_voicemails(user, number_id).values("call_id")
+    calls = Call.objects.filter(id__in=unheard_call_ids).select_for_update(no_key=True).order_by("id")
+    call_ids = list(calls.values_list("id", flat=True))
+    voicemails = Recording.objects.filter(kind=RecordingKind.VOICEMAIL, call_id__in=call_ids)
+    voicemails.exclude(heard_by__contains=[user.id]).update(
+        heard_by=Func(F("heard_by"), Value(user.id), function="array_append")
+    )
 
 
 @transaction.atomic

@@ -49,10 +49,17 @@ def require_call_access(user: User, call: Call | None) -> Call:
 
 
 def list_calls(
-    user: User, *, number_id: UUID | None = None, state: Sequence[str] = (), cursor: str | None = None
+    user: User,
+    *,
+    number_id: UUID | None = None,
+    state: Sequence[str] = (),
+    direction: str | None = None,
+    cursor: str | None = None,
 ) -> Page[Call]:
     numbers = {number.id: number for number in list_visible_numbers(user, number_id)}
     calls = _filter_calls(user, numbers.values())
+    if direction:
+        calls = calls.filter(direction=direction)
     page_size = CALL_PAGE_SIZE
     if state:
         calls = calls.filter(state__in=state)
@@ -78,11 +85,11 @@ def load_call_details(calls: Iterable[Call]) -> list[Call]:
     return calls
 
 
-def count_unheard_voicemails(user: User, number_id: UUID | None = None) -> int:
+def filter_unheard_voicemails(user: User, number_id: UUID | None = None) -> QuerySet[Recording]:
     calls = _filter_calls(user, list_visible_numbers(user, number_id)).filter(state=CallState.VOICEMAIL)
     newest_calls = calls.order_by("-started_at", "-id")[:MAX_COUNTED_VOICEMAILS]
     voicemails = Recording.objects.filter(kind=RecordingKind.VOICEMAIL, call__in=newest_calls)
-    return voicemails.exclude(heard_by__contains=[user.id]).count()
+    return voicemails.exclude(heard_by__contains=[user.id])
 
 
 def get_busy_user_ids(call: Call) -> set[UUID]:

@@ -160,6 +160,7 @@ class CallQuerySerializer(PageQuerySerializer):
     state = CallStatesField(
         required=False, help_text="States separated by commas; `live` is those not ended."
     )
+    direction = serializers.ChoiceField(CallDirection.choices, required=False)
 
 
 class CallRequestSerializer(ApiSerializer):

@@ -16,6 +16,7 @@ urlpatterns = [
     path("calls/<uuid:call_id>/transcript", views.TranscriptView.as_view()),
     path("calls/<uuid:call_id>/summary", views.SummaryView.as_view()),
     path("calls/<uuid:call_id>/heard", views.HeardView.as_view()),
+    path("voicemails/heard", views.HeardVoicemailsView.as_view()),
     path("voicemails/unheard-count", views.UnheardVoicemailCountView.as_view()),
     path("transfers", views.TransferListView.as_view()),
 ]

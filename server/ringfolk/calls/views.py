@@ -150,7 +150,21 @@ class UnheardVoicemailCountView(APIView):
     def get(self, request: Request) -> Response:
         """Counts among the newest 200 voicemails."""
         query = parse_query(serializers.VoicemailCountQuerySerializer, request)
-        return Response({"count": selectors.count_unheard_voicemails(get_user(request), **query)})
+        return Response({"count": selectors.filter_unheard_voicemails(get_user(request), **query).count()})
+
+
+class HeardVoicemailsView(APIView):
+    @extend_schema(
+        operation_id="markVoicemailsHeard",
+        parameters=[serializers.VoicemailCountQuerySerializer],
+        request=None,
+        responses={204: None},
+    )
+    def post(self, request: Request) -> Response:
+        """Marks the voicemails that `countUnheardVoicemails` counts. Other devices get no event."""
+        query = parse_query(serializers.VoicemailCountQuerySerializer, request)
+        recordings.mark_voicemails_heard(get_user(request), **query)
+        return Response(status=204)
 
 
 class TransferListView(APIView):

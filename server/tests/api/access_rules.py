@@ -22,6 +22,7 @@ OPERATIONS_BY_RULE = {
         blockAddress countUnheardVoicemails createContact createWorkspace deleteAccount exportContacts
         getCurrentUser getNotificationSettings getUnreadCounts importAddressBook importContactFile listBlocks
         listCalls listContacts listMembers listNumbers listReceivedInvites listThreads lookUpContact
+        markVoicemailsHeard
         registerDeviceToken search signOut unblockAddress updateNotificationSettings updateProfile uploadMedia
     """,
     Rule.MEMBER_WITH_ID: "deleteContact getContact updateContact",

@@ -44,6 +44,13 @@ def test_state_filter_selects_live_or_ended_calls(line, number, member_client):
     assert list_call_ids(member_client, state="missed,voicemail") == [str(missed_call.id)]
 
 
+def test_direction_filter_omits_an_unanswered_outbound_call(number, member_client):
+    inbound_call = CallFactory(thread__number=number)
+    CallFactory(thread=inbound_call.thread, direction="out")
+
+    assert list_call_ids(member_client, state="missed", direction="in") == [str(inbound_call.id)]
+
+
 def test_unknown_state_returns_422(member_client):
     assert_error(member_client.get("/api/calls", {"state": "parked"}), 422, "invalid_input")
 

@@ -8,6 +8,7 @@ from ringfolk.gateways.voice import VoiceGatewayError
 from ringfolk.messaging.models import Message
 from tests.calls.driver import PushInbox, raise_error, update_row
 from tests.helpers import assert_error, create_client
+from tests.numbers.factories import PhoneNumberFactory
 
 
 @pytest.fixture
@@ -117,6 +118,32 @@ def test_heard_is_per_member(call, member, member_client, teammate_client):
     assert call.perform_action(member_client, "heard")["voicemail"]["heardBy"] == [str(member.id)]
     clients = (member_client, teammate_client)
     assert [client.get("/api/voicemails/unheard-count").json()["count"] for client in clients] == [0, 1]
+
+
+def test_marking_all_heard_adds_the_member_once(call, member, member_client, teammate, teammate_client):
+    call.simulate_action("voicemail", durationSec=5)
+    call.perform_action(teammate_client, "heard")
+
+    member_client.post("/api/voicemails/heard")
+    member_client.post("/api/voicemails/heard")
+
+    assert call.get()["voicemail"]["heardBy"] == [str(teammate.id), str(member.id)]
+
+
+def test_marking_all_heard_skips_unshared_numbers(call, unshared_member):
+    call.simulate_action("voicemail", durationSec=5)
+
+    create_client(unshared_member).post("/api/voicemails/heard")
+
+    assert call.get()["voicemail"]["heardBy"] == []
+
+
+def test_marking_all_heard_follows_the_number_filter(call, workspace, admin_client):
+    call.simulate_action("voicemail", durationSec=5)
+
+    admin_client.post(f"/api/voicemails/heard?numberId={PhoneNumberFactory(workspace=workspace).id}")
+
+    assert call.get()["voicemail"]["heardBy"] == []
 
 
 def test_voicemail_can_be_marked_unheard(call, member_client):
