@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { useSessionStore } from "@/lib/auth";
 import type { Hours, Schedule } from "@/lib/hours";
-import { apiMock, getRequestBodies } from "@/test/api-mock";
-import { buildHours } from "@/test/factories/routing";
+import { apiMock, buildPage, getRequestBodies } from "@/test/api-mock";
+import { buildFlow, buildHours, buildVoicemailStep } from "@/test/factories/routing";
 import { chooseDateTime } from "@/test/pickers";
 import { renderScreen } from "@/test/render";
 
@@ -30,6 +30,24 @@ it("says whether the business is open", async () => {
   await renderHours(buildHours({ isOpen: false }));
 
   expect(screen.getByText("Closed now")).toBeOnTheScreen();
+});
+
+it.each([
+  ["there is no flow", []],
+  ["the flow with an hours step has no number", [buildFlow({ numberIds: [] })]],
+  ["the flow has no hours step", [buildFlow({ steps: [buildVoicemailStep("voicemail")] })]],
+])("warns that the hours have no effect when %s", async (_condition, flows) => {
+  apiMock.onGet("/flows").reply(200, buildPage(flows));
+  await renderHours();
+
+  expect(await screen.findByText("Calls still ring at any hour")).toBeOnTheScreen();
+});
+
+it("does not warn when a number's flow checks the hours", async () => {
+  apiMock.onGet("/flows").reply(200, buildPage([buildFlow()]));
+  await renderHours();
+
+  expect(screen.queryByText("Calls still ring at any hour")).toBeNull();
 });
 
 it("changes the status when the business closes while the screen is open", async () => {

@@ -25,6 +25,7 @@ import {
 
 import { Holidays } from "./holidays";
 import { TimeZoneSheet } from "./time-zone-sheet";
+import { UnusedHoursBanner } from "./unused-hours-banner";
 import { WeeklyHours } from "./weekly-hours";
 
 function OpenStatus({ hours }: { hours: Hours }): ReactElement {
@@ -75,6 +76,7 @@ function HoursEditor({ hours }: { hours: Hours }): ReactElement {
       }
       onSave={saveDraft}
     >
+      <UnusedHoursBanner />
       <SettingsGroup>
         <SettingsRow
           icon="globe"

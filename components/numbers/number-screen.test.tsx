@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import type { BusinessNumber } from "@/lib/numbers";
 import { apiMock, buildErrorBody, buildPage, getRequestBodies } from "@/test/api-mock";
 import { ALEX, buildNumber, MAIN_NUMBER } from "@/test/factories/accounts";
+import { buildFlow } from "@/test/factories/routing";
 import { getDialogButton, pressButton } from "@/test/interactions";
 import { renderRoutes } from "@/test/render";
 
@@ -13,7 +14,7 @@ const PATH = `/numbers/${MAIN_NUMBER.id}`;
 async function renderNumber(overrides: Partial<BusinessNumber> = {}): Promise<void> {
   const number = buildNumber(overrides);
   apiMock.onGet("/numbers").reply(200, buildPage([number]));
-  apiMock.onGet("/flows").reply(200, buildPage([{ id: "flow-1", name: "Front desk" }]));
+  apiMock.onGet("/flows").reply(200, buildPage([buildFlow()]));
   apiMock.onPatch(PATH).reply(({ data }) => [200, Object.assign(number, JSON.parse(data))]);
   await renderRoutes({ "numbers/[id]": NumberScreen }, { url: PATH });
 }

@@ -11,11 +11,13 @@ import { useMembers } from "@/lib/members";
 import type { BusinessNumber } from "@/lib/numbers";
 import { toggleSharing } from "@/lib/numbers/mutations";
 
+import { useRingNotice } from "./use-ring-notice";
 import { useSaveNumber } from "./use-save-number";
 
 export function SharingGroup({ number }: { number: BusinessNumber }): ReactNode {
   const { t } = useTranslation(["numbers", "team"]);
   const membersQuery = useMembers();
+  const getRingNotice = useRingNotice(number);
   const saveNumber = useSaveNumber(number.id);
 
   return (
@@ -32,7 +34,7 @@ export function SharingGroup({ number }: { number: BusinessNumber }): ReactNode 
               role="checkbox"
               leading={<Avatar name={member.name} colorKey={member.id} size={36} />}
               label={member.name}
-              detail={t(`team:roles.${member.role}.label`)}
+              detail={getRingNotice(member.id) ?? t(`team:roles.${member.role}.label`)}
               isChecked={number.sharedWith.includes(member.id)}
               onPress={() => saveNumber(toggleSharing(number, member.id))}
             />

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { apiMock, buildPage, getRequestBodies } from "@/test/api-mock";
 import { ALEX, DANA, MAIN_NUMBER } from "@/test/factories/accounts";
+import { buildFlow, buildVoicemailStep } from "@/test/factories/routing";
 import { getDialogButton, pressButton } from "@/test/interactions";
 import { renderRoutes } from "@/test/render";
 
@@ -31,6 +32,27 @@ test("an admin confirms before giving up their own role", async () => {
 
   expect(screen.getByText("Give up your admin role?")).toBeOnTheScreen();
   expect(apiMock.history.patch).toHaveLength(0);
+});
+
+describe("a shared number with a flow", () => {
+  beforeEach(() => {
+    apiMock.onGet("/numbers").reply(200, buildPage([{ ...MAIN_NUMBER, routingFlowId: "flow-1" }]));
+  });
+
+  test("is pointed out when no step rings the member", async () => {
+    const flow = buildFlow({ steps: [buildVoicemailStep("voicemail")] });
+    apiMock.onGet("/flows").reply(200, buildPage([flow]));
+    await renderMember(DANA.id);
+
+    expect(await screen.findByText("Doesn’t ring: not in “Front desk”")).toBeOnTheScreen();
+  });
+
+  test("shows its phone number when a step rings the member", async () => {
+    apiMock.onGet("/flows").reply(200, buildPage([buildFlow()]));
+    await renderMember(DANA.id);
+
+    expect(await screen.findByText("(212) 555-0100")).toBeOnTheScreen();
+  });
 });
 
 test("a number is unshared from the member", async () => {

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useRingNotice } from "@/components/numbers/use-ring-notice";
 import { useSaveNumber } from "@/components/numbers/use-save-number";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { DetailHeader } from "@/components/ui/detail-header";
@@ -29,10 +30,12 @@ interface SharedNumberRowProps {
 
 function SharedNumberRow({ storedNumber, memberId }: SharedNumberRowProps): ReactNode {
   const number = useOptimisticNumber(storedNumber);
+  const getRingNotice = useRingNotice(number);
   const saveNumber = useSaveNumber(number.id);
   return (
     <NumberChoiceRow
       number={number}
+      detail={getRingNotice(memberId)}
       isChecked={number.sharedWith.includes(memberId)}
       onPress={() => saveNumber(toggleSharing(number, memberId))}
     />

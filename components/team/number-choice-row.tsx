@@ -7,18 +7,25 @@ import type { BusinessNumber } from "@/lib/numbers";
 
 interface NumberChoiceRowProps {
   number: BusinessNumber;
+  /** Replaces the formatted number. */
+  detail?: string;
   isChecked: boolean;
   onPress: () => void;
 }
 
-export function NumberChoiceRow({ number, isChecked, onPress }: NumberChoiceRowProps): ReactNode {
+export function NumberChoiceRow({
+  number,
+  detail,
+  isChecked,
+  onPress,
+}: NumberChoiceRowProps): ReactNode {
   const { country } = useWorkspace();
   return (
     <ChoiceRow
       role="checkbox"
       icon="number"
       label={number.label}
-      detail={formatPhoneNumber(number.e164, country)}
+      detail={detail ?? formatPhoneNumber(number.e164, country)}
       isChecked={isChecked}
       onPress={onPress}
     />
