@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import type { IconName } from "@/components/ui/icon";
 import { formatDuration } from "@/lib/format/duration";
 import type { OutboxEntry } from "@/lib/outbox";
+import type { Draft } from "@/lib/threads/drafts";
 import type { Snippet } from "@/lib/threads/types";
 
 export interface SnippetLine {
@@ -48,6 +49,10 @@ function describeMessage(t: Translate, snippet: Snippet, authorName: string | nu
   if (snippet.messageStatus === "failed") {
     return { icon: "error", text: addPrefix(t, t("snippet.notSent"), text) };
   }
+  // The only outbound text without a sender answers a missed call.
+  if (snippet.direction === "out" && snippet.userId === null) {
+    return { icon: "call-missed", text: addPrefix(t, t("snippet.autoReply"), text) };
+  }
   const mediaIcon = hasOnlyPictures ? "image" : "attachment";
   return { icon: count > 0 ? mediaIcon : undefined, text: addPrefix(t, authorName, text) };
 }
@@ -76,6 +81,7 @@ export function describeOutboxEntry(t: Translate, entry: OutboxEntry): SnippetLi
     : { icon: "error", text: addPrefix(t, t("snippet.notSent"), text), isAlert: true };
 }
 
-export function describeDraft(t: Translate, body: string): SnippetLine {
-  return { icon: "edit", text: addPrefix(t, t("snippet.draft"), body) };
+export function describeDraft(t: Translate, { body, pictures }: Draft): SnippetLine {
+  const text = body.trim() || t("snippet.pictures", { count: pictures.length });
+  return { icon: "edit", text: addPrefix(t, t("snippet.draft"), text) };
 }

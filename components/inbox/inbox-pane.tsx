@@ -18,6 +18,7 @@ import { INBOX_TABS, useInboxFilterStore } from "@/lib/threads/inbox-filter-stor
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
 import { useUnheardVoicemailCount } from "@/lib/voicemail/queries";
 
+import { AwayBanner } from "./away-banner";
 import { MessagesTab } from "./messages-tab";
 
 const ALL_NUMBERS = "all";
@@ -81,6 +82,7 @@ export function InboxPane({ selectedThreadId }: { selectedThreadId?: string }): 
           value={tab}
           onChange={setTab}
         />
+        <AwayBanner />
         <NotificationBanner />
       </View>
       {tab === "messages" && (

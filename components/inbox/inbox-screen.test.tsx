@@ -88,6 +88,17 @@ it.each([THREAD_ID, null])(
   },
 );
 
+it("lets a user who is away become available", async () => {
+  apiMock.onPatch("/me").reply(200, buildCurrentUser());
+  mockThreads({ open: [MARIA] });
+  await renderMessaging("/", buildCurrentUser({ status: "away" }));
+
+  await pressButton("I’m back");
+
+  await waitFor(() => expect(getRequestBodies("patch", "/me")).toEqual([{ status: "available" }]));
+  expect(screen.queryByText("You’re away")).toBeNull();
+});
+
 describe("a row", () => {
   it("names the contact, unread state, snippet, number and assignee", async () => {
     mockThreads({ open: [buildThread({ unreadBy: [ALEX.id], assigneeId: DANA.id })] });
@@ -110,6 +121,7 @@ describe("a row", () => {
   it.each<[Partial<Snippet>, string]>([
     [{ direction: "out", userId: DANA.id, text: "Paid." }, "Dana: Paid."],
     [{ direction: "out", messageStatus: "failed", text: "Soon." }, "Not sent: Soon."],
+    [{ direction: "out", userId: null, text: "Sorry." }, "Auto-reply: Sorry."],
     [{ text: "", mediaCount: 2, imageCount: 2 }, "2 pictures"],
     [{ type: "call", callState: "missed" }, "Missed call"],
     [{ type: "call", callState: "voicemail", durationSec: 42 }, "Voicemail · 0:42"],

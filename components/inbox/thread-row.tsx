@@ -7,6 +7,7 @@ import { useCurrentUser } from "@/lib/auth";
 import { getFirstName } from "@/lib/format/name";
 import { isolateRtlText } from "@/lib/format/text-direction";
 import { useOutboxEntries } from "@/lib/outbox";
+import { isDraftEmpty } from "@/lib/threads/draft-validation";
 import { useDraft } from "@/lib/threads/drafts";
 import { isEntryOfThread } from "@/lib/threads/thread-address";
 import type { Snippet, Thread } from "@/lib/threads/types";
@@ -44,7 +45,7 @@ function useSnippetLine(thread: Thread, isUnread: boolean, isSelected: boolean):
   }
 
   if (entry && !isUnread) return describeOutboxEntry(t, entry);
-  if (draft.body.trim() && !isUnread && !isSelected) return describeDraft(t, draft.body);
+  if (!isDraftEmpty(draft) && !isUnread && !isSelected) return describeDraft(t, draft);
   if (!thread.snippet) return { text: "" };
   return describeSnippet(t, thread.snippet, getAuthorName(thread.snippet));
 }
