@@ -14,6 +14,7 @@ import { useOptimisticNumber } from "@/lib/numbers/mutations";
 
 import { AutoReplyGroup } from "./auto-reply-group";
 import { CallsGroup } from "./calls-group";
+import { CopyNumberButton } from "./copy-number-button";
 import { DetailsGroup } from "./details-group";
 import { ReleaseGroup } from "./release-group";
 import { SharingGroup } from "./sharing-group";
@@ -55,7 +56,9 @@ export function NumberScreen(): ReactNode {
           title={number?.label ?? t("fallbackTitle")}
           subtitle={number && formatPhoneNumber(number.e164, country)}
           backHref="/settings/numbers"
-        />
+        >
+          {number?.status === "active" && <CopyNumberButton e164={number.e164} />}
+        </DetailHeader>
       }
     >
       <QueryState query={numbersQuery}>

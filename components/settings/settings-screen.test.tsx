@@ -1,10 +1,13 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 
-import { apiMock, getRequestBodies } from "@/test/api-mock";
+import { apiMock, buildPage, getRequestBodies } from "@/test/api-mock";
 import { buildCurrentUser, DANA } from "@/test/factories/accounts";
 import { renderScreen } from "@/test/render";
 
 import { SettingsScreen } from "./settings-screen";
+
+jest.mock("expo-clipboard");
 
 test("an admin's rows summarize the numbers and the team", async () => {
   await renderScreen(<SettingsScreen />);
@@ -18,6 +21,21 @@ test("a member sees no admin rows", async () => {
 
   expect(screen.getByText("Dana Whitfield")).toBeOnTheScreen();
   expect(screen.queryByText("Numbers")).toBeNull();
+});
+
+test("a member copies a business number", async () => {
+  await renderScreen(<SettingsScreen />, { user: buildCurrentUser(DANA) });
+
+  await userEvent.press(await screen.findByRole("button", { name: "Copy (212) 555-0100" }));
+
+  expect(setStringAsync).toHaveBeenCalledWith("(212) 555-0100");
+});
+
+test("a member without a number is told to ask an admin", async () => {
+  apiMock.onGet("/numbers").reply(200, buildPage([]));
+  await renderScreen(<SettingsScreen />, { user: buildCurrentUser(DANA) });
+
+  expect(await screen.findByText("Ask an admin to share one with you")).toBeOnTheScreen();
 });
 
 test("without a socket, going away is saved over HTTP", async () => {

@@ -11,6 +11,7 @@ import { TabHeader } from "@/components/ui/tab-header";
 import { useCurrentUser, useIsAdmin, useWorkspace } from "@/lib/auth";
 
 import { AdminGroup } from "./admin-group";
+import { SharedNumbersGroup } from "./shared-numbers-group";
 import { SignOutRow } from "./sign-out-row";
 import { useAvailability } from "./use-availability";
 
@@ -46,13 +47,20 @@ export function SettingsScreen(): ReactNode {
           onValueChange={setIsAvailable}
         />
       </SettingsGroup>
-      {isAdmin && <AdminGroup />}
+      {isAdmin ? <AdminGroup /> : <SharedNumbersGroup />}
       <SettingsGroup>
         <SettingsRow
           icon="bell"
           label={t("notifications.label")}
           detail={t("notifications.detail")}
           onPress={() => router.push("/settings/notifications")}
+        />
+        <SettingsRow
+          icon="block"
+          tone="neutral"
+          label={t("blocked.title")}
+          detail={t("blocked.detail")}
+          onPress={() => router.push("/settings/blocked")}
         />
         <SignOutRow />
       </SettingsGroup>

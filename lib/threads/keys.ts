@@ -8,6 +8,7 @@ export const threadKeys = {
   details: ["threads", "detail"] as const,
   detail: (threadId: string) => ["threads", "detail", threadId] as const,
   byAddress: (address: ThreadAddress) => ["threads", "by-address", getAddressKey(address)] as const,
+  blocks: ["threads", "blocks"] as const,
   unreadCounts: ["threads", "unread-counts"] as const,
   timelines: (threadId: string) => ["timeline", threadId] as const,
   timeline: (threadId: string, anchorItemId: string | null) =>

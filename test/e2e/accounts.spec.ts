@@ -39,6 +39,19 @@ test("an invited person joins the workspace", async ({ workspace, openApp }) => 
   await expect(adminPage.getByText("Dana Whitfield")).toBeVisible();
 });
 
+test("an invited person sees the invite's number at once", async ({ workspace, openApp }) => {
+  const number = await workspace.buyNumber();
+  await receiveText({ to: number.e164, body: "The heater is leaking." });
+  const email = createEmail("dana");
+  await workspace.admin.api.post("/invites", { email, numberIds: [number.id] });
+
+  const page = await openApp(await signIn(email));
+  await page.getByLabel("Your name").fill("Dana Whitfield");
+  await page.getByRole("button", { name: "Accept invite to Harbor Plumbing" }).click();
+
+  await expect(page.getByText("The heater is leaking.")).toBeVisible();
+});
+
 test("signing out revokes the token and clears the device", async ({ workspace, openApp }) => {
   const page = await openApp(workspace.admin, "/settings");
   await page.getByRole("button", { name: "Sign out" }).click();

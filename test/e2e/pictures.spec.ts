@@ -32,6 +32,19 @@ test("acceptance check 10: 11 pictures are blocked until one is removed", async 
   expect(results.map(({ media }) => media.length)).toEqual([10, 0]);
 });
 
+test("a draft's picture can be sent after a reload", async ({ workspace, openApp }) => {
+  const number = await workspace.buyNumber();
+  const { path } = await receiveText({ to: number.e164, body: "Send me the picture." });
+  const page = await openApp(workspace.admin, path);
+  await attachPictures(page, 1);
+  await expect(page.getByRole("button", { name: "Remove picture 1" })).toBeVisible();
+
+  await page.reload();
+  await pressButton(page, "Send");
+
+  await expect.poll(() => listCarrierTexts(number)).toHaveLength(1);
+});
+
 test("inbound pictures open in the viewer, and another attachment downloads", async ({
   workspace,
   openApp,

@@ -24,6 +24,24 @@ test("settings of a member", async ({ openApp }) => {
   await captureScreen(page, "settings-member-offline");
 });
 
+test("blocked numbers", async ({ workspace, openApp }) => {
+  await workspace.admin.api.post("/blocks", { address: "+12125550142" });
+  const page = await openApp(workspace.admin, "/settings/blocked");
+  await expect(page.getByRole("button", { name: /^Unblock/ })).toBeVisible();
+  await captureScreen(page, "blocked-numbers");
+
+  await page.getByRole("button", { name: /^Unblock/ }).click();
+  await expect(page.getByText("No blocked numbers")).toBeVisible();
+  await captureScreen(page, "blocked-numbers-empty");
+});
+
+test("the Inbox of a user who is away", async ({ workspace, openApp }) => {
+  await workspace.admin.api.patch("/me", { status: "away" });
+  const page = await openApp(workspace.admin);
+  await expect(page.getByText("You’re away")).toBeVisible();
+  await captureScreen(page, "inbox-away");
+});
+
 test("notification settings", async ({ openApp }) => {
   const page = await openApp(await signInToDemo(), "/settings/notifications", { permissions: [] });
   await expect(page.getByRole("switch", { name: "Texts" })).toBeVisible();

@@ -1,0 +1,1 @@
+export { BlockedNumbersScreen as default } from "@/components/settings/blocked-numbers-screen";
