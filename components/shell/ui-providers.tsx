@@ -4,7 +4,8 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ModalHost } from "@/components/ui/modal-layer";
 import { ToastHost } from "@/components/ui/toast";
-import { useSystemColorScheme, useThemeColors } from "@/hooks/use-theme-colors";
+import { useSystemColorScheme } from "@/hooks/use-system-color-scheme";
+import { useThemeColors } from "@/hooks/use-theme-colors";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "@/lib/navigation";
 
 export function UiProviders({ children }: { children: ReactNode }): ReactNode {

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useSystemColorScheme } from "@/hooks/use-theme-colors";
+import { useSystemColorScheme } from "@/hooks/use-system-color-scheme";
 import { joinClassNames } from "@/lib/class-names";
 
 import { ColorSchemeScope } from "./color-scheme-scope";

@@ -1,0 +1,7 @@
+import { useColorScheme } from "react-native";
+
+import type { ColorScheme } from "@/constants/colors";
+
+export function useSystemColorScheme(): ColorScheme {
+  return useColorScheme() === "dark" ? "dark" : "light";
+}
