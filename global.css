@@ -9,7 +9,9 @@ html {
   -webkit-font-smoothing: antialiased;
 }
 
+/* The inner ring separates the outline from a fill of the same color. */
 body *:focus-visible {
+  box-shadow: inset 0 0 0 4px rgb(var(--color-surface));
   outline: 2px solid rgb(var(--color-primary-text));
   outline-offset: -2px;
 }
@@ -17,6 +19,7 @@ body *:focus-visible {
 /* Text inputs show focus with the border of their container. */
 body input:focus-visible,
 body textarea:focus-visible {
+  box-shadow: none;
   outline: none;
 }
 

@@ -23,6 +23,8 @@ const radii = Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`
 module.exports = {
   // NativeWind throws on the web with 'media'. The variables below follow the system scheme instead.
   darkMode: "class",
+  // Without this, a hover style stays on the last element tapped on a touch screen.
+  future: { hoverOnlyWhenSupported: true },
   // Absolute, because dev/ is a second project root that re-exports this file.
   content: ["app", "components", "lib"].map((directory) =>
     path.join(__dirname, directory, "**/*.{ts,tsx}"),
@@ -31,6 +33,10 @@ module.exports = {
   theme: {
     colors: { transparent: "transparent", ...Object.fromEntries([...solidColors, ...tintColors]) },
     extend: {
+      // react-native-web's stack falls back to Arial on Linux, which has only two weights.
+      fontFamily: {
+        system: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, system-ui',
+      },
       fontSize: Object.fromEntries(fontSizes),
       borderRadius: Object.fromEntries(radii),
       maxWidth: { content: `${CONTENT_MAX_WIDTH}px` },

@@ -43,8 +43,8 @@ function ReportSkeleton(): ReactElement {
     <SkeletonGroup className="gap-2">
       {[0, 1].map((rowIndex) => (
         <View key={rowIndex} className="flex-row gap-2">
-          <Skeleton className="h-[72px] flex-1 rounded-card" />
-          <Skeleton className="h-[72px] flex-1 rounded-card" />
+          <Skeleton className="h-[90px] flex-1 rounded-card" />
+          <Skeleton className="h-[90px] flex-1 rounded-card" />
         </View>
       ))}
       <Skeleton className="mt-1 h-56 rounded-card" />

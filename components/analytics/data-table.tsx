@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/text";
 
 const VALUE_CLASS_NAME = "w-[17%] max-w-28 text-right";
 /** A generous estimate, which keeps each heading on one line at a width of 320. */
-const HEADING_CHARACTER_WIDTH = 7.5;
+const HEADING_CHARACTER_WIDTH = 7.8;
 
 type DataTableProps = {
   label: string;
@@ -25,7 +25,13 @@ export function DataTable({
   return (
     <View role="table" aria-label={label}>
       <View role="row" className="flex-row items-end pb-1.5">
-        <Text role="columnheader" variant="caption" color="muted" className="flex-1">
+        <Text
+          role="columnheader"
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={1.1}
+          className="flex-1"
+        >
           {labelHeading}
         </Text>
         {valueHeadings.map((heading, index) => (

@@ -29,14 +29,13 @@ function MetricCard({
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="title" isTabular>
-          {value}
-        </Text>
-        <Text variant="caption" color="muted">
-          {detail}
-        </Text>
-      </View>
+
+      <Text variant="title" isTabular maxFontSizeMultiplier={1.5}>
+        {value}
+      </Text>
+      <Text variant="caption" color="muted">
+        {detail}
+      </Text>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Logo } from "@/components/ui/logo";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { joinClassNames } from "@/lib/class-names";
 
 interface AuthPageProps {
@@ -11,7 +12,7 @@ interface AuthPageProps {
   intro: string;
   /** For content whose height changes, which would move a centered heading. */
   isTopAligned?: boolean;
-  /** Stays at the bottom of a tall screen. */
+  /** Stays at the bottom of a phone's screen. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -24,12 +25,22 @@ export function AuthPage({
   footer,
   children,
 }: AuthPageProps): ReactNode {
+  const isWideLayout = useIsWideLayout();
   return (
     <View role="main" className="flex-1">
       <Screen isScrollable className="px-5">
-        <View className="w-full max-w-[400px] grow gap-6 self-center">
+        <View
+          className={joinClassNames(
+            "w-full max-w-[400px] grow gap-6 self-center",
+            isWideLayout && "justify-center",
+          )}
+        >
           <View
-            className={joinClassNames("grow gap-8 py-4", isTopAligned ? "pt-8" : "justify-center")}
+            className={joinClassNames(
+              "grow gap-8 py-4",
+              isTopAligned ? "pt-8" : "justify-center",
+              isWideLayout && !isTopAligned && "grow-0",
+            )}
           >
             <View className="items-center">
               <Logo size={72} />

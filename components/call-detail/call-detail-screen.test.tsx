@@ -127,6 +127,13 @@ it("explains a call that the user may not see", async () => {
   expect(await screen.findByText(/don’t have permission/)).toBeOnTheScreen();
 });
 
+it("offers the Inbox instead of a retry for a call that does not exist", async () => {
+  apiMock.onGet(CALL_PATH).reply(404, buildErrorBody("not_found"));
+  await renderScreen(<CallDetailScreen callId={CALL_ID} title="Call" />);
+  expect(await screen.findByRole("button", { name: "Go to Inbox" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+});
+
 describe("a voicemail", () => {
   it("says when no speech was detected", async () => {
     await renderDetail(buildVoicemailCall({ transcript: "" }));

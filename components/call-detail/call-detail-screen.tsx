@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -5,11 +6,13 @@ import { buildAudioTrack } from "@/components/player/audio-track";
 import { Player } from "@/components/player/player";
 import { Card } from "@/components/ui/card";
 import { DetailHeader } from "@/components/ui/detail-header";
+import { EmptyState } from "@/components/ui/empty-state";
 import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { VoicemailCards } from "@/components/voicemail/voicemail-cards";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { getErrorMessage, isUnavailableError } from "@/lib/api";
 import { useIsAdmin } from "@/lib/auth";
 import { useCall } from "@/lib/calls/queries";
 import { formatDateTime } from "@/lib/format/date";
@@ -34,9 +37,24 @@ type CallDetailScreenProps = { callId: string; title: string };
 export function CallDetailScreen({ callId, title }: CallDetailScreenProps): ReactElement {
   const { t } = useTranslation("calls");
   const isAdmin = useIsAdmin();
+  const router = useRouter();
   const query = useCall(callId);
   const refreshProps = usePullToRefresh(query.refetch);
   const subtitle = query.data && formatDateTime(query.data.startedAt);
+
+  if (isUnavailableError(query.error)) {
+    return (
+      <Screen isScrollable header={<DetailHeader title={title} />}>
+        <EmptyState
+          icon="lock"
+          tone="neutral"
+          title={t("unavailable.title")}
+          message={getErrorMessage(query.error)}
+          action={{ label: t("unavailable.action"), onPress: () => router.dismissTo("/") }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen

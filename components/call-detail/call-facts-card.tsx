@@ -15,6 +15,7 @@ import { useWorkspace } from "@/lib/auth";
 import { describeCounterpart, getCallKind, isLiveCall } from "@/lib/calls/call-summary";
 import type { Call } from "@/lib/calls/types";
 import { useCallOutcome } from "@/lib/calls/use-call-outcome";
+import { joinClassNames } from "@/lib/class-names";
 import { formatDuration, formatShortDuration } from "@/lib/format/duration";
 import { getFirstName } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
@@ -22,12 +23,15 @@ import { useMemberName } from "@/lib/members";
 
 /** Below this width, a phone number does not fit between the avatar and the buttons. */
 const MIN_WIDTH_FOR_AVATAR = 360;
+const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
 
 type FactProps = { label: string; value?: string; children?: ReactNode };
 
 function Fact({ label, value, children }: FactProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const widthClassName = width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS ? "w-1/2" : "w-1/3";
   return (
-    <View accessible role="group" className="w-1/3 min-w-24 gap-0.5 pr-2">
+    <View accessible role="group" className={joinClassNames("gap-0.5 pr-2", widthClassName)}>
       <Text variant="caption" color="muted">
         {label}
       </Text>

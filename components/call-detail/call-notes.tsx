@@ -3,11 +3,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { NoteCard } from "@/components/thread/note-card";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { Icon } from "@/components/ui/icon";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
@@ -21,23 +21,10 @@ import { joinDetails } from "@/lib/format/text-direction";
 import { useMemberName } from "@/lib/members";
 import { useNumber } from "@/lib/numbers";
 
-function NoteCard({ note }: { note: Schemas["Note"] }): ReactElement {
-  const { t } = useTranslation("calls");
+function CallNote({ note }: { note: Schemas["Note"] }): ReactElement {
   const authorName = getFirstName(useMemberName()(note.authorId));
-  return (
-    <View className="gap-1 rounded-card bg-warning-tint px-4 py-3">
-      <View className="flex-row flex-wrap items-center gap-x-1">
-        <Icon name="lock" size={13} color="warning-text" />
-        <Text variant="caption" weight="semibold" color="warning-text" className="grow">
-          {t("notes.private")}
-        </Text>
-        <Text variant="caption" color="warning-text">
-          {joinDetails([authorName, formatListTimestamp(note.createdAt)])}
-        </Text>
-      </View>
-      <Text selectable>{note.body}</Text>
-    </View>
-  );
+  const byline = joinDetails([authorName, formatListTimestamp(note.createdAt)]);
+  return <NoteCard body={note.body} byline={byline} />;
 }
 
 function NoteForm({ call, onClose }: { call: Call; onClose: () => void }): ReactElement {
@@ -85,7 +72,7 @@ export function CallNotes({ call }: { call: Call }): ReactElement {
     <View className="gap-1.5">
       <SectionLabel label={t("notes.title")} action={canWrite ? addAction : undefined} />
       {notes?.map((note) => (
-        <NoteCard key={note.id} note={note} />
+        <CallNote key={note.id} note={note} />
       ))}
       {notes?.length === 0 && !isWriting && (
         <Text variant="secondary" color="muted" className="px-1">

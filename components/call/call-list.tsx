@@ -7,12 +7,13 @@ import { Avatar } from "@/components/ui/avatar";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
-import { Pressable } from "@/components/ui/pressable";
+import { Pressable, ROW_HOVER_CLASS_NAME } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { TONES } from "@/components/ui/tones";
 import { useWorkspace } from "@/lib/auth";
 import { describeCounterpart, getCallKind, isLiveCall } from "@/lib/calls/call-summary";
 import { useCallOutcome } from "@/lib/calls/use-call-outcome";
+import { joinClassNames } from "@/lib/class-names";
 import { formatTime } from "@/lib/format/date";
 import { formatDuration } from "@/lib/format/duration";
 import { joinDetails } from "@/lib/format/text-direction";
@@ -34,7 +35,7 @@ const CallRow = memo(function CallRow({ call, onOpen }: CallRowProps): ReactElem
   const time = formatTime(call.startedAt);
 
   return (
-    <View className="flex-row items-center pr-4">
+    <View className={joinClassNames("flex-row items-center pr-4", ROW_HOVER_CLASS_NAME)}>
       <Pressable
         aria-label={[title, t(`kinds.${kind}`), detail, call.numberLabel, time].join(", ")}
         onPress={() => onOpen(call.threadId, call.id)}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui/banner";
 import { ColorSchemeScope } from "@/components/ui/color-scheme-scope";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { useCallStore } from "@/lib/calls/call-store";
 import { joinClassNames } from "@/lib/class-names";
 
@@ -27,22 +28,37 @@ type CallStageProps = {
   children: ReactNode;
 };
 
-/** The always-dark layout of the Incoming call and In-call screens. */
+/** The always-dark layout of the call screens: full screen, or a panel in the wide layout. */
 export function CallStage({ className, header, footer, children }: CallStageProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactStage();
+  const isWideLayout = useIsWideLayout();
   const notice = useCallStore((state) => state.notice);
 
   return (
     <ColorSchemeScope
       scheme="dark"
-      className={joinClassNames("flex-1 items-center justify-center", className)}
+      className={joinClassNames(
+        "flex-1 items-center justify-center",
+        isWideLayout ? "bg-scrim/60" : className,
+      )}
       // Takes the initial focus, so that a key meant for a text field cannot press Decline.
       tabIndex={-1}
-      style={{ paddingTop: insets.top, paddingBottom: insets.bottom, outlineWidth: 0 }}
+      style={{
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        outlineWidth: 0,
+        boxShadow: "none",
+      }}
     >
       <StatusBar style="light" />
-      <View className="max-h-[860px] w-full max-w-[430px] flex-1">
+      <View
+        className={joinClassNames(
+          "max-h-[860px] w-full max-w-[430px] flex-1",
+          className,
+          isWideLayout && "my-4 max-h-[760px] rounded-sheet border border-control-border",
+        )}
+      >
         {header}
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-5">
           {children}
@@ -51,9 +67,11 @@ export function CallStage({ className, header, footer, children }: CallStageProp
           {footer}
         </View>
         {notice && (
-          <View className="absolute inset-x-4 top-14 rounded-card bg-surface">
-            <Banner tone={notice.tone} message={notice.message} />
-          </View>
+          <Banner
+            tone={notice.tone}
+            message={notice.message}
+            className="absolute inset-x-4 top-14"
+          />
         )}
       </View>
     </ColorSchemeScope>

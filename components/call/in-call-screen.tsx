@@ -68,10 +68,22 @@ export function InCallScreen({ deviceCall }: { deviceCall: DeviceCall }): ReactE
         onPress={() => setMinimized(true)}
       />
       <View className="flex-1 flex-row justify-center gap-1">
-        <Text variant="secondary" weight="semibold" numberOfLines={1} className="shrink">
+        <Text
+          variant="secondary"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="shrink"
+        >
           {call.numberLabel}
         </Text>
-        <Text variant="secondary" color="muted" numberOfLines={1} className="shrink-0">
+        <Text
+          variant="secondary"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="shrink-0"
+        >
           {formatPhoneNumber(call.numberE164, country)}
         </Text>
       </View>
@@ -126,12 +138,17 @@ export function InCallScreen({ deviceCall }: { deviceCall: DeviceCall }): ReactE
           variant={isKeypadOpen || isCrowded || isNameLong ? "title" : "hero"}
           weight="semibold"
           numberOfLines={isKeypadOpen ? 1 : 2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
           className="text-center"
         >
           {counterpart.title}
         </Text>
-        <CallStatus deviceCall={deviceCall} variant="heading" weight="medium" />
+        <CallStatus
+          deviceCall={deviceCall}
+          variant="heading"
+          weight="medium"
+          maxFontSizeMultiplier={1.4}
+        />
         {call.isRecording && !deviceCall.isHeld && !isKeypadOpen && !warmTransfer && (
           <View className="mt-1.5 min-h-7 flex-row items-center gap-2 rounded-full bg-danger-tint px-3">
             <View className="size-2 rounded-full bg-danger-text" />

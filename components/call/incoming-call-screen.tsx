@@ -39,7 +39,10 @@ function RingingAvatar({ name, size }: { name: string | null; size: number }): R
   return (
     <View aria-hidden className="items-center justify-center" style={{ padding: size * 0.36 }}>
       <Animated.View style={[StyleSheet.absoluteFill, pulseStyle]}>
-        <View className="flex-1 rounded-full border border-primary-text/15 p-5">
+        <View
+          className="flex-1 rounded-full border border-primary-text/15"
+          style={{ padding: size * 0.18 }}
+        >
           <View className="flex-1 rounded-full border border-primary-text/30" />
         </View>
       </Animated.View>
@@ -92,7 +95,13 @@ export function IncomingCallScreen({ call }: { call: Call }): ReactElement {
   const header = (
     <View className="flex-row items-center justify-center gap-2 px-5 pb-2 pt-7">
       <Logo size={20} />
-      <Text variant="secondary" weight="semibold" numberOfLines={1} className="shrink">
+      <Text
+        variant="secondary"
+        weight="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        className="shrink"
+      >
         {workspace.name}
       </Text>
     </View>
@@ -100,7 +109,13 @@ export function IncomingCallScreen({ call }: { call: Call }): ReactElement {
   const footer = (
     <View className="gap-4">
       {currentCall && (
-        <Text variant="secondary" color="warning-text" numberOfLines={2} className="text-center">
+        <Text
+          variant="secondary"
+          color="warning-text"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="text-center"
+        >
           {t("incoming.willHold", {
             name: describeCounterpart(currentCall, workspace.country).title,
           })}
@@ -137,7 +152,7 @@ export function IncomingCallScreen({ call }: { call: Call }): ReactElement {
           aria-level={1}
           variant={counterpart.title.length > MAX_HERO_NAME_LENGTH ? "title" : "hero"}
           numberOfLines={3}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
           className="mt-2 text-center"
         >
           {counterpart.title}

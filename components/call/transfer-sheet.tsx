@@ -145,7 +145,11 @@ export function TransferSheet({
               <ChoiceRow
                 role="radio"
                 label={name}
-                detail={t(`transfer.${status}`)}
+                detail={
+                  <Text color={status === "available" ? "success-text" : "muted"}>
+                    {t(`transfer.${status}`)}
+                  </Text>
+                }
                 leading={<Avatar name={name} colorKey={id} size={40} presence={status} />}
                 isChecked={id === targetId}
                 disabled={status === "away"}

@@ -104,7 +104,7 @@ export function ComposerField({
           value={draft.body}
           onChangeText={changeBody}
           className={joinClassNames(
-            "max-h-36 min-h-11 min-w-0 flex-1 rounded-field border px-3.5 py-[11px] text-[16px] leading-5 text-foreground web:[field-sizing:content]",
+            "max-h-36 min-h-11 min-w-0 flex-1 rounded-field border px-3.5 py-[11px] text-[16px] leading-5 text-foreground web:font-system web:[field-sizing:content]",
             isNote
               ? "border-warning-text bg-warning-tint"
               : "border-input-border focus:border-primary-text",

@@ -108,6 +108,7 @@ function ContactDetail({ contact }: { contact: Contact }): ReactElement {
                   <IconButton
                     icon="call"
                     variant="tinted"
+                    tone="success"
                     label={t("callName", { name })}
                     onPress={() => startAction("call", [e164])}
                   />

@@ -5,9 +5,10 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Divider } from "@/components/ui/divider";
 import { IconButton } from "@/components/ui/icon-button";
-import { Pressable } from "@/components/ui/pressable";
+import { Pressable, ROW_HOVER_CLASS_NAME } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useWorkspace } from "@/lib/auth";
+import { joinClassNames } from "@/lib/class-names";
 import type { Contact } from "@/lib/contacts";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
 import { joinDetails } from "@/lib/format/text-direction";
@@ -40,7 +41,7 @@ export const ContactRow = memo(function ContactRow({
   const { country } = useWorkspace();
   return (
     <View className="bg-surface">
-      <View className="flex-row items-center pr-5">
+      <View className={joinClassNames("flex-row items-center pr-5", ROW_HOVER_CLASS_NAME)}>
         <Pressable
           onPress={() => onOpen(contact)}
           className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pl-5 pr-3"
@@ -59,6 +60,7 @@ export const ContactRow = memo(function ContactRow({
           <IconButton
             icon="call"
             variant="tinted"
+            tone="success"
             label={t("callName", { name: contact.name })}
             onPress={() => onCall(contact)}
           />

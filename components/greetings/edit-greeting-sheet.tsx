@@ -7,9 +7,9 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { FieldError } from "@/components/ui/field-error";
+import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { SwitchRow } from "@/components/ui/settings-row";
-import { Sheet } from "@/components/ui/sheet";
 import { getErrorMessage } from "@/lib/api";
 import {
   getGreetingName,
@@ -27,7 +27,7 @@ export function EditGreetingSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation(["greetings", "common"]);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: greeting.name, isDefault: greeting.isDefault },
   });
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -53,7 +53,12 @@ export function EditGreetingSheet({
   );
 
   return (
-    <Sheet isOpen title={getGreetingName(greeting)} footer={footer} onClose={onClose}>
+    <FormSheet
+      isDirty={formState.isDirty}
+      title={getGreetingName(greeting)}
+      footer={footer}
+      onClose={onClose}
+    >
       <Card className="py-3">
         <Player
           source={{ mediaKey: greeting.mediaKey }}
@@ -93,6 +98,6 @@ export function EditGreetingSheet({
         onConfirm={() => deleteGreeting.mutate(undefined, { onSuccess: onClose })}
         onCancel={() => setIsConfirmingDelete(false)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,13 +4,12 @@ import { View } from "react-native";
 
 import { PlayButton } from "@/components/player/play-button";
 import { Badge } from "@/components/ui/badge";
-import { Card } from "@/components/ui/card";
 import { DetailHeader } from "@/components/ui/detail-header";
 import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
-import { SkeletonRows } from "@/components/ui/skeleton";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
@@ -51,11 +50,7 @@ function GreetingRow({ kind, greeting, onPress }: GreetingRowProps): ReactElemen
         className="flex-1 pl-3"
         label={greeting ? getGreetingName(greeting) : t("builtIn")}
         detail={errorMessage ? <Text color="danger-text">{errorMessage}</Text> : detail}
-        trailing={
-          (greeting?.isDefault ?? true) && (
-            <Badge label={t("default")} tone="success" className="shrink-0" />
-          )
-        }
+        badge={(greeting?.isDefault ?? true) && <Badge label={t("default")} tone="success" />}
         onPress={onPress}
       />
     </View>
@@ -103,14 +98,7 @@ export function GreetingsScreen(): ReactElement {
       className="gap-5"
       {...refreshProps}
     >
-      <QueryState
-        query={greetingsQuery}
-        skeleton={
-          <Card className="p-0">
-            <SkeletonRows rowCount={4} avatarSize={36} />
-          </Card>
-        }
-      >
+      <QueryState query={greetingsQuery} skeleton={<SettingsGroupSkeleton />}>
         {(greetings) =>
           GREETING_KINDS.map((kind) =>
             renderKind(

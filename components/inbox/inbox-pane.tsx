@@ -11,9 +11,8 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Select } from "@/components/ui/select";
 import { TabHeader } from "@/components/ui/tab-header";
 import { VoicemailList } from "@/components/voicemail/voicemail-list";
-import { joinClassNames } from "@/lib/class-names";
+import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 import { useNumber, useNumbers } from "@/lib/numbers";
-import { useIsOnline } from "@/lib/query";
 import { INBOX_TABS, useInboxFilterStore } from "@/lib/threads/inbox-filter-store";
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
 import { useUnheardVoicemailCount } from "@/lib/voicemail/queries";
@@ -65,7 +64,8 @@ export function InboxPane({ selectedThreadId }: { selectedThreadId?: string }): 
   const { t } = useTranslation("inbox");
   const { tab, setTab } = useInboxFilterStore();
   const numberId = useFilteredNumberId();
-  const isOnline = useIsOnline();
+
+  const isWideLayout = useIsWideLayout();
   const unheardCount = useUnheardVoicemailCount(numberId);
   const tabOptions = INBOX_TABS.map((value) => ({
     value,
@@ -74,8 +74,12 @@ export function InboxPane({ selectedThreadId }: { selectedThreadId?: string }): 
   }));
 
   return (
-    <Screen header={<InboxHeader numberId={numberId} />} hasBottomInset={false}>
-      <View className={joinClassNames("gap-3 px-5 pb-3", isOnline ? "pt-1" : "pt-3")}>
+    <Screen
+      header={<InboxHeader numberId={numberId} />}
+      hasBottomInset={false}
+      hasOfflineBanner={!isWideLayout}
+    >
+      <View className="gap-3 px-5 pb-3 pt-1">
         <SegmentedControl
           label={t("tabsLabel")}
           options={tabOptions}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
-import { Pressable, type PressableProps } from "@/components/ui/pressable";
+import { Pressable, ROW_HOVER_CLASS_NAME, type PressableProps } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { CounterpartAvatar } from "@/components/thread/counterpart-avatar";
 import { joinClassNames } from "@/lib/class-names";
@@ -67,7 +67,10 @@ export function InboxRow({
       <Pressable
         aria-label={accessibleName.filter(Boolean).join(", ")}
         aria-current={isSelected}
-        className={joinClassNames("flex-row items-center pl-5", isSelected && "bg-primary-tint")}
+        className={joinClassNames(
+          "flex-row items-center pl-5",
+          isSelected ? "bg-primary-tint" : ROW_HOVER_CLASS_NAME,
+        )}
         {...pressableProps}
       >
         {isUnread && <View className="absolute left-1.5 size-2 rounded-full bg-primary" />}
@@ -78,6 +81,7 @@ export function InboxRow({
               variant="rowTitle"
               weight={isUnread ? "bold" : "semibold"}
               numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
               className="flex-1 text-left"
             >
               {title}
@@ -86,7 +90,7 @@ export function InboxRow({
               variant="caption"
               color={isUnread ? "primary-text" : "muted"}
               weight={isUnread ? "semibold" : "regular"}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.2}
             >
               {timestamp}
             </Text>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
 
 import { InboxPane } from "./inbox-pane";
@@ -14,12 +15,17 @@ export function InboxScreen(): ReactElement {
   if (!useIsWideLayout()) return <InboxPane />;
 
   return (
-    <EmptyState
-      icon="conversations"
-      tone="neutral"
-      title={t("noSelection.title")}
-      message={t("noSelection.message")}
-      secondaryAction={{ label: t("empty.startText"), onPress: () => router.push("/threads/new") }}
-    />
+    <Screen>
+      <EmptyState
+        icon="conversations"
+        tone="neutral"
+        title={t("noSelection.title")}
+        message={t("noSelection.message")}
+        secondaryAction={{
+          label: t("empty.startText"),
+          onPress: () => router.push("/threads/new"),
+        }}
+      />
+    </Screen>
   );
 }

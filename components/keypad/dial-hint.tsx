@@ -50,7 +50,7 @@ export function DialHint({ digits, input, onPaste }: DialHintProps): ReactElemen
             {contact.name}
             {contact.company ? (
               <Text variant="secondary" weight="regular" color="muted">
-                {`  ${contact.company}`}
+                {` · ${contact.company}`}
               </Text>
             ) : null}
           </Text>

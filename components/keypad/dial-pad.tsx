@@ -20,6 +20,8 @@ const LETTERS_BY_KEY: Record<string, string> = {
 
 const MIN_KEY_SIZE = 52;
 const MAX_KEY_SIZE = 78;
+/** In a smaller key, full-size letters touch the edge. */
+const MIN_KEY_SIZE_FOR_FULL_TYPE = 66;
 const ROW_GAP_RATIO = 0.2;
 export const COLUMN_GAP = 28;
 
@@ -46,6 +48,8 @@ export function DialPad({
   keyClassName,
   footer,
 }: DialPadProps): ReactElement {
+  const isSmall = keySize < MIN_KEY_SIZE_FOR_FULL_TYPE;
+
   function pressKey(key: string): void {
     playHaptic("selection");
     onKey(key);
@@ -75,7 +79,7 @@ export function DialPad({
                   weight="light"
                   allowFontScaling={false}
                   className={joinClassNames(
-                    "leading-8",
+                    isSmall ? "text-[24px] leading-7" : "leading-8",
                     key === "*" && "pt-4 text-[40px] leading-10",
                   )}
                 >
@@ -87,7 +91,7 @@ export function DialPad({
                     weight="semibold"
                     color="muted"
                     allowFontScaling={false}
-                    className="h-3.5 tracking-[1.2px]"
+                    className={isSmall ? "h-3 text-[9px] leading-3" : "h-3.5 tracking-[1.2px]"}
                   >
                     {isPlusKey ? "+" : LETTERS_BY_KEY[key]}
                   </Text>

@@ -78,7 +78,7 @@ function NewThreadForm({
 
   return (
     <ConversationLayout
-      header={<DetailHeader title={t("new.title")} />}
+      header={<DetailHeader title={t("new.title")} isFullWidth />}
       composer={
         <Composer
           draftKey={draftKey}

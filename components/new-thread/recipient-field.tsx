@@ -50,7 +50,7 @@ export function RecipientField({ recipients }: { recipients: Recipients }): Reac
           value={text}
           onChangeText={changeText}
           onSubmitEditing={() => addRecipient()}
-          className="min-h-9 w-32 grow p-0 text-[16px] text-foreground"
+          className="min-h-9 w-32 grow p-0 text-[16px] text-foreground web:font-system"
         />
       </ScrollView>
       {problem && (

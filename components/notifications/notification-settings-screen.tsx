@@ -6,6 +6,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SwitchRow } from "@/components/ui/settings-row";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { showErrorToast } from "@/components/ui/toast";
 import {
   useNotificationSettings,
@@ -48,7 +49,7 @@ export function NotificationSettingsScreen(): ReactNode {
   return (
     <Screen isScrollable header={<DetailHeader title={t("title")} backHref="/settings" />}>
       <NotificationBanner />
-      <QueryState query={settingsQuery}>
+      <QueryState query={settingsQuery} skeleton={<SettingsGroupSkeleton rowCount={5} />}>
         {(settings) => (
           <SettingsGroup title={t("section")} footer={t("footer")}>
             {KINDS.map((row) => (

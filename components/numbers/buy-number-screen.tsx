@@ -9,6 +9,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { TextField } from "@/components/ui/text-field";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useWorkspace } from "@/lib/auth";
@@ -55,6 +56,7 @@ export function BuyNumberScreen(): ReactNode {
       ) : (
         <QueryState
           query={availableQuery}
+          skeleton={<SettingsGroupSkeleton rowCount={6} />}
           isEmpty={(e164s) => e164s.length === 0}
           empty={
             <EmptyState

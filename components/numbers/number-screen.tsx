@@ -7,6 +7,7 @@ import { DetailHeader } from "@/components/ui/detail-header";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { useWorkspace } from "@/lib/auth";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
 import { type BusinessNumber, useNumbers } from "@/lib/numbers";
@@ -61,7 +62,7 @@ export function NumberScreen(): ReactNode {
         </DetailHeader>
       }
     >
-      <QueryState query={numbersQuery}>
+      <QueryState query={numbersQuery} skeleton={<SettingsGroupSkeleton />}>
         {() =>
           number ? (
             <NumberSettings storedNumber={number} />

@@ -10,6 +10,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useWorkspace } from "@/lib/auth";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
@@ -38,8 +39,8 @@ function NumberGroup({ title, footer, numbers }: NumberGroupProps): ReactNode {
           tone={status === "active" ? "primary" : "neutral"}
           label={label}
           detail={`${formatPhoneNumber(e164, country)}\n${t("sharedCount", { count: sharedWith.length })}`}
-          trailing={
-            campaignTag ? <Badge label={campaignTag} tone="cyan" className="max-w-20" /> : null
+          badge={
+            campaignTag ? <Badge label={campaignTag} tone="cyan" className="max-w-full" /> : null
           }
           onPress={() => router.push(`/settings/numbers/${id}`)}
         />
@@ -64,6 +65,7 @@ export function NumbersScreen(): ReactNode {
     >
       <QueryState
         query={numbersQuery}
+        skeleton={<SettingsGroupSkeleton />}
         isEmpty={(numbers) => numbers.length === 0}
         empty={
           <EmptyState

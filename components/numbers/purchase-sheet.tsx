@@ -4,9 +4,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { FormSheet } from "@/components/settings/form-sheet";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field-error";
+import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
@@ -59,7 +59,14 @@ export function PurchaseSheet({ e164, onPurchase, onClose }: PurchaseSheetProps)
       <Text variant="hero" isTabular numberOfLines={1} adjustsFontSizeToFit className="text-center">
         {formattedNumber}
       </Text>
-      <FormTextField control={control} name="label" label={t("name")} hint={t("nameHint")} />
+      <FormTextField
+        control={control}
+        name="label"
+        label={t("name")}
+        hint={t("nameHint")}
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
       <FieldError message={buyNumber.error && getErrorMessage(buyNumber.error)} />
     </FormSheet>
   );

@@ -6,7 +6,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { QueryState } from "@/components/ui/query-state";
 import { SettingsGroup } from "@/components/ui/settings-group";
-import { SkeletonRows } from "@/components/ui/skeleton";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { useMembers } from "@/lib/members";
 import type { BusinessNumber } from "@/lib/numbers";
 import { toggleSharing } from "@/lib/numbers/mutations";
@@ -21,7 +21,7 @@ export function SharingGroup({ number }: { number: BusinessNumber }): ReactNode 
   const saveNumber = useSaveNumber(number.id);
 
   return (
-    <QueryState query={membersQuery} skeleton={<SkeletonRows rowCount={2} />}>
+    <QueryState query={membersQuery} skeleton={<SettingsGroupSkeleton />}>
       {(members) => (
         <SettingsGroup
           title={t("sharing.title")}

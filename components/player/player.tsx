@@ -45,7 +45,7 @@ export function Player({ name, ...track }: AudioTrack & { name?: string }): Reac
       <Waveform {...track} />
       <View className="flex-row items-center">
         <View className="flex-1" />
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row items-center gap-2">
           <SkipButton
             direction="back"
             onPress={() => skipPlayback(source, -SKIP_SEC, durationSec)}
@@ -61,7 +61,7 @@ export function Player({ name, ...track }: AudioTrack & { name?: string }): Reac
             aria-label={t("speedLabel", { speed })}
             hitSlop={getHitSlop(32)}
             onPress={cyclePlaybackSpeed}
-            className="min-h-8 min-w-12 items-center justify-center rounded-full border border-border"
+            className="min-h-8 min-w-11 items-center justify-center rounded-full border border-control-border"
           >
             <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.3} isTabular>
               {t("speed", { speed })}

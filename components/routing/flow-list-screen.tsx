@@ -2,7 +2,6 @@ import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/ui/card";
 import { DetailHeader } from "@/components/ui/detail-header";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { IconName } from "@/components/ui/icon";
@@ -12,7 +11,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
-import { SkeletonRows } from "@/components/ui/skeleton";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import type { Tone } from "@/components/ui/tones";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useWorkspace } from "@/lib/auth";
@@ -102,11 +101,7 @@ export function FlowListScreen(): ReactElement {
     <Screen isScrollable header={header} {...refreshProps}>
       <QueryState
         query={flowsQuery}
-        skeleton={
-          <Card className="p-0">
-            <SkeletonRows rowCount={3} avatarSize={36} />
-          </Card>
-        }
+        skeleton={<SettingsGroupSkeleton />}
         isEmpty={(flows) => flows.length === 0}
         empty={
           <>

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { FieldError } from "@/components/ui/field-error";
 import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
-import { Pressable } from "@/components/ui/pressable";
+import { Pressable, ROW_HOVER_CLASS_NAME } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { joinClassNames } from "@/lib/class-names";
 import { getStepTitle } from "@/lib/routing/descriptions";
@@ -25,7 +25,10 @@ export function StepCard({ step, summary, errorMessage, onPress }: StepCardProps
     >
       <Pressable
         onPress={onPress}
-        className="min-h-16 flex-row items-center gap-3 rounded-card p-2.5"
+        className={joinClassNames(
+          "min-h-16 flex-row items-center gap-3 rounded-card p-2.5",
+          ROW_HOVER_CLASS_NAME,
+        )}
       >
         <IconTile {...STEP_APPEARANCES[step.type]} size={44} shape="circle" />
         <View className="flex-1">

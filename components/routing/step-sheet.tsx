@@ -46,7 +46,7 @@ function StepActions({ graph, step, onChangeGraph, onClose }: StepSheetProps): R
         icon="delete"
         variant="dangerText"
         size="small"
-        className="border border-border"
+        className="border border-control-border"
         onPress={() => setOpenAction("delete")}
       />
       <OptionSheet

@@ -5,8 +5,9 @@ import { View } from "react-native";
 
 import { GroupAvatar } from "@/components/ui/avatar";
 import { Icon, type IconName } from "@/components/ui/icon";
-import { Pressable } from "@/components/ui/pressable";
+import { Pressable, ROW_HOVER_CLASS_NAME } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
+import { joinClassNames } from "@/lib/class-names";
 import { formatListTimestamp } from "@/lib/format/date";
 import { formatDuration } from "@/lib/format/duration";
 import { getFirstName } from "@/lib/format/name";
@@ -79,7 +80,10 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactElem
   }
 
   return (
-    <Pressable onPress={openResult} className="flex-row gap-3 px-4 py-3">
+    <Pressable
+      onPress={openResult}
+      className={joinClassNames("flex-row gap-3 px-4 py-3", ROW_HOVER_CLASS_NAME)}
+    >
       <GroupAvatar people={people} size={40} />
       <View className="flex-1 justify-center gap-0.5">
         {contactName ? (

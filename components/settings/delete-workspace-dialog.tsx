@@ -30,6 +30,7 @@ export function DeleteWorkspaceDialog({ onClose }: { onClose: () => void }): Rea
         value={typedName}
         onChangeText={setTypedName}
         autoCorrect={false}
+        enterKeyHint="done"
         className="mt-2"
       />
     </ConfirmDialog>

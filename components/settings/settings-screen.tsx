@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactNode {
           leading={<Avatar name={user.name} colorKey={user.id} size={48} presence={user.status} />}
           label={user.name}
           detail={workspace.name}
-          trailing={isAdmin && <Badge label={t("team:roles.admin.label")} />}
+          badge={isAdmin && <Badge label={t("team:roles.admin.label")} />}
           onPress={() => router.push("/settings/profile")}
           className="py-4"
         />

@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
+import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { getErrorMessage } from "@/lib/api";
-
-import { FormSheet } from "./form-sheet";
 
 interface TextEditSheetProps {
   title: string;
@@ -58,6 +57,7 @@ export function TextEditSheet({
         label={label}
         hint={hint}
         multiline={isMultiline}
+        enterKeyHint={isMultiline ? "enter" : "done"}
         onSubmitEditing={isMultiline ? undefined : saveValue}
       />
     </FormSheet>

@@ -35,7 +35,7 @@ function GuideCard({ className }: GuideProps): ReactNode {
   if (!progress || isComplete) return null;
   const progressLabel = t("progress", { doneCount, stepCount: STEP_COUNT });
   return (
-    <Card className={joinClassNames("p-0 pb-1", className)}>
+    <Card className={joinClassNames("overflow-hidden border-control-border p-0", className)}>
       <View className="flex-row items-center pl-4 pr-1 pt-2">
         <View className="flex-1">
           <Text role="heading" aria-level={2} variant="rowTitle">

@@ -38,7 +38,7 @@ export function SidebarItem({
       onPress={onPress}
       className={joinClassNames(
         "min-h-11 flex-row items-center gap-3 rounded-field px-3 py-1.5",
-        isSelected ? "bg-primary-tint" : "hover:bg-fill",
+        isSelected ? "bg-primary-tint" : "web:hover:bg-fill",
       )}
     >
       <Icon name={icon} size={22} color={isSelected ? "primary-text" : "muted"} />
@@ -47,11 +47,17 @@ export function SidebarItem({
           weight={isSelected ? "semibold" : "medium"}
           color={isSelected ? "primary-text" : "foreground"}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
         >
           {label}
         </Text>
         {detail ? (
-          <Text variant="caption" color={isSelected ? "primary-text" : "muted"} numberOfLines={1}>
+          <Text
+            variant="caption"
+            color={isSelected ? "primary-text" : "muted"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {detail}
           </Text>
         ) : null}

@@ -33,10 +33,14 @@ function AvailabilityCard(): ReactNode {
     <Card className="m-3 flex-row items-center gap-2 p-2.5">
       <Avatar name={user.name} colorKey={user.id} size={36} />
       <View className="flex-1">
-        <Text variant="secondary" weight="semibold" numberOfLines={1}>
+        <Text variant="secondary" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {user.name}
         </Text>
-        <Text variant="caption" color={isAvailable ? "success-text" : "warning-text"}>
+        <Text
+          variant="caption"
+          color={isAvailable ? "success-text" : "warning-text"}
+          maxFontSizeMultiplier={1.3}
+        >
           {t(`status.${user.status}`)}
         </Text>
       </View>
@@ -50,7 +54,7 @@ export function Sidebar(): ReactNode {
   const insets = useSafeAreaInsets();
   const workspace = useWorkspace();
   const isAdmin = useIsAdmin();
-  const numbers = useActiveNumbers().data ?? [];
+  const { data: numbers } = useActiveNumbers();
   const unreadCounts = useUnreadCounts();
   const { numberId: filteredNumberId, setNumberId } = useInboxFilterStore();
   const destinationId = findDestinationId(usePathname());
@@ -87,7 +91,7 @@ export function Sidebar(): ReactNode {
             onPress={() => (id === "inbox" ? openInbox(null) : openTab(href))}
           />
         ))}
-        {(isAdmin || numbers.length > 0) && (
+        {(isAdmin || Boolean(numbers?.length)) && (
           <SectionLabel
             label={t("sidebar.numbers")}
             className="mt-4 px-3"
@@ -101,7 +105,15 @@ export function Sidebar(): ReactNode {
             }
           />
         )}
-        {numbers.map((number) => (
+        {isAdmin && numbers?.length === 0 && (
+          <SidebarItem
+            icon="add"
+            label={t("sidebar.addNumber")}
+            isSelected={false}
+            onPress={() => router.navigate("/settings/numbers/new")}
+          />
+        )}
+        {numbers?.map((number) => (
           <SidebarItem
             key={number.id}
             icon="number"

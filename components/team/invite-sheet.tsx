@@ -4,8 +4,8 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { FormSheet } from "@/components/settings/form-sheet";
 import { Button } from "@/components/ui/button";
+import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { showToast } from "@/components/ui/toast";

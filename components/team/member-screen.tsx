@@ -11,6 +11,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { showErrorToast } from "@/components/ui/toast";
 import { useCurrentUser } from "@/lib/auth";
 import { type Member, useMembers } from "@/lib/members";
@@ -104,7 +105,7 @@ export function MemberScreen(): ReactNode {
       isScrollable
       header={<DetailHeader title={t("memberTitle")} backHref="/settings/team" />}
     >
-      <QueryState query={membersQuery}>
+      <QueryState query={membersQuery} skeleton={<SettingsGroupSkeleton />}>
         {() =>
           member ? (
             <MemberSettings member={member} />

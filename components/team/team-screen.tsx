@@ -11,6 +11,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useCurrentUser, useWorkspace } from "@/lib/auth";
@@ -45,7 +46,7 @@ function MemberRow({ member }: { member: Member }): ReactNode {
           joinDetails([status, labels.join(", ")])
         )
       }
-      trailing={member.role === "admin" && <Badge label={t("roles.admin.label")} />}
+      badge={member.role === "admin" && <Badge label={t("roles.admin.label")} />}
       onPress={() => router.push(`/settings/team/${member.id}`)}
     />
   );
@@ -72,7 +73,7 @@ export function TeamScreen(): ReactNode {
         </DetailHeader>
       }
     >
-      <QueryState query={membersQuery}>
+      <QueryState query={membersQuery} skeleton={<SettingsGroupSkeleton />}>
         {(members) => (
           <>
             <SettingsGroup title={t("members")} dividerClassName="ml-[68px]">

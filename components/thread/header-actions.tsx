@@ -17,7 +17,8 @@ export type HeaderAction = ThreadAction & { shortLabel?: string };
 
 export function HeaderActions({ actions }: { actions: HeaderAction[] }): ReactElement {
   const { t } = useTranslation("thread");
-  const { width } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth / fontScale;
   const isOnline = useIsOnline();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 

@@ -50,7 +50,7 @@ function MessageFooter({ message, authorName }: Omit<MessageItemProps, "hasFoote
           {name}
         </Text>
       ) : null}
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" className="shrink-0">
         {name ? " · " : null}
         {details.filter(Boolean).join(" · ")}
       </Text>

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { FormSheet } from "@/components/ui/form-sheet";
 import { OptionSheet, type SheetOption } from "@/components/ui/option-sheet";
-import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
 import { MAX_NOTE_CHARACTERS } from "@/constants/message-limits";
 import { getErrorMessage } from "@/lib/api";
@@ -36,7 +36,12 @@ function EditNoteSheet({ note, onClose }: NoteDialogProps): ReactElement {
     />
   );
   return (
-    <Sheet isOpen title={t("note.edit")} onClose={onClose} footer={saveButton}>
+    <FormSheet
+      isDirty={body !== note.body}
+      title={t("note.edit")}
+      onClose={onClose}
+      footer={saveButton}
+    >
       <TextField
         label={t("note.field")}
         isLabelHidden
@@ -47,7 +52,7 @@ function EditNoteSheet({ note, onClose }: NoteDialogProps): ReactElement {
         onChangeText={setBody}
         error={edit.error && getErrorMessage(edit.error)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

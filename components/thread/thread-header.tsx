@@ -73,6 +73,7 @@ export function ThreadHeader({ thread }: { thread: Thread }): ReactElement {
         titleHint={t("details.hint")}
         onTitlePress={() => setSheet("details")}
         hasBackButton={!isWideLayout}
+        isFullWidth
         leading={isWideLayout && <CounterpartAvatar counterparts={thread.counterparts} size={40} />}
       >
         <HeaderActions actions={actions} />

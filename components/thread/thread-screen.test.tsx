@@ -123,6 +123,16 @@ describe("timeline", () => {
     expect(await screen.findByText("Valve is on order.")).toBeOnTheScreen();
   });
 
+  it("asks before it discards an edited note", async () => {
+    const note = buildNote({ authorId: ALEX.id });
+    await renderThread([note]);
+    await pressButton("Note options");
+    await pressButton("Edit note");
+    fireEvent.changeText(screen.getByDisplayValue(note.body), "Valve is on order.");
+    await pressButton("Close");
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
   it("opens at an old item", async () => {
     const oldMessage = buildInboundMessage({ id: "message-old", body: "Invoice 1042?" });
     mockThread(buildThread());

@@ -12,7 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { showErrorToast } from "@/components/ui/toast";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
-import { ApiError, isTransientError } from "@/lib/api";
+import { isTransientError, isUnavailableError } from "@/lib/api";
 import { useOutboxEntries } from "@/lib/outbox";
 import { getNewThreadDraftKey, moveDraft } from "@/lib/threads/drafts";
 import { useEnsureThread } from "@/lib/threads/mutations";
@@ -117,11 +117,14 @@ export function ThreadScreen({ threadId, itemId }: ThreadScreenProps): ReactElem
   const query = useThread(threadId);
   const entries = useOutboxEntries((entry) => entry.threadId === threadId);
   // A refusal overrides the cache: the number is no longer shared with this user.
-  const isRefused = query.error instanceof ApiError && [403, 404].includes(query.error.status ?? 0);
+  const isRefused = isUnavailableError(query.error);
 
   if (query.data && !isRefused) return <LoadedThread thread={query.data} itemId={itemId} />;
   return (
-    <Screen header={<DetailHeader title={t("title")} hasBackButton={!isWideLayout} />} isFullWidth>
+    <Screen
+      header={<DetailHeader title={t("title")} hasBackButton={!isWideLayout} isFullWidth />}
+      isFullWidth
+    >
       {isRefused ? (
         <UnavailableThread entries={entries} />
       ) : (

@@ -14,7 +14,13 @@ export function Badge({ label, tone = "primary", className }: BadgeProps): React
   return (
     <View className={joinClassNames("shrink rounded-badge bg-surface", className)}>
       <View className={joinClassNames("rounded-badge px-2 py-0.5", TONES[tone].tintClassName)}>
-        <Text variant="caption" weight="semibold" color={TONES[tone].color} numberOfLines={1}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={TONES[tone].color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+        >
           {label}
         </Text>
       </View>

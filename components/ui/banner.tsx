@@ -34,11 +34,11 @@ export function Banner({
     <View
       role={tone === "danger" ? "alert" : "status"}
       className={joinClassNames(
-        "flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-card px-3.5 py-3",
-        tintClassName,
+        "flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-card bg-surface px-3.5 py-3",
         className,
       )}
     >
+      <View className={joinClassNames("absolute inset-0 rounded-card", tintClassName)} />
       <View className="shrink grow basis-40 flex-row items-center gap-3">
         <Icon name={icon} size={22} color={color} />
         <View className="flex-1">
@@ -56,7 +56,11 @@ export function Banner({
           hitSlop={getHitSlop(32)}
           className="min-h-8 justify-center rounded-full bg-surface px-3.5"
         >
-          <Text variant="secondary" weight="semibold" color={color}>
+          <Text
+            variant="secondary"
+            weight="semibold"
+            color={tone === "neutral" ? "primary-text" : color}
+          >
             {action.label}
           </Text>
         </Pressable>
@@ -66,15 +70,19 @@ export function Banner({
 }
 
 /** The slim "No connection" bar. `Screen` includes it. */
-export function OfflineBanner(): ReactElement | null {
+export function OfflineBanner({ className }: { className?: string }): ReactElement | null {
   const { t } = useTranslation("ui");
   if (useIsOnline()) return null;
   return (
     <View
       role="status"
       aria-live="polite"
-      className="min-h-8 flex-row items-center justify-center gap-1.5 bg-warning-tint px-4"
+      className={joinClassNames(
+        "min-h-8 flex-row items-center justify-center gap-1.5 bg-surface px-4",
+        className,
+      )}
     >
+      <View className="absolute inset-0 bg-warning-tint" />
       <Icon name="offline" size={16} color="warning-text" />
       <Text variant="secondary" weight="semibold" color="warning-text">
         {t("noConnection")}

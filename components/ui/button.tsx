@@ -11,7 +11,7 @@ import { Text, type TextColor } from "./text";
 
 const VARIANTS = {
   primary: { className: "bg-primary", color: "on-primary" },
-  secondary: { className: "border border-border bg-surface", color: "foreground" },
+  secondary: { className: "border border-control-border bg-surface", color: "foreground" },
   tinted: { className: "bg-primary-tint", color: "primary-text" },
   danger: { className: "bg-danger", color: "on-primary" },
   text: { className: "", color: "primary-text" },
@@ -54,7 +54,7 @@ export function Button({
       disabled={disabled || isLoading}
       hitSlop={isSmall ? getHitSlop(SMALL_BUTTON_HEIGHT) : undefined}
       className={joinClassNames(
-        "flex-row items-center justify-center",
+        "flex-row items-center justify-center web:hover:brightness-95",
         isSmall
           ? "min-h-9 gap-1.5 rounded-full px-4 py-1"
           : "min-h-12 gap-2 rounded-field px-5 py-2",
@@ -66,7 +66,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[iconColor]} />}
       {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={iconColor} />}
-      <Text variant={isSmall ? "control" : "rowTitle"} color={color} className="shrink text-center">
+      <Text
+        variant={isSmall ? "control" : "rowTitle"}
+        color={color}
+        maxFontSizeMultiplier={isSmall ? 1.5 : undefined}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -33,8 +33,8 @@ export function Chip({
   const { t } = useTranslation("ui");
   const accentColor = isSelected ? "on-primary" : "primary-text";
   const contentClassName = joinClassNames(
-    "min-h-[30px] shrink flex-row items-center gap-1.5 rounded-full pl-3.5",
-    onRemove ? "pr-0.5" : "pr-3.5",
+    "min-h-[30px] shrink flex-row items-center gap-1.5 rounded-full pl-3",
+    onRemove ? "pr-0.5" : "pr-3",
   );
   const content = (
     <>
@@ -60,7 +60,7 @@ export function Chip({
     <View
       className={joinClassNames(
         "max-w-full flex-row items-center rounded-full border",
-        isSelected ? "border-primary bg-primary" : "border-border bg-surface",
+        isSelected ? "border-primary bg-primary" : "border-control-border bg-surface",
       )}
     >
       {onPress ? (
@@ -103,7 +103,7 @@ export function ChipRow({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
-      contentContainerClassName={joinClassNames("items-center gap-2 py-1.5", className)}
+      contentContainerClassName={joinClassNames("items-center gap-1.5 py-1.5", className)}
     >
       {children}
     </ScrollView>

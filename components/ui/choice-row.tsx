@@ -5,7 +5,7 @@ import { joinClassNames } from "@/lib/class-names";
 import { playHaptic } from "@/lib/platform/haptics";
 
 import { Icon } from "./icon";
-import { Pressable } from "./pressable";
+import { Pressable, ROW_HOVER_CLASS_NAME } from "./pressable";
 import { ROW_CLASS_NAME, RowContent, type RowContentProps } from "./row-content";
 import { buildSpaceKeyProps } from "./selection-props";
 
@@ -36,7 +36,7 @@ export function ChoiceRow({
       aria-checked={isChecked}
       disabled={disabled}
       onPress={selectChoice}
-      className={joinClassNames(ROW_CLASS_NAME, className)}
+      className={joinClassNames(ROW_CLASS_NAME, ROW_HOVER_CLASS_NAME, className)}
       {...buildSpaceKeyProps(selectChoice, disabled)}
     >
       <RowContent {...contentProps} />

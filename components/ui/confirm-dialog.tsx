@@ -44,7 +44,7 @@ export function ConfirmDialog({
 
   return (
     <Overlay label={title} position="center" maxWidth={DIALOG_MAX_WIDTH} onClose={onCancel}>
-      <View className="shrink gap-5 rounded-sheet border border-border bg-surface p-5">
+      <View className="shrink gap-5 rounded-sheet border border-control-border bg-surface p-5">
         <ScrollView
           keyboardShouldPersistTaps="handled"
           className="grow-0"

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { getRecentDateRange, type DateRange } from "@/lib/format/calendar";
 
 import { Button } from "./button";
-import { Chip } from "./chip";
+import { Chip, ChipRow } from "./chip";
 import { DateTimeField } from "./date-time-field";
 import { FieldError } from "./field-error";
 import { SettingsGroup } from "./settings-group";
@@ -51,18 +51,20 @@ export function DateRangeSheet({
         />
       }
     >
-      <View className="flex-row flex-wrap gap-2">
-        {PRESET_DAY_COUNTS.map((dayCount) => {
-          const preset = getRecentDateRange(dayCount, timeZone);
-          return (
-            <Chip
-              key={dayCount}
-              label={t("dateRange.recentDays", { count: dayCount })}
-              isSelected={preset.from === range.from && preset.to === range.to}
-              onPress={() => setRange(preset)}
-            />
-          );
-        })}
+      <View className="-mx-5">
+        <ChipRow className="px-5">
+          {PRESET_DAY_COUNTS.map((dayCount) => {
+            const preset = getRecentDateRange(dayCount, timeZone);
+            return (
+              <Chip
+                key={dayCount}
+                label={t("dateRange.recentDays", { count: dayCount })}
+                isSelected={preset.from === range.from && preset.to === range.to}
+                onPress={() => setRange(preset)}
+              />
+            );
+          })}
+        </ChipRow>
       </View>
       <SettingsGroup dividerClassName="ml-4">
         {(["from", "to"] as const).map((bound) => (

@@ -28,7 +28,7 @@ export function DateTimeValue({ mode, value, isFocused }: DateTimeValueProps): R
     <View
       aria-hidden
       className={joinClassNames(
-        "min-h-9 min-w-[72px] items-center justify-center rounded-field border-2 bg-fill px-1",
+        "min-h-9 min-w-[72px] items-center justify-center rounded-field border-2 bg-fill px-0.5",
         mode === "date" && "px-3",
         isFocused ? "border-primary-text" : "border-transparent",
       )}

@@ -23,6 +23,8 @@ type DetailHeaderProps = {
   /** Replaces the back button's navigation. */
   onBack?: () => void;
   hasBackButton?: boolean;
+  /** Spans the screen. By default, the content aligns with a `Screen` of at most 720. */
+  isFullWidth?: boolean;
   /** Makes the title and subtitle one button, whose purpose `titleHint` describes. */
   onTitlePress?: () => void;
   titleHint?: string;
@@ -38,6 +40,7 @@ export function DetailHeader({
   backHref = "/",
   onBack,
   hasBackButton = true,
+  isFullWidth,
   onTitlePress,
   titleHint,
   children,
@@ -83,7 +86,8 @@ export function DetailHeader({
     <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
       <View
         className={joinClassNames(
-          "min-h-14 flex-row items-center py-1.5 pr-4",
+          "min-h-14 w-full flex-row items-center self-center py-1.5 pr-4",
+          !isFullWidth && "max-w-content",
           hasBackButton ? "pl-1" : "pl-5",
         )}
       >

@@ -34,7 +34,7 @@ export function EmptyState({
       <Text role="heading" aria-level={2} variant="heading" className="mt-5 text-center">
         {title}
       </Text>
-      <Text color="muted" className="mt-2 max-w-72 text-center">
+      <Text color="muted" className="mt-2 max-w-72 text-center web:text-balance">
         {message}
       </Text>
       {(action || secondaryAction) && (

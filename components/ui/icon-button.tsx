@@ -37,6 +37,7 @@ export function IconButton({
       hitSlop={getHitSlop(size)}
       className={joinClassNames(
         "items-center justify-center rounded-full",
+        variant === "plain" ? "web:hover:bg-fill" : "web:hover:brightness-95",
         isSolid && SOLID_CLASS_NAMES[variant],
         variant === "tinted" && TONES[tone].tintClassName,
         className,

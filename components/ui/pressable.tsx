@@ -7,6 +7,8 @@ import {
 
 import { joinClassNames } from "@/lib/class-names";
 
+export const ROW_HOVER_CLASS_NAME = "web:hover:bg-fill/50";
+
 export type PressableProps = NativePressableProps & { ref?: Ref<View> };
 
 /** Dims while pressed and while disabled. global.css draws the keyboard focus ring. */

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { joinClassNames } from "@/lib/class-names";
+
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
@@ -16,6 +18,8 @@ export type RowContentProps = {
   tone?: Tone;
   /** Replaces the icon tile, for example with an avatar. */
   leading?: ReactNode;
+  /** Beside the text, or below it when both do not fit. */
+  badge?: ReactNode;
   isDestructive?: boolean;
 };
 
@@ -26,25 +30,34 @@ export function RowContent({
   icon,
   tone,
   leading,
+  badge,
   isDestructive,
 }: RowContentProps): ReactElement {
   return (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? "danger" : tone} />)}
-      <View className="flex-1">
-        <Text
-          variant="rowTitle"
-          color={isDestructive ? "danger-text" : "foreground"}
-          numberOfLines={2}
-          className="text-left"
-        >
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="secondary" color="muted">
-            {detail}
+      <View
+        className={joinClassNames(
+          "flex-1",
+          Boolean(badge) && "flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1",
+        )}
+      >
+        <View className="max-w-full">
+          <Text
+            variant="rowTitle"
+            color={isDestructive ? "danger-text" : "foreground"}
+            numberOfLines={2}
+            className="text-left"
+          >
+            {label}
           </Text>
-        ) : null}
+          {detail ? (
+            <Text variant="secondary" color="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {badge}
       </View>
     </>
   );

@@ -22,6 +22,8 @@ type ScreenProps = {
   isFullWidth?: boolean;
   /** Pass false above the tab bar, which covers the bottom inset. */
   hasBottomInset?: boolean;
+  /** Pass false beside another screen, which shows the banner. */
+  hasOfflineBanner?: boolean;
   onRefresh?: () => void;
   isRefreshing?: boolean;
   /** Applies to the view around the children. */
@@ -35,6 +37,7 @@ export function Screen({
   isScrollable,
   isFullWidth,
   hasBottomInset = true,
+  hasOfflineBanner = true,
   onRefresh,
   isRefreshing = false,
   className,
@@ -56,11 +59,12 @@ export function Screen({
       }}
     >
       {header}
-      <OfflineBanner />
+      {hasOfflineBanner && <OfflineBanner className={isFullWidth ? undefined : "mb-2"} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_GAP + (footer ? FOOTER_HEIGHT : 0)}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           style={styles.scrollView}
           contentContainerStyle={[styles.scrollContent, { paddingBottom: contentBottomInset }]}
           refreshControl={

@@ -14,7 +14,7 @@ export function SectionLabel({ label, action, className }: SectionLabelProps): R
   return (
     <View
       className={joinClassNames(
-        "min-h-6 flex-row items-center justify-between gap-3 px-1",
+        "min-h-6 flex-row flex-wrap items-center justify-between gap-x-3 px-1",
         className,
       )}
     >

@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             }}
             className={joinClassNames(
               "flex-row items-center justify-center gap-1.5",
-              isCompact ? "min-h-7 rounded-full px-3.5" : "min-h-9 flex-auto rounded-[9px] px-2",
+              isCompact ? "min-h-7 rounded-full px-3.5" : "min-h-9 flex-auto rounded-[9px] px-1",
               isSelected && "bg-fill-selected",
             )}
           >
@@ -62,7 +62,7 @@ export function SegmentedControl<Value extends string>({
               weight="semibold"
               color={isSelected ? "foreground" : "muted"}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.2}
               className="shrink"
             >
               {option.label}

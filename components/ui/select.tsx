@@ -14,7 +14,7 @@ import { Sheet } from "./sheet";
 import { Text } from "./text";
 
 const VARIANT_CLASS_NAMES = {
-  pill: "min-h-8 rounded-full border border-border bg-surface pl-3.5 pr-2",
+  pill: "min-h-8 rounded-full border border-control-border bg-surface pl-3.5 pr-2",
   inline: "min-h-8 rounded-badge border border-transparent",
   field:
     "min-h-12 justify-between rounded-field border border-input-border bg-surface pl-3.5 pr-2.5",
@@ -69,6 +69,7 @@ export function Select<Value extends string>({
         variant={isField ? "body" : "secondary"}
         color="muted"
         numberOfLines={1}
+        maxFontSizeMultiplier={isField ? undefined : 1.4}
         className="shrink"
       >
         {prefix ? `${prefix} ` : null}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { joinClassNames } from "@/lib/class-names";
 
 import { Icon } from "./icon";
-import { Pressable } from "./pressable";
+import { Pressable, ROW_HOVER_CLASS_NAME } from "./pressable";
 import { ROW_CLASS_NAME, RowContent, type RowContentProps } from "./row-content";
 import { Switch, type SwitchProps } from "./switch";
 
@@ -35,7 +35,11 @@ export function SettingsRow({
     );
   }
   return (
-    <Pressable onPress={onPress} disabled={disabled} className={rowClassName}>
+    <Pressable
+      onPress={onPress}
+      disabled={disabled}
+      className={joinClassNames(ROW_HOVER_CLASS_NAME, rowClassName)}
+    >
       <RowContent {...contentProps} />
       {trailing}
       {(hasChevron ?? !contentProps.isDestructive) && (

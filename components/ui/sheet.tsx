@@ -57,7 +57,7 @@ function OpenSheet({
         <View
           className={joinClassNames(
             "shrink overflow-hidden bg-surface",
-            isWideLayout ? "rounded-sheet" : "rounded-t-sheet",
+            isWideLayout ? "rounded-sheet border border-control-border" : "rounded-t-sheet",
           )}
           style={{ paddingBottom: isWideLayout ? 0 : insets.bottom }}
         >

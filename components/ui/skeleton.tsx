@@ -4,6 +4,8 @@ import { View, type ViewProps } from "react-native";
 
 import { joinClassNames } from "@/lib/class-names";
 
+import { Card } from "./card";
+
 const LINE_WIDTH_CLASS_NAMES = ["w-2/5", "w-3/5", "w-1/2"];
 
 /** A placeholder block; `className` gives its size. */
@@ -51,5 +53,17 @@ export function SkeletonRows({
         </View>
       ))}
     </SkeletonGroup>
+  );
+}
+
+/** The placeholder of a `SettingsGroup`. */
+export function SettingsGroupSkeleton({ rowCount = 3 }: { rowCount?: number }): ReactElement {
+  return (
+    <View className="gap-3 pt-1.5">
+      <Skeleton className="mx-1 h-3 w-24" />
+      <Card className="p-0">
+        <SkeletonRows rowCount={rowCount} avatarSize={36} className="-mx-1" />
+      </Card>
+    </View>
   );
 }

@@ -3,6 +3,8 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { joinClassNames } from "@/lib/class-names";
 
+import { adaptTextProps } from "./adapt-text-props";
+
 const VARIANT_CLASS_NAMES = {
   hero: "text-hero font-bold tracking-[-0.5px]",
   title: "text-title font-bold tracking-[-0.3px]",
@@ -64,14 +66,14 @@ export function Text({
     <IsNestedTextContext.Provider value>
       <NativeText
         className={joinClassNames(
-          !isNested && "text-body text-foreground",
+          !isNested && "text-body text-foreground web:font-system",
           variant && VARIANT_CLASS_NAMES[variant],
           color && COLOR_CLASS_NAMES[color],
           weight && WEIGHT_CLASS_NAMES[weight],
           className,
         )}
         style={[isTabular && styles.tabular, style]}
-        {...textProps}
+        {...adaptTextProps(textProps)}
       />
     </IsNestedTextContext.Provider>
   );

@@ -12,12 +12,13 @@ import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
-import { Pressable } from "@/components/ui/pressable";
+import { Pressable, ROW_HOVER_CLASS_NAME } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { useWorkspace } from "@/lib/auth";
 import { describeCounterpart } from "@/lib/calls/call-summary";
 import { describeTranscript } from "@/lib/calls/transcript";
 import type { Call, Voicemail } from "@/lib/calls/types";
+import { joinClassNames } from "@/lib/class-names";
 import { formatTime } from "@/lib/format/date";
 import { formatDuration } from "@/lib/format/duration";
 import { usePlayback } from "@/lib/playback/use-playback";
@@ -65,7 +66,7 @@ function RowContent({
   const timing = `${formatTime(call.startedAt)} · ${formatDuration(voicemail.durationSec)}`;
 
   return (
-    <View className="pb-3">
+    <View className={joinClassNames("pb-3", ROW_HOVER_CLASS_NAME)}>
       <Pressable
         aria-label={[
           title,

@@ -55,3 +55,8 @@ export function isTransientError(error: unknown): boolean {
     (error.status === null || error.status === 429 || error.status >= 500)
   );
 }
+
+/** Whether the resource does not exist, or this user may not read it. */
+export function isUnavailableError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+}

@@ -1,4 +1,4 @@
-export { ApiError, hasErrorCode, isTransientError } from "./api-error";
+export { ApiError, hasErrorCode, isTransientError, isUnavailableError } from "./api-error";
 export {
   apiClient,
   configureApi,

@@ -4,6 +4,7 @@ it.each([
   ["Maria Santos", "MS"],
   ["  maría de la Cruz ", "MC"],
   ["Cher", "C"],
+  ["ليلى عبد الرحمن", "ل"],
   ["🔧 Tom (office)", "TO"],
   ["(718) 555-0177", ""],
 ])("abbreviates %j as %j", (name, expectedInitials) => {

@@ -1,10 +1,14 @@
 import { t } from "i18next";
 
+const ARABIC_LETTER = /[\u0600-\u06ff]/;
+
 /** The first letters of the first and last words. Empty for text without letters, such as a phone number. */
 export function getInitials(name: string, maxLength = 2): string {
   const firstLetters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
   const initials = firstLetters.length > 2 ? [firstLetters[0], firstLetters.at(-1)] : firstLetters;
-  return initials.slice(0, maxLength).join("").toUpperCase();
+  // Adjacent Arabic letters join, and would read as an unrelated word.
+  const length = ARABIC_LETTER.test(initials[0] ?? "") ? 1 : maxLength;
+  return initials.slice(0, length).join("").toUpperCase();
 }
 
 export function getFirstName(name: string): string {

@@ -8,6 +8,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { showToast } from "@/components/ui/toast";
 import { getApiUrl } from "@/lib/api";
 import { useSyncKeys } from "@/lib/contacts/sync-keys";
@@ -32,6 +33,7 @@ export function ContactSyncScreen(): ReactElement {
     <Screen isScrollable header={<DetailHeader title={t("sync.title")} backHref="/settings" />}>
       <QueryState
         query={query}
+        skeleton={<SettingsGroupSkeleton rowCount={1} />}
         isEmpty={(keys) => keys.length === 0}
         empty={
           <EmptyState

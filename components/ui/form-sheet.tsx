@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { Sheet } from "@/components/ui/sheet";
+import { ConfirmDialog } from "./confirm-dialog";
+import { Sheet } from "./sheet";
 
 interface FormSheetProps {
   title: string;
