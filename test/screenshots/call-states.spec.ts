@@ -4,9 +4,7 @@ import type { Call } from "@/lib/calls/types";
 import { answerInboundCall, getButton } from "../e2e/support/calls";
 import { expect, test } from "../e2e/support/fixtures";
 import { captureScreen } from "./capture";
-import { captureQueryStates } from "./query-states";
-
-const CALL_ID = "00000000-0000-4000-8000-000000000000";
+import { captureLoadingAndError, suspendRequests } from "./query-states";
 
 test("a reconnecting call", async ({ workspace, openApp }) => {
   const number = await workspace.buyNumber();
@@ -42,25 +40,14 @@ test("a denied microphone", async ({ workspace, openApp }) => {
   await captureScreen(page, "keypad-microphone-denied");
 });
 
-test("loading call and voicemail lists", async ({ workspace, openApp }) => {
-  await workspace.buyNumber();
-  const page = await openApp(workspace.admin);
-  await page.route(
-    (url) => url.pathname === "/api/calls",
-    () => {},
-  );
-
-  for (const [name, tabName] of [
-    ["call-list", "Calls"],
-    ["voicemail-list", "Voicemail"],
-  ]) {
+for (const [name, tabName] of [
+  ["call-list", "Calls"],
+  ["voicemail-list", "Voicemail"],
+] as const) {
+  test(`${name} while loading and failing`, async ({ workspace, openApp }) => {
+    const page = await openApp(workspace.admin);
+    const failRequests = await suspendRequests(page, "/calls");
     await page.getByRole("tab", { name: tabName }).click();
-    await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
-    await captureScreen(page, `${name}-loading`);
-  }
-});
-
-test("a loading call detail", async ({ workspace, openApp }) => {
-  const page = await openApp(workspace.admin, "/keypad");
-  await captureQueryStates(page, `/calls/${CALL_ID}`, `/calls/${CALL_ID}`, "call-detail-request");
-});
+    await captureLoadingAndError(page, failRequests, name);
+  });
+}

@@ -1,28 +1,13 @@
-import type { Page } from "@playwright/test";
-
-import { TYPE_SCALE } from "@/constants/layout";
-
 import { answerInboundCall, getButton } from "../e2e/support/calls";
 import { CUSTOMER_E164, expect, simulator, test } from "../e2e/support/fixtures";
 import { getTimeline, receiveText } from "../e2e/support/messaging";
 import { captureScreen, signInToDemo } from "./capture";
+import { applyFontScale } from "./font-scale";
 
 const LONG_NAME = "Wilhelmina Featherstonehaugh-Cholmondeley of Greater Metropolitan";
 const RTL_CONTACT = { name: "ليلى عبد الرحمن", company: "شركة النور", e164s: [CUSTOMER_E164] };
 const LONG_CONTACT = { name: LONG_NAME, company: LONG_NAME, e164s: ["+12125550277"] };
 const LONGEST_TEXT = "The heater in the basement is leaking again. ".repeat(36).slice(0, 1_600);
-/** Android's largest font scale. */
-const FONT_SCALE = 2;
-
-/** Enlarges the type scale. Unlike a phone, it ignores `maxFontSizeMultiplier`. */
-async function applyFontScale(page: Page): Promise<void> {
-  const rules = Object.entries(TYPE_SCALE).map(
-    ([name, [fontSize, lineHeight]]) =>
-      `.text-${name} { font-size: ${fontSize * FONT_SCALE}px !important;` +
-      ` line-height: ${lineHeight * FONT_SCALE}px !important; }`,
-  );
-  await page.addStyleTag({ content: rules.join("\n") });
-}
 
 test("long and right-to-left names", async ({ workspace, openApp }) => {
   const { admin } = workspace;
@@ -82,6 +67,11 @@ test("the largest font scale", async ({ openApp }) => {
     ["contacts", "/contacts", "Aaron Blake"],
     ["settings", "/settings", "Numbers"],
     ["hours", "/settings/hours", "Weekly hours"],
+    ["numbers", "/settings/numbers", "Your numbers"],
+    ["team", "/settings/team", "Dana Whitfield"],
+    ["routing", "/settings/routing/new?template=phoneMenu", "Hours check"],
+    ["analytics", "/settings/analytics", "Call volume"],
+    ["search", "/search?q=invoice", "James Okafor"],
     ["inbox", "/", "Maria Santos"],
   ] as const) {
     await page.goto(path);
@@ -96,6 +86,10 @@ test("the largest font scale", async ({ openApp }) => {
     .click();
   await expect(getTimeline(page)).toBeVisible();
   await captureScreen(page, "large-text-thread");
+
+  await page.getByRole("button", { name: /^Incoming call/ }).dispatchEvent("click");
+  await expect(page.getByText("Direction")).toBeVisible();
+  await captureScreen(page, "large-text-call-detail");
 });
 
 test("a call at the largest font scale", async ({ workspace, openApp }) => {

@@ -1,4 +1,4 @@
-import { expect, simulator, test } from "../e2e/support/fixtures";
+import { CUSTOMER_E164, expect, simulator, test } from "../e2e/support/fixtures";
 import {
   attachPictures,
   getTextField,
@@ -84,6 +84,24 @@ test("empty, loading and error states", async ({ workspace, openApp }) => {
   failRequest();
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
   await captureScreen(page, "inbox-error");
+});
+
+test("a thread without items", async ({ workspace, openApp }) => {
+  const number = await workspace.buyNumber();
+  const address = { numberId: number.id, counterpartE164s: [CUSTOMER_E164] };
+  const { id } = await workspace.admin.api.post<{ id: string }>("/threads", address);
+  const page = await openApp(workspace.admin, `/threads/${id}`);
+  await expect(page.getByText("No messages yet")).toBeVisible();
+  await captureScreen(page, "thread-empty");
+});
+
+test("keyboard focus", async ({ openApp }) => {
+  const page = await openApp(await signInToDemo(), "/contacts", { hasTouch: false });
+  await expect(page.getByText("Aaron Blake")).toBeVisible();
+  await page.getByLabel("Search contacts").focus();
+  await page.keyboard.press("Shift+Tab");
+  await expect(page.getByRole("button", { name: "Add contact" })).toBeFocused();
+  await captureScreen(page, "focus-button");
 });
 
 test("composer states", async ({ workspace, openApp }) => {

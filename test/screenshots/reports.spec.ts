@@ -1,7 +1,6 @@
 import { getButton } from "../e2e/support/calls";
 import { expect, test } from "../e2e/support/fixtures";
 import { captureScreen, signInToDemo } from "./capture";
-import { captureQueryStates } from "./query-states";
 
 test("search", async ({ openApp }) => {
   const page = await openApp(await signInToDemo(), "/search");
@@ -45,12 +44,3 @@ test("analytics without activity", async ({ workspace, openApp }) => {
   await expect(page.getByText("Nothing on these dates")).toBeVisible();
   await captureScreen(page, "analytics-empty");
 });
-
-for (const [name, path, apiPath] of [
-  ["search", "/search?q=invoice", "/search"],
-  ["analytics", "/settings/analytics", "/analytics"],
-] as const) {
-  test(`${name} while loading and failing`, async ({ workspace, openApp }) => {
-    await captureQueryStates(await openApp(workspace.admin, "/keypad"), path, apiPath, name);
-  });
-}

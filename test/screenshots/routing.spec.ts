@@ -3,7 +3,6 @@ import type { Page } from "@playwright/test";
 import { getButton } from "../e2e/support/calls";
 import { expect, test } from "../e2e/support/fixtures";
 import { captureScreen, signInToDemo } from "./capture";
-import { captureQueryStates } from "./query-states";
 
 function openRow(page: Page, title: string): Promise<void> {
   return page
@@ -109,14 +108,3 @@ test("greetings", async ({ openApp }) => {
   await expect(page.getByText(/isn’t audio/)).toBeVisible();
   await captureScreen(page, "greeting-unreadable");
 });
-
-for (const [name, path, apiPath] of [
-  ["routing-list", "/settings/routing", "/flows"],
-  ["routing-editor", "/settings/routing/new", "/flows"],
-  ["hours", "/settings/hours", "/hours"],
-  ["greetings", "/settings/greetings", "/greetings"],
-] as const) {
-  test(`${name} while loading and failing`, async ({ workspace, openApp }) => {
-    await captureQueryStates(await openApp(workspace.admin, "/keypad"), path, apiPath, name);
-  });
-}

@@ -6,6 +6,10 @@ test("settings of an admin", async ({ openApp }) => {
   await expect(page.getByText("3 business numbers")).toBeVisible();
   await captureScreen(page, "settings");
 
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await captureScreen(page, "settings-sign-out");
+  await page.getByRole("button", { name: "Cancel" }).click();
+
   await page.getByRole("button", { name: /Alex Rivera/ }).click();
   await captureScreen(page, "profile");
 
@@ -65,17 +69,15 @@ test("numbers", async ({ openApp }) => {
   await captureScreen(page, "number-routing");
 });
 
-test("numbers while loading and after a failure", async ({ workspace, openApp }) => {
-  const page = await openApp(workspace.admin, "/no-such-page");
-  await page.route("**/api/numbers", () => {});
-  await page.goto("/settings/numbers");
-  await expect(page.getByRole("heading", { name: "Numbers" })).toBeVisible();
-  await captureScreen(page, "numbers-loading");
+test("a released number", async ({ workspace, openApp }) => {
+  const number = await workspace.buyNumber();
+  const page = await openApp(workspace.admin, `/settings/numbers/${number.id}`);
+  await page.getByRole("button", { name: "Release number" }).click();
+  await captureScreen(page, "number-release");
 
-  await page.route("**/api/numbers", (route) => route.abort());
-  await page.reload();
-  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
-  await captureScreen(page, "numbers-error");
+  await page.getByRole("dialog").getByRole("button", { name: "Release number" }).click();
+  await expect(page.getByText("This number was released")).toBeVisible();
+  await captureScreen(page, "number-released");
 });
 
 test("first run", async ({ workspace, openApp }) => {
@@ -84,6 +86,13 @@ test("first run", async ({ workspace, openApp }) => {
   await captureScreen(page, "numbers-empty");
 
   await page.getByRole("button", { name: "Get a number" }).click();
+  await expect(page.getByText("Pick a local number")).toBeVisible();
+  await captureScreen(page, "number-search-intro");
+
+  await page.getByLabel("Area code").fill("000");
+  await expect(page.getByText("No numbers in 000")).toBeVisible();
+  await captureScreen(page, "number-search-empty");
+
   await page.getByLabel("Area code").fill(pickAreaCode());
   await expect(page.getByText("Available numbers")).toBeVisible();
   await captureScreen(page, "number-search");
