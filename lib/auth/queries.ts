@@ -4,6 +4,8 @@ import {
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 
 import { apiClient, fetchJson, hasErrorCode, type Page, type Schemas } from "@/lib/api";
 import { shouldRetryTimeout } from "@/lib/query";
@@ -42,9 +44,12 @@ export function useRequestCode(): UseMutationResult<unknown, Error, string> {
 }
 
 export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
+  // The server accepts a used code again with the same clientId, in case its response was lost.
+  const [clientId] = useState(randomUUID);
   return useMutation({
     mutationFn: async (code) => {
-      const { data } = await apiClient.post<Schemas["SignIn"]>("/auth/verify", { email, code });
+      const body: Schemas["CodeVerification"] = { email, code, clientId };
+      const { data } = await apiClient.post<Schemas["SignIn"]>("/auth/verify", body);
       await signIn(data.token, data.user);
     },
     retry: shouldRetryTimeout,

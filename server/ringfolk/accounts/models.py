@@ -72,6 +72,8 @@ class SignInCode(UuidModel):
 
     email = models.EmailField(unique=True)
     code_hash = models.CharField(blank=True)
+    # Set once a device has used the code, so that only this device can repeat its request.
+    client_id_hash = models.CharField(max_length=64, null=True)
     attempt_count = models.PositiveSmallIntegerField(default=0)
     created_at = models.DateTimeField(default=django_timezone.now)
     mailed_at = models.DateTimeField(null=True)

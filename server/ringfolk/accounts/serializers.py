@@ -20,6 +20,12 @@ class CodeRequestSerializer(ApiSerializer):
 class CodeVerificationSerializer(ApiSerializer):
     email = EmailAddressField()
     code = serializers.CharField(max_length=16)
+    client_id = serializers.CharField(
+        min_length=32,
+        max_length=128,
+        required=False,
+        help_text="A random secret. A repeat with the same code and value returns the same token.",
+    )
 
 
 class WorkspaceSerializer(ApiSerializer):

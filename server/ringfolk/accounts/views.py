@@ -24,5 +24,7 @@ class CodeVerificationView(PublicView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(CodeVerificationSerializer, request)
-        token, user = verify_sign_in_code(body["email"], body["code"], get_client_address(request))
+        token, user = verify_sign_in_code(
+            body["email"], body["code"], body.get("client_id"), get_client_address(request)
+        )
         return Response(SignInSerializer({"token": token, "user": user}).data)

@@ -13,8 +13,8 @@ def request_code(email):
     return read_code(email)
 
 
-def verify_code(email, code):
-    return JsonClient().post("/api/auth/verify", {"email": email, "code": code})
+def verify_code(email, code, **fields):
+    return JsonClient().post("/api/auth/verify", {"email": email, "code": code, **fields})
 
 
 def sign_in(email):

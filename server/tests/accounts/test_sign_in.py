@@ -14,6 +14,7 @@ from tests.helpers import JsonClient, assert_error, create_client, run_concurren
 pytestmark = pytest.mark.django_db
 
 EMAIL = "dana.lee@example.com"
+CLIENT_ID, OTHER_CLIENT_ID = "a" * 32, "b" * 32
 
 
 def build_incorrect_code(code):
@@ -57,6 +58,42 @@ def test_code_works_once():
     verify_code(EMAIL, code)
 
     assert_error(verify_code(EMAIL, code), 422, "invalid_code")
+
+
+def test_repeat_with_the_same_client_id_returns_the_same_session():
+    code = request_code(EMAIL)
+
+    first, second = (verify_code(EMAIL, code, clientId=CLIENT_ID).json() for _ in range(2))
+
+    assert (second["token"], Session.objects.count()) == (first["token"], 1)
+
+
+@pytest.mark.parametrize("fields", [{"clientId": OTHER_CLIENT_ID}, {}], ids=["other", "omitted"])
+def test_used_code_is_refused_for_another_client_id(fields):
+    code = request_code(EMAIL)
+    verify_code(EMAIL, code, clientId=CLIENT_ID)
+
+    assert_error(verify_code(EMAIL, code, **fields), 422, "invalid_code")
+
+
+def test_repeat_still_needs_the_code():
+    code = request_code(EMAIL)
+    verify_code(EMAIL, code, clientId=CLIENT_ID)
+
+    assert_error(verify_code(EMAIL, build_incorrect_code(code), clientId=CLIENT_ID), 422, "invalid_code")
+
+
+def test_repeat_does_not_restore_a_revoked_session():
+    code = request_code(EMAIL)
+    JsonClient(verify_code(EMAIL, code, clientId=CLIENT_ID).json()["token"]).post("/api/auth/sign-out")
+
+    assert_error(verify_code(EMAIL, code, clientId=CLIENT_ID), 422, "invalid_code")
+
+
+def test_new_code_gives_the_same_client_id_a_new_token():
+    tokens = {verify_code(EMAIL, request_code(EMAIL), clientId=CLIENT_ID).json()["token"] for _ in range(2)}
+
+    assert len(tokens) == 2
 
 
 @pytest.mark.django_db(transaction=True)
