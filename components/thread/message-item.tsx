@@ -24,10 +24,15 @@ interface MessageItemProps {
   message: Message;
   /** The author of an inbound message in a group. */
   authorName: string | null;
+  /** The recipients that a group text did not reach, if it reached others. */
+  failedNames: string | null;
   hasFooter: boolean;
 }
 
-function MessageFooter({ message, authorName }: Omit<MessageItemProps, "hasFooter">): ReactElement {
+function MessageFooter({
+  message,
+  authorName,
+}: Pick<MessageItemProps, "message" | "authorName">): ReactElement {
   const { t } = useTranslation("thread");
   const { getMemberLabel } = useThreadLabels();
   const { direction, status, senderUserId, isAutoReply } = message;
@@ -58,7 +63,12 @@ function MessageFooter({ message, authorName }: Omit<MessageItemProps, "hasFoote
   );
 }
 
-export function MessageItem({ message, authorName, hasFooter }: MessageItemProps): ReactElement {
+export function MessageItem({
+  message,
+  authorName,
+  failedNames,
+  hasFooter,
+}: MessageItemProps): ReactElement {
   const { t } = useTranslation("thread");
   const retry = useRetryMessage();
   const isOutbound = message.direction === "out";
@@ -82,9 +92,12 @@ export function MessageItem({ message, authorName, hasFooter }: MessageItemProps
           onPress={hasFailed ? retryMessage : undefined}
         />
       ) : null}
-      {hasFailed && (
+      {(hasFailed || failedNames !== null) && (
         <SendFailure
           reasonCode={message.failureReason}
+          label={
+            failedNames === null ? undefined : t("message.partlyFailed", { names: failedNames })
+          }
           onRetry={retryMessage}
           isRetrying={retry.isPending}
         />

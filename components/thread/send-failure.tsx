@@ -11,6 +11,8 @@ import { getErrorCodeMessage } from "@/lib/api";
 interface SendFailureProps {
   /** An error code, or a message's `failureReason`. */
   reasonCode: string | null;
+  /** Replaces "Not sent". */
+  label?: string;
   onRetry: () => void;
   isRetrying?: boolean;
   /** A further action, shown below the reason. */
@@ -19,6 +21,7 @@ interface SendFailureProps {
 
 export function SendFailure({
   reasonCode,
+  label,
   onRetry,
   isRetrying,
   children,
@@ -34,7 +37,7 @@ export function SendFailure({
       >
         <Icon name="error-filled" size={15} color="danger-text" />
         <Text variant="caption" weight="semibold" color="danger-text" className="shrink">
-          {t("message.failed")}
+          {label ?? t("message.failed")}
         </Text>
       </Pressable>
       {reasonCode !== null && (

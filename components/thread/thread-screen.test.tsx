@@ -82,6 +82,19 @@ describe("timeline", () => {
     expect(await screen.findByText(/Sent$/)).toBeOnTheScreen();
   });
 
+  it("names the recipient that a group text missed and retries it", async () => {
+    const lena = buildCounterpart({ address: "+12125550163", name: "Lena Park" });
+    const message = buildOutboundMessage({ status: "sent", failedAddresses: [lena.address] });
+    apiMock
+      .onPost(`/messages/${message.id}/retry`)
+      .reply(200, buildOutboundMessage({ status: "delivered", version: 2 }));
+    await renderThread([message], { counterparts: [buildCounterpart(), lena] });
+
+    await pressButton("Not delivered to Lena Park – tap to retry for them only");
+
+    expect(await screen.findByText(/Delivered$/)).toBeOnTheScreen();
+  });
+
   it("opens a link and leaves the rest as text", async () => {
     await renderThread([buildInboundMessage({ body: "<b>See</b> example.com/a or file:///etc" })]);
     expect(screen.getAllByRole("link")).toHaveLength(1);

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type NativeScrollEvent, Platform, StyleSheet, View } from "react-native";
 
+import { formatList } from "@/lib/format/name";
 import { IconButton } from "@/components/ui/icon-button";
 import { SlideIn } from "@/components/ui/slide-in";
 import { isOutboxEntry, type TimelineRow } from "@/lib/threads/timeline-rows";
@@ -54,11 +55,19 @@ export function TimelineList({
     if (lastQueuedKey !== null) listRef.current?.scrollToEnd();
   }, [lastQueuedKey]);
 
+  function getAddressName(address: string): string {
+    const counterpart = counterparts.find((candidate) => candidate.address === address);
+    return getCounterpartName(counterpart ?? { address, name: null });
+  }
+
   function getAuthorName({ content }: TimelineRow): string | null {
     if (counterparts.length < 2 || !("fromAddress" in content) || !content.fromAddress) return null;
-    const { fromAddress: address } = content;
-    const author = counterparts.find((counterpart) => counterpart.address === address);
-    return getCounterpartName(author ?? { address, name: null });
+    return getAddressName(content.fromAddress);
+  }
+
+  function getFailedNames({ content }: TimelineRow): string | null {
+    if (!("failedAddresses" in content) || !content.failedAddresses?.length) return null;
+    return formatList(content.failedAddresses.map(getAddressName));
   }
 
   function renderRow({ item: row }: { item: TimelineRow }): ReactElement {
@@ -67,6 +76,7 @@ export function TimelineList({
       <TimelineRowView
         {...rowProps}
         authorName={getAuthorName(row)}
+        failedNames={getFailedNames(row)}
         isHighlighted={isAnchor(row)}
       />
     );

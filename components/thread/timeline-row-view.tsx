@@ -15,14 +15,28 @@ import { TransferItem } from "./transfer-item";
 interface TimelineRowViewProps extends Omit<TimelineRow, "key"> {
   /** The author of an inbound message in a group. */
   authorName: string | null;
+  /** The recipients that a group text did not reach. */
+  failedNames: string | null;
   isHighlighted: boolean;
 }
 
-function RowContent({ content, isLastOfRun, authorName }: TimelineRowViewProps): ReactElement {
+function RowContent({
+  content,
+  isLastOfRun,
+  authorName,
+  failedNames,
+}: TimelineRowViewProps): ReactElement {
   if (isOutboxEntry(content)) return <OutboxItem entry={content} hasFooter={isLastOfRun} />;
   switch (content.type) {
     case "message":
-      return <MessageItem message={content} authorName={authorName} hasFooter={isLastOfRun} />;
+      return (
+        <MessageItem
+          message={content}
+          authorName={authorName}
+          failedNames={failedNames}
+          hasFooter={isLastOfRun}
+        />
+      );
     case "call":
       return <CallTimelineItem call={content} />;
     case "note":

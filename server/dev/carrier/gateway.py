@@ -24,8 +24,8 @@ class FakeMessagingGateway:
             yield _accept_message(message, (message.to_address,), ())
 
     def send_mms(self, message: OutboundMms) -> Iterator[AcceptedPart]:
-        if message.accepted_part_count == 0:
-            yield _accept_message(message, message.to_addresses, message.attachments)
+        if message.pending_addresses:
+            yield _accept_message(message, message.pending_addresses, message.attachments)
 
     def run_connection(self, handler: InboundHandler, stop_event: threading.Event) -> None:
         stop_event.wait()

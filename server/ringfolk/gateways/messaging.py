@@ -73,7 +73,12 @@ class OutboundMms:
     to_addresses: tuple[str, ...]
     body: str = field(repr=False)
     attachments: tuple[Attachment, ...] = ()
-    accepted_part_count: int = 0
+    # The members of `to_addresses` that an earlier attempt covered. They are listed, but get no copy.
+    accepted_addresses: tuple[str, ...] = ()
+
+    @property
+    def pending_addresses(self) -> tuple[str, ...]:
+        return tuple(address for address in self.to_addresses if address not in self.accepted_addresses)
 
 
 @dataclass(frozen=True)
@@ -171,7 +176,7 @@ class MessagingGateway(Protocol):
         """
 
     def send_mms(self, message: OutboundMms) -> Iterator[AcceptedPart]:
-        """Submit the message once for all recipients or once for each. See `send_sms`."""
+        """Submit the message once for all pending recipients or once for each. See `send_sms`."""
 
     def run_connection(self, handler: InboundHandler, stop_event: threading.Event) -> None:
         """Hold the carrier connection, reconnecting as needed, until `stop_event` is set.

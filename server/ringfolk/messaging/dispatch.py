@@ -91,11 +91,11 @@ def _find_failure_reason(pending: PendingSend) -> str | None:
 
 def _submit_message(gateway: MessagingGateway, pending: PendingSend) -> None:
     stored_parts = MessagePart.objects.filter(message=pending.message)
-    accepted_part_count = stored_parts.values("part_index").distinct().count()
-    outbound = _build_outbound(pending, accepted_part_count)
+    accepted_addresses = tuple(stored_parts.values_list("to_address", flat=True))
+    outbound = _build_outbound(pending, accepted_addresses)
     PendingSend.objects.filter(id=pending.id).update(is_submitting=True)
     parts = gateway.send_mms(outbound) if isinstance(outbound, OutboundMms) else gateway.send_sms(outbound)
-    for part_index, part in enumerate(parts, start=accepted_part_count):
+    for part_index, part in enumerate(parts, start=len(accepted_addresses)):
         MessagePart.objects.bulk_create(
             MessagePart(
                 message=pending.message,
@@ -107,15 +107,16 @@ def _submit_message(gateway: MessagingGateway, pending: PendingSend) -> None:
         )
 
 
-def _build_outbound(pending: PendingSend, accepted_part_count: int) -> OutboundSms | OutboundMms:
+def _build_outbound(pending: PendingSend, accepted_addresses: tuple[str, ...]) -> OutboundSms | OutboundMms:
+    """`accepted_addresses` has the recipient of each stored part."""
     message, thread = pending.message, pending.message.thread
     # A user's retry increments the version, and automatic retries do not.
     key = f"{message.id.hex}-{message.version}"
     from_e164, recipients = thread.number.e164, tuple(thread.counterpart_e164s)
     if pending.is_mms:
         attachments = _read_attachments(message)
-        return OutboundMms(key, from_e164, recipients, message.body, attachments, accepted_part_count)
-    return OutboundSms(key, from_e164, recipients[0], message.body, accepted_part_count)
+        return OutboundMms(key, from_e164, recipients, message.body, attachments, accepted_addresses)
+    return OutboundSms(key, from_e164, recipients[0], message.body, len(accepted_addresses))
 
 
 def _read_attachments(message: Message) -> tuple[Attachment, ...]:
@@ -145,8 +146,28 @@ def _finish_send(pending: PendingSend, failure_reason: str | None = None) -> Non
     thread = lock_thread(pending.thread_id)
     if failure_reason is None:
         advance_status(thread, pending.message)
+    elif pending.is_mms and MessagePart.objects.filter(message=pending.message).exists():
+        _store_failed_parts(pending.message, thread.counterpart_e164s, failure_reason)
+        advance_status(thread, pending.message)
     else:
         set_message_status(thread, pending.message, MessageStatus.FAILED, failure_reason)
     pending.delete()
     # Wakes both dispatchers, for the thread's next message or the next batch.
     notify_channel(PENDING_SEND_CHANNEL)
+
+
+def _store_failed_parts(message: Message, recipients: list[str], failure_reason: str) -> None:
+    """Record the failure for each of a group's `recipients` that has no accepted submission."""
+    accepted_addresses = set(MessagePart.objects.filter(message=message).values_list("to_address", flat=True))
+    MessagePart.objects.bulk_create(
+        MessagePart(
+            message=message,
+            part_index=0,
+            provider_id="",
+            to_address=address,
+            status=MessageStatus.FAILED,
+            failure_reason=failure_reason,
+        )
+        for address in recipients
+        if address not in accepted_addresses
+    )

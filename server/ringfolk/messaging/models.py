@@ -1,3 +1,4 @@
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -50,6 +51,8 @@ class Message(UuidModel):
     provider_id = models.TextField(null=True)
     status = models.CharField(max_length=16, choices=MessageStatus.choices)
     failure_reason = models.CharField(max_length=32, choices=MessageFailureReason.choices, null=True)
+    # The recipients that a group message did not reach. Empty if it reached none, or all so far.
+    failed_addresses = ArrayField(models.TextField(), default=list, db_default=[])
     is_auto_reply = models.BooleanField(default=False)
     # The sender was blocked when the message arrived.
     is_blocked = models.BooleanField(default=False)
@@ -105,7 +108,7 @@ class PendingSend(models.Model):
 
 
 class MessagePart(models.Model):
-    """One recipient of one submission that the carrier accepted."""
+    """One recipient of one accepted submission, or a group's recipient whose submission failed."""
 
     id = models.BigAutoField(primary_key=True)
     message = models.ForeignKey(Message, models.CASCADE, related_name="+")

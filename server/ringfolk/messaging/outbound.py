@@ -58,20 +58,21 @@ def send_addressed_message(
 
 @transaction.atomic
 def retry_message(user: User, message_id: UUID) -> Message:
-    """Queue a failed message again. In any other status, nothing changes."""
+    """Queue a message again for the recipients that it failed for. If there are none, nothing changes."""
     messages = Message.objects.filter(id=message_id, thread__workspace=get_workspace(user))
     thread_id = messages.values_list("thread_id", flat=True).first()
     if thread_id is None:
         raise NotFoundError("not_found", f"No message has id {message_id}.")
     thread = lock_visible_thread(user, thread_id)
     message = messages.get()
-    if message.status == MessageStatus.FAILED:
+    if message.status == MessageStatus.FAILED or message.failed_addresses:
         _require_sendable(get_thread_details(thread))
         enforce_rate_limit("message_per_member", str(user.id))
-        # A group message that stopped partway resumes with the recipients who do not have it. Any other
-        # starts over, and late receipts for the failed attempt must not affect it.
-        if message.provider_id is not None or len(thread.counterpart_e164s) == 1:
-            MessagePart.objects.filter(message=message).delete()
+        # A group's other recipients keep their parts, so they are skipped. A text starts at its first
+        # segment. Late receipts for the deleted parts have no effect.
+        parts = MessagePart.objects.filter(message=message)
+        is_group = len(thread.counterpart_e164s) > 1
+        (parts.filter(status=MessageStatus.FAILED) if is_group else parts).delete()
         message.provider_id = None
         set_message_status(thread, message, MessageStatus.QUEUED)
         enqueue_message(thread, message)

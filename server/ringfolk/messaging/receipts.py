@@ -1,6 +1,5 @@
 """Derives a message's status from the receipts of its parts."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
 
@@ -16,7 +15,12 @@ from ringfolk.threads.selectors import lock_thread
 
 UNMATCHED_RECEIPT_LIFETIME = timedelta(minutes=10)
 # A receipt can only increase this rank. Delivered outranks failed: it prevents a needless retry.
-STATUS_RANKS: dict[str, int] = {MessageStatus.SENT: 1, MessageStatus.FAILED: 2, MessageStatus.DELIVERED: 3}
+STATUS_RANKS: dict[str, int] = {
+    MessageStatus.QUEUED: 0,
+    MessageStatus.SENT: 1,
+    MessageStatus.FAILED: 2,
+    MessageStatus.DELIVERED: 3,
+}
 
 
 @transaction.atomic
@@ -45,12 +49,22 @@ def apply_pending_receipts() -> None:
 def advance_status(locked_thread: Thread, message: Message) -> None:
     """Move a completely submitted message forward to the status of its parts."""
     parts = list(MessagePart.objects.filter(message=message).order_by("id"))
-    status = _combine_part_statuses(parts)
-    if STATUS_RANKS[status] > STATUS_RANKS.get(message.status, 0):
-        reasons = (part.failure_reason for part in parts if part.status == MessageStatus.FAILED)
-        failure_reason = next(reasons) if status == MessageStatus.FAILED else None
-        message.provider_id = parts[0].provider_id
-        set_message_status(locked_thread, message, status, failure_reason)
+    status = max(_combine_part_statuses(parts), MessageStatus(message.status), key=STATUS_RANKS.__getitem__)
+    failed_parts = [part for part in parts if part.status == MessageStatus.FAILED]
+    failed_addresses = (
+        [] if _has_failed_for_all(parts) else sorted({part.to_address for part in failed_parts})
+    )
+    if (status, failed_addresses) != (message.status, message.failed_addresses):
+        failure_reason = failed_parts[0].failure_reason if failed_parts else None
+        message.provider_id = _select_provider_id(parts)
+        set_message_status(locked_thread, message, status, failure_reason, failed_addresses)
+
+
+def _select_provider_id(parts: Sequence[MessagePart]) -> str:
+    """Return the id of the first segment, or of a group's latest accepted submission."""
+    accepted_parts = [part for part in parts if part.provider_id]
+    is_group = len({part.to_address for part in parts}) > 1
+    return accepted_parts[-1 if is_group else 0].provider_id
 
 
 def _apply_receipt(receipt: PendingReceipt) -> bool:
@@ -81,14 +95,11 @@ def _select_recipient_parts(parts: list[MessagePart], to_address: str | None) ->
 
 
 def _combine_part_statuses(parts: Sequence[MessagePart]) -> MessageStatus:
-    """A group message fails only if it reached no recipient, because a retry goes to every recipient."""
-    statuses_by_recipient: dict[str, set[str]] = defaultdict(set)
-    for part in parts:
-        statuses_by_recipient[part.to_address].add(part.status)
-    remaining = [
-        statuses for statuses in statuses_by_recipient.values() if MessageStatus.FAILED not in statuses
-    ]
-    if not remaining:
-        return MessageStatus.FAILED
-    is_delivered = all(statuses == {MessageStatus.DELIVERED} for statuses in remaining)
-    return MessageStatus.DELIVERED if is_delivered else MessageStatus.SENT
+    if all(part.status == MessageStatus.DELIVERED for part in parts):
+        return MessageStatus.DELIVERED
+    return MessageStatus.FAILED if _has_failed_for_all(parts) else MessageStatus.SENT
+
+
+def _has_failed_for_all(parts: Sequence[MessagePart]) -> bool:
+    failed_addresses = {part.to_address for part in parts if part.status == MessageStatus.FAILED}
+    return all(part.to_address in failed_addresses for part in parts)

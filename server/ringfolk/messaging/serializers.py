@@ -19,6 +19,11 @@ class MessageSerializer(ApiSerializer):
     from_address = serializers.CharField(allow_null=True, help_text="The author of an inbound message.")
     status = serializers.ChoiceField(MessageStatus.choices)
     failure_reason = serializers.ChoiceField(MessageFailureReason.choices, allow_null=True)
+    failed_addresses = serializers.ListField(
+        child=serializers.CharField(),
+        required=False,
+        help_text="The recipients that a partly sent group message did not reach. A retry goes only to them.",
+    )
     is_auto_reply = serializers.BooleanField()
     provider_id = serializers.CharField(allow_null=True)
     version = serializers.IntegerField(help_text="The higher version is newer.")

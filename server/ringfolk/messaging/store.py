@@ -1,5 +1,7 @@
 """The two writes that every message goes through: insertion and a status change."""
 
+from collections.abc import Sequence
+
 from ringfolk.events.publisher import publish_event
 from ringfolk.messaging.events import MESSAGE_NEW, MESSAGE_STATUS
 from ringfolk.messaging.models import Message, MessageStatus
@@ -42,10 +44,15 @@ def insert_message(change: ThreadChange, message: Message, *, reopen: bool, unre
 
 
 def set_message_status(
-    locked_thread: Thread, message: Message, status: MessageStatus, failure_reason: str | None = None
+    locked_thread: Thread,
+    message: Message,
+    status: MessageStatus,
+    failure_reason: str | None = None,
+    failed_addresses: Sequence[str] = (),
 ) -> None:
     message.status, message.failure_reason = status, failure_reason
+    message.failed_addresses = list(failed_addresses)
     message.version += 1
-    message.save(update_fields=["status", "failure_reason", "provider_id", "version"])
+    message.save(update_fields=["status", "failure_reason", "failed_addresses", "provider_id", "version"])
     publish_event(MESSAGE_STATUS, message, get_number_audience_ids(locked_thread.number))
     refresh_snippet(locked_thread, build_message_snippet(message))

@@ -49,7 +49,7 @@ class MessagesView(APIView):
 class MessageRetryView(APIView):
     @extend_schema(operation_id="retryMessage", request=None, responses=MessageSerializer)
     def post(self, request: Request, message_id: UUID) -> Response:
-        """Queue a failed message again. A message in any other status is returned unchanged."""
+        """Queue a failed message again, or a group message for its `failedAddresses`."""
         return Response(MessageSerializer(retry_message(get_user(request), message_id)).data)
 
 

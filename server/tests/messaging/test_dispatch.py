@@ -47,7 +47,7 @@ class WordSegmentGateway(FakeMessagingGateway):
 
     def send_mms(self, message):
         """Submits once for each recipient, whose address takes the role of a word."""
-        for address in message.to_addresses[message.accepted_part_count :]:
+        for address in message.pending_addresses:
             yield self.accept_word(address, address)
 
     def accept_word(self, word, to_address):
@@ -154,6 +154,16 @@ def test_retry_of_a_partly_sent_group_message_skips_its_recipients_so_far(member
     dispatch_messages(gateway)
 
     assert gateway.accepted_words == recipients
+
+
+def test_partly_submitted_group_message_names_the_other_recipients(member_client, number):
+    group = ThreadFactory(number=number, counterpart_e164s=[CUSTOMER_E164, OTHER_CUSTOMER_E164])
+    send_text(member_client, group.id)
+
+    dispatch_messages(WordSegmentGateway(**{OTHER_CUSTOMER_E164: UnconfirmedSendError("Timeout")}))
+
+    assert get_outcome(member_client, group) == ("sent", "unconfirmed")
+    assert get_latest_item(member_client, group.id)["failedAddresses"] == [OTHER_CUSTOMER_E164]
 
 
 def test_missing_attachment_fails_only_its_own_message(member_client, thread):

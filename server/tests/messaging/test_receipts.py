@@ -1,5 +1,6 @@
 import pytest
 
+from dev.carrier.models import AcceptedMessage
 from tests.helpers import assert_error
 from tests.messaging.helpers import (
     CUSTOMER_E164,
@@ -12,6 +13,8 @@ from tests.messaging.helpers import (
     send_text,
 )
 from tests.threads.factories import ThreadFactory
+
+RECIPIENTS = [CUSTOMER_E164, OTHER_CUSTOMER_E164]
 
 
 def send_and_dispatch(client, thread):
@@ -66,24 +69,82 @@ def test_failed_receipt_gives_its_reason(member_client, thread, sent_message):
     assert get_latest_item(member_client, thread.id)["failureReason"] == "expired"
 
 
-@pytest.mark.parametrize(
-    ("statuses", "expected_status"),
-    [
-        (["failed"], "sent"),
-        (["delivered"], "sent"),
-        (["failed", "delivered"], "delivered"),
-        (["failed", "failed"], "failed"),
-    ],
-)
-def test_group_status_combines_its_recipients(member_client, number, statuses, expected_status):
-    recipients = [CUSTOMER_E164, OTHER_CUSTOMER_E164]
-    group = ThreadFactory(number=number, counterpart_e164s=recipients)
-    message = send_and_dispatch(member_client, group)
+@pytest.fixture
+def group(number):
+    return ThreadFactory(number=number, counterpart_e164s=RECIPIENTS)
 
-    for recipient, status in zip(recipients, statuses, strict=False):
+
+@pytest.fixture
+def group_message(member_client, group):
+    return send_and_dispatch(member_client, group)
+
+
+def post_group_receipts(message, statuses):
+    for recipient, status in zip(RECIPIENTS, statuses, strict=False):
         post_receipt(message["providerId"], status, to=recipient.removeprefix("+"))
 
-    assert get_latest_item(member_client, group.id)["status"] == expected_status
+
+def get_delivery(client, thread):
+    message = get_latest_item(client, thread.id)
+    return message["status"], message["failedAddresses"]
+
+
+@pytest.mark.parametrize(
+    ("statuses", "expected_delivery"),
+    [
+        (["failed"], ("sent", [CUSTOMER_E164])),
+        (["delivered"], ("sent", [])),
+        (["failed", "delivered"], ("sent", [CUSTOMER_E164])),
+        (["delivered", "delivered"], ("delivered", [])),
+        (["failed", "failed"], ("failed", [])),
+    ],
+)
+def test_group_status_combines_its_recipients(
+    member_client, group, group_message, statuses, expected_delivery
+):
+    post_group_receipts(group_message, statuses)
+
+    assert get_delivery(member_client, group) == expected_delivery
+
+
+def test_failure_of_one_recipient_is_published(group_message, events):
+    events.clear()
+
+    post_group_receipts(group_message, ["failed"])
+
+    assert [payload["failedAddresses"] for payload in events.get_payloads("message:status")] == [
+        [CUSTOMER_E164]
+    ]
+
+
+def test_late_delivery_to_one_recipient_does_not_move_a_failed_group_message_back(
+    member_client, group, group_message
+):
+    post_group_receipts(group_message, ["failed", "failed"])
+
+    post_group_receipts(group_message, ["delivered"])
+
+    assert get_delivery(member_client, group) == ("failed", [OTHER_CUSTOMER_E164])
+
+
+def test_group_retry_goes_only_to_the_failed_recipient(member_client, group_message):
+    post_group_receipts(group_message, ["failed", "delivered"])
+
+    retry_message(member_client, group_message)
+    dispatch_messages()
+
+    submissions = AcceptedMessage.objects.exclude(provider_id=group_message["providerId"])
+    assert [submission.to_addresses for submission in submissions] == [[CUSTOMER_E164]]
+
+
+def test_group_message_is_delivered_when_its_retry_is(member_client, group, group_message):
+    post_group_receipts(group_message, ["failed", "delivered"])
+    retry_message(member_client, group_message)
+    dispatch_messages()
+
+    post_receipt(get_latest_item(member_client, group.id)["providerId"], "delivered")
+
+    assert get_delivery(member_client, group) == ("delivered", [])
 
 
 def test_retry_queues_a_failed_message(teammate_client, failed_message):

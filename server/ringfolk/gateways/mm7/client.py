@@ -55,15 +55,26 @@ class Mm7Client:
         self._config = config
 
     def send_mms(self, message: OutboundMms) -> Iterator[AcceptedPart]:
-        recipient_groups = [message.to_addresses]
-        if self._config.group_mode == GroupMode.PER_RECIPIENT:
-            recipient_groups = [(address,) for address in message.to_addresses]
-        for index in range(message.accepted_part_count, len(recipient_groups)):
-            # A retry repeats the transaction id, so the carrier can recognize it.
-            transaction_id = uuid.uuid5(uuid.NAMESPACE_OID, f"{message.idempotency_key}:{index}").hex
-            envelope = self._build_submit_envelope(message, recipient_groups[index], transaction_id)
-            response = self._post_request(*build_multipart_body(envelope, message))
-            yield AcceptedPart(parse_submit_response(response) or transaction_id, recipient_groups[index])
+        if self._config.group_mode == GroupMode.SINGLE:
+            if message.pending_addresses:
+                yield self._submit_request(message, message.pending_addresses)
+            return
+        refusals = []
+        for address in message.pending_addresses:
+            try:
+                yield self._submit_request(message, (address,))
+            except PermanentSendError as error:
+                # One refused recipient must not block the later ones.
+                refusals.append(error)
+        if refusals:
+            raise refusals[0]
+
+    def _submit_request(self, message: OutboundMms, recipients: tuple[str, ...]) -> AcceptedPart:
+        # An automatic retry repeats the transaction id, so the carrier can recognize it.
+        transaction_id = uuid.uuid5(uuid.NAMESPACE_OID, f"{message.idempotency_key}:{recipients[0]}").hex
+        envelope = self._build_submit_envelope(message, recipients, transaction_id)
+        response = self._post_request(*build_multipart_body(envelope, message))
+        return AcceptedPart(parse_submit_response(response) or transaction_id, recipients)
 
     def _build_submit_envelope(
         self, message: OutboundMms, recipients: tuple[str, ...], transaction_id: str

@@ -88,13 +88,31 @@ def test_per_recipient_mode_lists_the_others_as_display_only(mmsc, monkeypatch):
     ]
 
 
+def test_recipient_of_an_earlier_attempt_is_display_only(mmsc):
+    send_mms(replace(GROUP_MESSAGE, accepted_addresses=(CUSTOMER_E164,)))
+
+    assert [request.list_recipients() for request in mmsc.requests] == [
+        [("12125550142", True), ("17185550177", False)]
+    ]
+
+
+def test_refused_recipient_does_not_block_the_next(mmsc, monkeypatch):
+    monkeypatch.setenv("MM7_GROUP_MODE", "per_recipient")
+    mmsc.responses = [(500, build_fault(2002)), "accept"]
+    parts = build_carrier_gateway().send_mms(GROUP_MESSAGE)
+
+    assert next(parts).to_addresses == (OTHER_CUSTOMER_E164,)
+    with pytest.raises(PermanentSendError):
+        next(parts)
+
+
 def test_retry_resumes_at_the_refused_recipient_with_the_same_transaction_id(mmsc, monkeypatch):
     monkeypatch.setenv("MM7_GROUP_MODE", "per_recipient")
     mmsc.responses = ["accept", (503, b"")]
     with pytest.raises(RetryableSendError):
         send_mms()
 
-    [part] = send_mms(replace(GROUP_MESSAGE, accepted_part_count=1))
+    [part] = send_mms(replace(GROUP_MESSAGE, accepted_addresses=(CUSTOMER_E164,)))
 
     first_id, refused_id, retried_id = (request.get_text("TransactionID") for request in mmsc.requests)
     assert part.to_addresses == (OTHER_CUSTOMER_E164,)
