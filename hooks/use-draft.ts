@@ -3,19 +3,32 @@ import { useState } from "react";
 interface Draft<Value> {
   draft: Value;
   isDirty: boolean;
+  /** The saved version that the draft started from. The server refuses a save if it is outdated. */
+  baseVersion: string | undefined;
   setDraft: (value: Value) => void;
   /** Returns to the saved value, unless the draft has changed since `submittedValue` was sent. */
-  markSaved: (submittedValue: Value) => void;
+  markSaved: (submittedValue: Value, newVersion: string) => void;
+}
+
+interface Edit<Value> {
+  value: Value;
+  baseVersion: string | undefined;
 }
 
 /** An editable copy of JSON data. It follows `savedValue` until the first edit. */
-export function useDraft<Value>(savedValue: Value): Draft<Value> {
-  const [editedValue, setEditedValue] = useState<Value | null>(null);
+export function useDraft<Value>(savedValue: Value, savedVersion: string | undefined): Draft<Value> {
+  const [edit, setEdit] = useState<Edit<Value> | null>(null);
+  const baseVersion = edit ? edit.baseVersion : savedVersion;
   return {
-    draft: editedValue ?? savedValue,
-    isDirty: editedValue !== null && JSON.stringify(editedValue) !== JSON.stringify(savedValue),
-    setDraft: setEditedValue,
-    markSaved: (submittedValue) =>
-      setEditedValue((value) => (value === submittedValue ? null : value)),
+    draft: edit ? edit.value : savedValue,
+    isDirty: edit !== null && JSON.stringify(edit.value) !== JSON.stringify(savedValue),
+    baseVersion,
+    setDraft: (value) => setEdit({ value, baseVersion }),
+    markSaved: (submittedValue, newVersion) =>
+      setEdit((current) =>
+        current === null || current.value === submittedValue
+          ? null
+          : { ...current, baseVersion: newVersion },
+      ),
   };
 }

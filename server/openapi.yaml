@@ -1085,7 +1085,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/FlowRequest'
+              $ref: '#/components/schemas/FlowReplaceRequest'
         required: true
       security:
       - sessionToken: []
@@ -1810,8 +1810,7 @@ paths:
   /api/messages/{message_id}/retry:
     post:
       operationId: retryMessage
-      description: Queue a failed message again. A message in any other status is
-        returned unchanged.
+      description: Queue a failed message again, or a group message for its `failedAddresses`.
       parameters:
       - in: path
         name: message_id
@@ -3462,6 +3461,12 @@ components:
         code:
           type: string
           maxLength: 16
+        clientId:
+          type: string
+          description: A random secret. A repeat with the same code and value returns
+            the same token.
+          maxLength: 128
+          minLength: 32
       required:
       - code
       - email
@@ -3751,12 +3756,15 @@ components:
         updatedAt:
           type: string
           format: date-time
+        version:
+          type: string
       required:
       - id
       - name
       - numberIds
       - steps
       - updatedAt
+      - version
     FlowPage:
       type: object
       properties:
@@ -3770,6 +3778,32 @@ components:
       required:
       - next
       - results
+    FlowReplaceRequest:
+      type: object
+      description: A step's error is in `fields` under `steps.<index in this request>.config.<field>`.
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutingStep'
+          maxItems: 50
+        numberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Replaces the numbers that use the flow.
+        version:
+          type: string
+          description: The version that the edit started from. An outdated one gives
+            409 stale_version.
+          maxLength: 64
+      required:
+      - name
+      - steps
     FlowRequest:
       type: object
       description: A step's error is in `fields` under `steps.<index in this request>.config.<field>`.
@@ -3978,6 +4012,8 @@ components:
             type: string
             format: date
           maxItems: 500
+        version:
+          type: string
         isOpen:
           type: boolean
         nextChangeAt:
@@ -3989,6 +4025,7 @@ components:
       - isOpen
       - nextChangeAt
       - timezone
+      - version
       - weekly
     HoursConfig:
       type: object
@@ -4019,6 +4056,11 @@ components:
             type: string
             format: date
           maxItems: 500
+        version:
+          type: string
+          description: The version that the edit started from. An outdated one gives
+            409 stale_version.
+          maxLength: 64
       required:
       - holidays
       - timezone
@@ -4477,6 +4519,12 @@ components:
           - null
           type: string
           nullable: true
+        failedAddresses:
+          type: array
+          items:
+            type: string
+          description: The recipients that a partly sent group message did not reach.
+            A retry goes only to them.
         isAutoReply:
           type: boolean
         providerId:
@@ -4699,6 +4747,11 @@ components:
             type: string
             format: uuid
           description: Replaces the numbers that use the flow.
+        version:
+          type: string
+          description: The version that the edit started from. An outdated one gives
+            409 stale_version.
+          maxLength: 64
     PatchedGreetingUpdateRequest:
       type: object
       properties:
@@ -4814,6 +4867,7 @@ components:
           - menuDefault
           - rang
           - skipped
+          - limitReached
           - noAnswer
           - voicemail
           - declined
@@ -5037,6 +5091,7 @@ components:
           - menuDefault
           - rang
           - skipped
+          - limitReached
           - noAnswer
           - voicemail
           - declined

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { useSessionStore } from "@/lib/auth";
 import type { Hours, Schedule } from "@/lib/hours";
-import { apiMock, buildPage, getRequestBodies } from "@/test/api-mock";
+import { apiMock, buildErrorBody, buildPage, getRequestBodies } from "@/test/api-mock";
 import { buildFlow, buildHours, buildVoicemailStep } from "@/test/factories/routing";
 import { chooseDateTime } from "@/test/pickers";
 import { renderScreen } from "@/test/render";
@@ -128,4 +128,36 @@ it("keeps the edits when a save fails", async () => {
 
   expect(await screen.findByText("Not saved")).toBeOnTheScreen();
   expect(screen.getByRole("switch", { name: "Open on Monday" })).not.toBeChecked();
+});
+
+it("saves with the version that the edit started from", async () => {
+  await renderHours();
+  fireEvent.press(screen.getByRole("switch", { name: "Open on Saturday" }));
+  apiMock
+    .onGet("/hours")
+    .reply(200, buildHours({ holidays: ["2027-12-25"], version: "version-2" }));
+  await act(async () => jest.advanceTimersByTime(60_000));
+
+  fireEvent.press(screen.getByRole("switch", { name: "Open on Sunday" }));
+
+  expect((await saveHours()).version).toBe("version-1");
+});
+
+it("keeps the edit after a conflict, and saves it without a version on request", async () => {
+  await renderHours();
+  apiMock
+    .onPut("/hours")
+    .reply(({ data }) =>
+      "version" in JSON.parse(data) ? [409, buildErrorBody("stale_version")] : [200, buildHours()],
+    );
+  fireEvent.press(screen.getByRole("switch", { name: "Open on Saturday" }));
+  pressButton("Save");
+  await screen.findByText(/Someone else changed this/);
+
+  pressButton("Save mine anyway");
+
+  await screen.findByText("Business hours saved");
+  expect(getRequestBodies("put", "/hours").at(-1)).toMatchObject({
+    weekly: expect.arrayContaining([{ day: 6, open: "07:00", close: "18:00" }]),
+  });
 });

@@ -11,7 +11,7 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useDraft } from "@/hooks/use-draft";
-import { getErrorMessage } from "@/lib/api";
+import { getErrorMessage, hasErrorCode } from "@/lib/api";
 import { useWorkspace } from "@/lib/auth";
 import {
   describeOpenStatus,
@@ -41,23 +41,29 @@ function OpenStatus({ hours }: { hours: Hours }): ReactElement {
 }
 
 function HoursEditor({ hours }: { hours: Hours }): ReactElement {
-  const { t } = useTranslation(["hours", "common"]);
+  const { t } = useTranslation(["hours", "common", "ui"]);
   const { country } = useWorkspace();
-  const { draft, isDirty, setDraft, markSaved } = useDraft<Schedule>({
-    timezone: hours.timezone,
-    weekly: hours.weekly,
-    holidays: hours.holidays,
-  });
+  const { draft, isDirty, baseVersion, setDraft, markSaved } = useDraft<Schedule>(
+    {
+      timezone: hours.timezone,
+      weekly: hours.weekly,
+      holidays: hours.holidays,
+    },
+    hours.version,
+  );
   const [isChoosingTimeZone, setIsChoosingTimeZone] = useState(false);
   const saveHours = useSaveHours();
 
-  function saveDraft(): void {
-    saveHours.mutate(draft, {
-      onSuccess: () => {
-        markSaved(draft);
-        showToast(t("saved"));
+  function saveDraft(version: string | undefined): void {
+    saveHours.mutate(
+      { ...draft, version },
+      {
+        onSuccess: (savedHours) => {
+          markSaved(draft, savedHours.version);
+          showToast(t("saved"));
+        },
       },
-    });
+    );
   }
 
   return (
@@ -71,10 +77,12 @@ function HoursEditor({ hours }: { hours: Hours }): ReactElement {
       saveFailure={
         saveHours.error && {
           message: getErrorMessage(saveHours.error),
-          action: { label: t("common:retry"), onPress: saveDraft },
+          action: hasErrorCode(saveHours.error, "stale_version")
+            ? { label: t("ui:saveAnyway"), onPress: () => saveDraft(undefined) }
+            : { label: t("common:retry"), onPress: () => saveDraft(baseVersion) },
         }
       }
-      onSave={saveDraft}
+      onSave={() => saveDraft(baseVersion)}
     >
       <UnusedHoursBanner />
       <SettingsGroup>

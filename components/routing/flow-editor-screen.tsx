@@ -83,6 +83,7 @@ function LoadedEditor({
       <FlowEditor
         flowId={flow?.id}
         savedDraft={savedDraft}
+        savedVersion={flow?.version}
         otherFlows={flows.filter((other) => other !== flow)}
         members={members}
         numbers={numbers}

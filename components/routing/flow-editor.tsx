@@ -8,7 +8,7 @@ import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { showToast } from "@/components/ui/toast";
 import { useDraft } from "@/hooks/use-draft";
-import { getErrorMessage } from "@/lib/api";
+import { getErrorMessage, hasErrorCode } from "@/lib/api";
 import { useWorkspace } from "@/lib/auth";
 import { useMemberName, type Member } from "@/lib/members";
 import type { BusinessNumber } from "@/lib/numbers";
@@ -37,6 +37,7 @@ type FlowEditorProps = {
   /** Undefined until a new flow is saved. */
   flowId: string | undefined;
   savedDraft: FlowDraft;
+  savedVersion: string | undefined;
   otherFlows: Flow[];
   members: Member[];
   numbers: BusinessNumber[];
@@ -47,16 +48,17 @@ type FlowEditorProps = {
 export function FlowEditor({
   flowId,
   savedDraft,
+  savedVersion,
   otherFlows,
   members,
   numbers,
   onSaved,
   onDelete,
 }: FlowEditorProps): ReactElement {
-  const { t } = useTranslation("routing");
+  const { t } = useTranslation(["routing", "ui"]);
   const { country } = useWorkspace();
   const getMemberName = useMemberName();
-  const { draft, isDirty, setDraft, markSaved } = useDraft(savedDraft);
+  const { draft, isDirty, baseVersion, setDraft, markSaved } = useDraft(savedDraft, savedVersion);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const saveFlow = useSaveFlow(flowId);
 
@@ -82,15 +84,22 @@ export function FlowEditor({
   const isSaveErrorShown =
     saveFlow.isError && (submittedErrors.size === 0 || errorsByStepId.size > 0);
 
-  function saveDraft(): void {
+  const overwriteAction = hasErrorCode(saveFlow.error, "stale_version")
+    ? { label: t("ui:saveAnyway"), onPress: () => saveDraft(undefined) }
+    : undefined;
+
+  function saveDraft(version: string | undefined): void {
     if (draft.name.trim() === "") return openDetails();
-    saveFlow.mutate(draft, {
-      onSuccess: (flow) => {
-        markSaved(draft);
-        onSaved(flow);
-        showToast(t("editor.saved"));
+    saveFlow.mutate(
+      { ...draft, version },
+      {
+        onSuccess: (flow) => {
+          markSaved(draft, flow.version);
+          onSaved(flow);
+          showToast(t("editor.saved"));
+        },
       },
-    });
+    );
   }
 
   function addStep(position: Position, type: StepType): void {
@@ -124,8 +133,12 @@ export function FlowEditor({
       onTitlePress={openDetails}
       hasUnsavedChanges={isDirty || !flowId}
       isSaving={saveFlow.isPending}
-      saveFailure={isSaveErrorShown ? { message: getErrorMessage(saveFlow.error) } : null}
-      onSave={saveDraft}
+      saveFailure={
+        isSaveErrorShown
+          ? { message: getErrorMessage(saveFlow.error), action: overwriteAction }
+          : null
+      }
+      onSave={() => saveDraft(baseVersion)}
       className="pt-1"
     >
       {assignedNumbers.length === 0 && numbers.length > 0 && (

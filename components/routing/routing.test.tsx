@@ -123,6 +123,28 @@ it("adds a menu option on the next digit", async () => {
   expect(screen.getByText("Press 3")).toBeOnTheScreen();
 });
 
+it("keeps the edit after a conflict, and saves it without a version on request", async () => {
+  await renderEditor();
+  apiMock
+    .onPut(FLOW_PATH)
+    .reply(({ data }) =>
+      JSON.parse(data).version === buildFlow().version
+        ? [409, buildErrorBody("stale_version")]
+        : [200, buildFlow()],
+    );
+  pressButton("Sales");
+  chooseSelectValue("Ring for", "45");
+  pressButton("Done");
+  pressButton("Save");
+  await screen.findByText(/Someone else changed this/);
+
+  pressButton("Save mine anyway");
+
+  await screen.findByText("Routing saved");
+  const { steps } = getRequestBodies("put", FLOW_PATH).at(-1) as Flow;
+  expect(steps[2]).toMatchObject({ config: { timeoutSec: 45 } });
+});
+
 it("moves a step to the start", async () => {
   await renderEditor();
   pressButton("Sales");

@@ -37,14 +37,18 @@ function useUpdateCachedFlows(): (update: (flows: Flow[]) => Flow[]) => void {
   };
 }
 
+type VersionedDraft = FlowDraft & { version: string | undefined };
+
 /** Replaces the flow `flowId`, or creates a flow when it is undefined. */
-export function useSaveFlow(flowId: string | undefined): UseMutationResult<Flow, Error, FlowDraft> {
+export function useSaveFlow(
+  flowId: string | undefined,
+): UseMutationResult<Flow, Error, VersionedDraft> {
   const updateCachedFlows = useUpdateCachedFlows();
   return useMutation({
-    mutationFn: async (draft) => {
+    mutationFn: async ({ version, ...draft }) => {
       const body = serializeDraft(draft);
       const response = await (flowId
-        ? apiClient.put<Flow>(`/flows/${flowId}`, body)
+        ? apiClient.put<Flow>(`/flows/${flowId}`, { ...body, version })
         : apiClient.post<Flow>("/flows", body));
       return response.data;
     },

@@ -33,6 +33,7 @@ export function buildFlow(overrides: Partial<Flow> = {}): Flow {
     name: "Front desk",
     numberIds: [MAIN_NUMBER.id],
     updatedAt: "2027-04-13T13:00:00Z",
+    version: "version-1",
     steps: [
       { id: "hours", order: 0, type: "hours", config: { openStep: "menu", closedStep: "closed" } },
       buildMenuStep("menu", ["sales", "support"]),
@@ -56,6 +57,7 @@ export function buildHours(overrides: Partial<Hours> = {}): Hours {
     holidays: [],
     isOpen: true,
     nextChangeAt: null,
+    version: "version-1",
     ...overrides,
   };
 }

@@ -7,6 +7,8 @@ from zoneinfo import ZoneInfo
 
 from pydantic import TypeAdapter
 
+from ringfolk.core.versions import compute_version
+
 LOOKAHEAD_DAYS = 370
 
 
@@ -28,6 +30,10 @@ class Schedule:
     timezone: str
     weekly: tuple[WeeklyInterval, ...]
     holidays: tuple[date, ...]
+
+    @property
+    def version(self) -> str:
+        return compute_version(self.timezone, WEEKLY_ADAPTER.dump_python(self.weekly), self.holidays)
 
 
 def is_open_at(schedule: Schedule, instant: datetime) -> bool:

@@ -4,6 +4,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from ringfolk.core.models import UuidModel
+from ringfolk.core.versions import compute_version
 from ringfolk.routing.choices import GreetingKind
 from ringfolk.routing.steps import STEPS_ADAPTER, Step
 
@@ -25,6 +26,10 @@ class RoutingFlow(UuidModel):
     @property
     def number_ids(self) -> list[UUID]:
         return [assignment.number_id for assignment in self.assignments.all()]
+
+    @property
+    def version(self) -> str:
+        return compute_version(self.name, self.steps_json, sorted(self.number_ids))
 
 
 class FlowAssignment(models.Model):

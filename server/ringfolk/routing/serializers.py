@@ -16,12 +16,21 @@ MIN_TEST_TIME = datetime(1, 1, 4, tzinfo=UTC)
 MAX_TEST_TIME = datetime(9999, 12, 28, tzinfo=UTC)
 
 
+def build_version_field() -> serializers.CharField:
+    return serializers.CharField(
+        max_length=64,
+        required=False,
+        help_text="The version that the edit started from. An outdated one gives 409 stale_version.",
+    )
+
+
 class FlowSerializer(ApiSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     steps = serializers.ListField(child=StepField(), source="ordered_steps")
     number_ids = serializers.ListField(child=serializers.UUIDField())
     updated_at = serializers.DateTimeField()
+    version = serializers.CharField()
 
 
 class FlowRequestSerializer(ApiSerializer):
@@ -34,7 +43,11 @@ class FlowRequestSerializer(ApiSerializer):
     )
 
 
-class FlowUpdateRequestSerializer(FlowRequestSerializer):
+class FlowReplaceRequestSerializer(FlowRequestSerializer):
+    version = build_version_field()
+
+
+class FlowUpdateRequestSerializer(FlowReplaceRequestSerializer):
     name = serializers.CharField(max_length=80, required=False)
     steps = serializers.ListField(
         child=StepField(), allow_empty=False, max_length=MAX_STEP_COUNT, required=False
@@ -88,9 +101,11 @@ class HoursRequestSerializer(ApiSerializer):
     timezone = TimezoneField()
     weekly = serializers.ListField(child=WeeklyIntervalSerializer(), max_length=MAX_INTERVAL_COUNT)
     holidays = serializers.ListField(child=serializers.DateField(), max_length=MAX_HOLIDAY_COUNT)
+    version = build_version_field()
 
 
 class HoursSerializer(HoursRequestSerializer):
+    version = serializers.CharField()
     is_open = serializers.BooleanField()
     next_change_at = serializers.DateTimeField(allow_null=True)
 

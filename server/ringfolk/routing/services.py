@@ -7,13 +7,14 @@ from django.db import transaction
 
 from ringfolk.accounts.models import User, Workspace
 from ringfolk.accounts.selectors import get_workspace
+from ringfolk.core.versions import require_current_version
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import get_visible_number, require_active_number
 from ringfolk.routing.events import publish_routing_change
 from ringfolk.routing.hours import WEEKLY_ADAPTER, WeeklyInterval
 from ringfolk.routing.models import BusinessHours, FlowAssignment, RoutingFlow
 from ringfolk.routing.parsing import StepData, parse_steps, raise_violations
-from ringfolk.routing.selectors import filter_flows_with_user, get_flow, get_flow_scope
+from ringfolk.routing.selectors import filter_flows_with_user, get_flow, get_flow_scope, get_schedule
 from ringfolk.routing.steps import STEPS_ADAPTER, RingGroupStep, Step, TraversalStep
 from ringfolk.routing.validation import find_violations
 
@@ -34,10 +35,12 @@ def update_flow(
     name: str | None = None,
     steps: Sequence[StepData] | None = None,
     number_ids: Sequence[UUID] | None = None,
+    version: str | None = None,
 ) -> RoutingFlow:
     workspace = get_workspace(user)
     lock_routing(workspace.id)
     flow = get_flow(workspace.id, flow_id)
+    previous_version = flow.version
     if number_ids is not None:
         flow.assignments.all().delete()
         for number_id in number_ids:
@@ -50,6 +53,7 @@ def update_flow(
     elif number_ids is not None:
         raise_violations(find_violations(flow.steps, scope))
     flow.name = name or flow.name
+    require_current_version(version, previous_version=previous_version, new_version=flow.version)
     flow.save()
     publish_routing_change(workspace.id, "flows")
     return flow
@@ -89,8 +93,16 @@ def remove_user_from_flows(user: User) -> None:
 
 @transaction.atomic
 def update_hours(
-    workspace: Workspace, *, timezone: str, weekly: Sequence[WeeklyInterval], holidays: Sequence[date]
+    workspace: Workspace,
+    *,
+    timezone: str,
+    weekly: Sequence[WeeklyInterval],
+    holidays: Sequence[date],
+    version: str | None = None,
 ) -> None:
+    lock_routing(workspace.id)
+    workspace.refresh_from_db(fields=["timezone"])
+    previous_version = get_schedule(workspace).version
     workspace.timezone = timezone
     workspace.save(update_fields=["timezone"])
     intervals = sorted(set(weekly), key=lambda interval: (interval.day, interval.open, interval.close))
@@ -101,6 +113,8 @@ def update_hours(
             "holidays": sorted(set(holidays)),
         },
     )
+    new_version = get_schedule(workspace).version
+    require_current_version(version, previous_version=previous_version, new_version=new_version)
     publish_routing_change(workspace.id, "hours")
 
 

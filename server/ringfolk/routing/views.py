@@ -58,10 +58,10 @@ class FlowView(AdminView):
         return Response(FlowSerializer(selectors.get_flow(self.workspace.id, flow_id)).data)
 
     @extend_schema(
-        operation_id="replaceFlow", request=serializers.FlowRequestSerializer, responses=FlowSerializer
+        operation_id="replaceFlow", request=serializers.FlowReplaceRequestSerializer, responses=FlowSerializer
     )
     def put(self, request: Request, flow_id: UUID) -> Response:
-        body = parse_body(serializers.FlowRequestSerializer, request)
+        body = parse_body(serializers.FlowReplaceRequestSerializer, request)
         return Response(FlowSerializer(services.update_flow(get_user(request), flow_id, **body)).data)
 
     @extend_schema(
@@ -96,7 +96,7 @@ class HoursView(AdminView):
     def get(self, request: Request) -> Response:
         schedule, now = selectors.get_schedule(self.workspace), timezone.now()
         status = {"is_open": is_open_at(schedule, now), "next_change_at": find_next_change(schedule, now)}
-        return Response(HoursSerializer(vars(schedule) | status).data)
+        return Response(HoursSerializer(vars(schedule) | status | {"version": schedule.version}).data)
 
     @extend_schema(
         operation_id="replaceHours", request=serializers.HoursRequestSerializer, responses=HoursSerializer

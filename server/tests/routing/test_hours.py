@@ -1,4 +1,5 @@
 from datetime import date, datetime, time
+from unittest.mock import ANY
 
 import pytest
 
@@ -84,6 +85,7 @@ def test_saved_hours_are_returned_with_their_status(admin_client, workspace, tim
     put_hours(admin_client, (1, "09:00", "17:30"), holidays=["2027-12-25"] * 2, timezone="Europe/London")
 
     assert admin_client.get("/api/hours").json() == {
+        "version": ANY,
         "timezone": "Europe/London",
         "weekly": [{"day": 1, "open": "09:00", "close": "17:30"}],
         "holidays": ["2027-12-25"],
