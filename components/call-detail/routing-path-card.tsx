@@ -25,6 +25,7 @@ const ENTRY_STYLES: Record<RoutingLogEntry["type"], { icon: IconName; tone: Tone
   menuDefault: { icon: "keypad", tone: "neutral" },
   rang: { icon: "ringing", tone: "primary" },
   skipped: { icon: "person-remove", tone: "neutral" },
+  limitReached: { icon: "call-forward", tone: "warning" },
   noAnswer: { icon: "call-missed", tone: "warning" },
   voicemail: { icon: "voicemail", tone: "violet" },
   declined: { icon: "call-end", tone: "danger" },

@@ -23,6 +23,7 @@ from ringfolk.calls.selectors import (
     get_visible_call,
     require_call_access,
 )
+from ringfolk.calls.spending_limits import enforce_international_limit
 from ringfolk.calls.transitions import advance_call
 from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import ConflictError, InvalidInputError, UnavailableError
@@ -31,6 +32,7 @@ from ringfolk.core.rate_limits import enforce_rate_limit
 from ringfolk.gateways.voice import DeviceCredentials, LegEndCause, LegEnded, VoiceGatewayError
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import can_access_number, get_visible_number, require_active_number
+from ringfolk.routing.selectors import get_flow_greetings, get_number_flow
 from ringfolk.threads.models import Transfer
 from ringfolk.threads.services import get_or_create_thread
 
@@ -64,6 +66,7 @@ def place_call(session: Session, *, client_id: str, number_id: UUID, to_e164: st
         else:
             enforce_rate_limit("dial_per_member", str(user.id))
             other_calls = lock_member_calls(user, None).values()
+            enforce_international_limit(number.workspace, to_e164)
             call = _build_outbound_call(user, number, client_id, to_e164)
             # The first transition always changes the machine, so it inserts the row.
             _switch_to_call(user, call, other_calls, events.OutboundCallPlaced(user.id, session.id))
@@ -109,8 +112,9 @@ def transfer_call(
     event = events.TransferRequested(
         user.id, kind, to_user_id, _parse_target(to_e164, number) if to_e164 else None
     )
-    if to_e164:
+    if event.to_e164:
         enforce_rate_limit("dial_per_member", str(user.id))
+        enforce_international_limit(number.workspace, event.to_e164)
     if kind == "warm":
         return _advance_as_current_call(user, call_id, event)
     with transaction.atomic():
@@ -196,8 +200,15 @@ def _build_outbound_call(user: User, number: PhoneNumber, client_id: str, to_e16
         placed_by=user,
         started_at=timezone.now(),
     )
+    # An outbound call uses the flow only for its voicemail greeting, after an unanswered cold transfer.
+    flow = get_number_flow(number)
     call.machine = CallMachine(
-        call_id=call.id, direction=CallDirection.OUTBOUND, business_e164=number.e164, customer_e164=to_e164
+        call_id=call.id,
+        direction=CallDirection.OUTBOUND,
+        business_e164=number.e164,
+        customer_e164=to_e164,
+        flow=flow,
+        greetings=get_flow_greetings(number.workspace_id, flow),
     )
     return call
 

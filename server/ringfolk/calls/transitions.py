@@ -15,6 +15,7 @@ from ringfolk.calls.machine.transition import Context, Transition
 from ringfolk.calls.models import Call
 from ringfolk.calls.routing_log import dump_path
 from ringfolk.calls.selectors import get_busy_user_ids
+from ringfolk.calls.spending_limits import consume_forward_limits
 from ringfolk.numbers.selectors import get_audience_statuses
 from ringfolk.threads.models import Transfer
 
@@ -64,6 +65,7 @@ def _build_context(call: Call, statuses_by_user_id: dict[UUID, str]) -> Context:
     return Context(
         now=timezone.now(),
         available_user_ids=AvailableUserIds(call, statuses_by_user_id),
+        authorize_forward=lambda e164: consume_forward_limits(call.number.workspace, e164),
         is_recording_enabled=call.number.recording_enabled,
         records_every_call=call.number.record_every_call,
     )

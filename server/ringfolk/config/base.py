@@ -101,7 +101,12 @@ RATE_LIMITS = {
     "message_per_member": (600, 3600),
     "dial_per_member": (120, 3600),
     "upload_per_member": (1000, 86400),
+    "forward_per_workspace": (env.int("MAX_FORWARDS_PER_DAY", 500), 86400),
+    "international_call_per_workspace": (env.int("MAX_INTERNATIONAL_CALLS_PER_DAY", 20), 86400),
+    "auto_reply_per_workspace": (env.int("MAX_AUTO_REPLIES_PER_DAY", 200), 86400),
+    "number_purchase_per_workspace": (env.int("MAX_NUMBER_PURCHASES_PER_DAY", 10), 86400),
 }
+MAX_NUMBERS_PER_WORKSPACE = env.int("MAX_NUMBERS_PER_WORKSPACE", 25)
 
 NUMBER_INVENTORY = "ringfolk.numbers.inventory.DatabaseInventory"
 BADGE_COUNTER = "ringfolk.threads.selectors.count_unread_threads"

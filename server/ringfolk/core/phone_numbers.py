@@ -15,6 +15,8 @@ EXTRA_EMERGENCY_NUMBERS_BY_COUNTRY = {
     "JP": ["118"],
     "US": ["988"],
 }
+# Trunks price calls between these countries as domestic, unlike those to the rest of country code 1.
+SHARED_RATE_COUNTRIES = {"US", "CA"}
 
 
 def remove_invisible_characters(text: str) -> str:
@@ -73,6 +75,11 @@ def parse_dial_target(text: str, country: str) -> str:
     if phonenumbers.number_type(phonenumbers.parse(e164)) == PhoneNumberType.PREMIUM_RATE:
         raise InvalidInputError("premium_rate_number", f"{e164} is a premium-rate number.")
     return e164
+
+
+def is_international_number(e164: str, country: str) -> bool:
+    domestic_countries = SHARED_RATE_COUNTRIES if country in SHARED_RATE_COUNTRIES else {country}
+    return phonenumbers.region_code_for_number(phonenumbers.parse(e164)) not in domestic_countries
 
 
 def normalize_inbound_address(text: str, country: str) -> str:

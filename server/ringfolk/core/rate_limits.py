@@ -25,8 +25,14 @@ def get_client_address(request: Request) -> str:
     return str(BaseThrottle().get_ident(request))
 
 
-def enforce_rate_limit(limit_name: str, subject: str) -> None:
-    """Count one request of `subject` against `settings.RATE_LIMITS[limit_name]`."""
+def enforce_rate_limit(limit_name: str, subject: str, error_code: str = "rate_limited") -> None:
+    if not consume_rate_limit(limit_name, subject):
+        max_count, window_seconds = settings.RATE_LIMITS[limit_name]
+        raise RateLimitError(error_code, f"{limit_name} allows {max_count} per {window_seconds} s.")
+
+
+def consume_rate_limit(limit_name: str, subject: str) -> bool:
+    """Count one request of `subject`, and return whether `settings.RATE_LIMITS[limit_name]` allows it."""
     max_count, window_seconds = settings.RATE_LIMITS[limit_name]
     now = timezone.now()
     key = salted_hmac(limit_name, subject, algorithm="sha256").hexdigest()
@@ -34,8 +40,7 @@ def enforce_rate_limit(limit_name: str, subject: str) -> None:
     with connection.cursor() as cursor:
         cursor.execute(COUNT_REQUEST_SQL, {"key": key, "now": now, "ends_at": ends_at})
         [request_count] = cursor.fetchone()
-    if request_count > max_count:
-        raise RateLimitError("rate_limited", f"{limit_name} allows {max_count} per {window_seconds} s.")
+    return bool(request_count <= max_count)
 
 
 def delete_expired_rate_limit_windows() -> None:

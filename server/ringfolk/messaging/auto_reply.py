@@ -1,8 +1,10 @@
+import logging
 from datetime import timedelta
 
 from django.db import transaction
 from django.utils import timezone
 
+from ringfolk.core.rate_limits import consume_rate_limit
 from ringfolk.messaging.models import AutoReply, Message, MessageStatus
 from ringfolk.messaging.outbound import enqueue_message
 from ringfolk.messaging.store import insert_message
@@ -10,6 +12,8 @@ from ringfolk.numbers.selectors import find_active_number
 from ringfolk.threads.models import Direction, Thread
 from ringfolk.threads.selectors import lock_thread
 from ringfolk.threads.services import ThreadChange, UnreadChange
+
+logger = logging.getLogger(__name__)
 
 AUTO_REPLY_INTERVAL = timedelta(hours=24)
 
@@ -23,6 +27,11 @@ def send_auto_reply(thread: Thread) -> Message | None:
         return None
     change = ThreadChange(thread)
     if change.details.send_restriction or _is_workspace_number(thread) or not _claim_interval(thread):
+        return None
+    if not consume_rate_limit("auto_reply_per_workspace", str(thread.workspace_id)):
+        logger.warning("Workspace %s exceeded auto_reply_per_workspace", thread.workspace_id)
+        # The counterpart got no reply, so its interval must not start.
+        transaction.set_rollback(True)
         return None
     message = Message(
         direction=Direction.OUTBOUND,

@@ -29,6 +29,7 @@ class PathEntryType(models.TextChoices):
     MENU_DEFAULT = "menuDefault"
     RANG = "rang"
     SKIPPED = "skipped"
+    LIMIT_REACHED = "limitReached"
     NO_ANSWER = "noAnswer"
     VOICEMAIL = "voicemail"
 

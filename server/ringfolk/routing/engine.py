@@ -1,6 +1,6 @@
 """Routing as a pure function from (flow, position, event) to the next position and action."""
 
-from collections.abc import Container
+from collections.abc import Callable, Container
 from dataclasses import dataclass, replace
 from enum import StrEnum
 from uuid import UUID
@@ -15,6 +15,7 @@ from ringfolk.routing.steps import (
     RingStep,
     VoicemailStep,
 )
+from ringfolk.routing.voicemail import find_voicemail_greeting_id
 
 MENU_WAIT_SECONDS = 8
 MAX_MENU_ATTEMPTS = 3
@@ -46,6 +47,8 @@ class Position:
 class Conditions:
     is_open: bool
     available_user_ids: Container[UUID]
+    # Called once for each external number that is about to ring. False skips the number.
+    authorize_forward: Callable[[str], bool] = lambda e164: True
 
 
 @dataclass(frozen=True)
@@ -110,9 +113,9 @@ def start_routing(flow: Flow, conditions: Conditions) -> Decision:
     return _enter_step(flow, Position(), flow.steps[0].id, conditions)
 
 
-def route_to_voicemail() -> Decision:
-    """Go to the default voicemail, from outside any flow."""
-    return _enter_voicemail(Position(), None)
+def route_to_voicemail(flow: Flow) -> Decision:
+    """Go to voicemail from outside the flow's steps."""
+    return _enter_voicemail(Position(), find_voicemail_greeting_id(flow))
 
 
 def route_after_action(flow: Flow, position: Position, conditions: Conditions) -> Decision:
@@ -206,7 +209,10 @@ def _ring_target(flow: Flow, position: Position, step: RingStep, conditions: Con
     ringing_position = replace(position, stage=Stage.RINGING)
     entry = PathEntry(PathEntryType.RANG, step.id, name=step.name or None, timeout_sec=ring.timeout_seconds)
     if isinstance(ring, RingExternal):
-        return Decision(ringing_position, ring, (replace(entry, e164=ring.e164),))
+        if conditions.authorize_forward(ring.e164):
+            return Decision(ringing_position, ring, (replace(entry, e164=ring.e164),))
+        decision = _ring_target(flow, replace(position, index=position.index + 1), step, conditions)
+        return decision.prepend_path(PathEntry(PathEntryType.LIMIT_REACHED, step.id, e164=ring.e164))
 
     available_ids = tuple(user_id for user_id in ring.user_ids if user_id in conditions.available_user_ids)
     skipped_ids = tuple(user_id for user_id in ring.user_ids if user_id not in available_ids)

@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID
 
+from django.conf import settings
 from django.db import IntegrityError, transaction
 
 from ringfolk.accounts.models import User
@@ -8,6 +9,7 @@ from ringfolk.accounts.selectors import get_member_ids, get_workspace
 from ringfolk.calls.services import end_user_calls, stop_number_recordings
 from ringfolk.core.errors import ConflictError, InvalidInputError
 from ringfolk.core.phone_numbers import parse_phone_number
+from ringfolk.core.rate_limits import enforce_rate_limit
 from ringfolk.events.publisher import publish_event
 from ringfolk.numbers.inventory import list_unowned_numbers
 from ringfolk.numbers.models import NumberStatus, PhoneNumber
@@ -34,6 +36,7 @@ def buy_number(admin: User, number_text: str, label: str) -> PhoneNumber:
     unavailable_error = ConflictError("number_unavailable", f"{e164} is owned or not in the inventory.")
     if e164 not in list_unowned_numbers(workspace.country, e164):
         raise unavailable_error
+    _enforce_purchase_limits(workspace.id)
     try:
         number = PhoneNumber.objects.create(
             workspace=workspace, e164=e164, label=label, shared_with=[admin.id]
@@ -42,6 +45,15 @@ def buy_number(admin: User, number_text: str, label: str) -> PhoneNumber:
         raise unavailable_error from error
     publish_number(number)
     return number
+
+
+def _enforce_purchase_limits(workspace_id: UUID) -> None:
+    """The workspace's lock makes the count exact for concurrent purchases."""
+    lock_routing(workspace_id)
+    max_count = settings.MAX_NUMBERS_PER_WORKSPACE
+    if PhoneNumber.objects.filter(workspace_id=workspace_id, status=NumberStatus.ACTIVE).count() >= max_count:
+        raise ConflictError("number_limit", f"A workspace can have at most {max_count} active numbers.")
+    enforce_rate_limit("number_purchase_per_workspace", str(workspace_id), "number_purchase_limit")
 
 
 def share_number(number: PhoneNumber, user_ids: list[UUID]) -> None:

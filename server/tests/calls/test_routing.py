@@ -270,6 +270,54 @@ def test_default_routing_plays_the_workspaces_default_greeting(line, clock, admi
     assert playbacks[0][3] == build_greeting_url(greeting["mediaKey"])
 
 
+@pytest.fixture
+def transfer_without_answer(line, clock, member_client, teammate, playbacks):
+    """Return a function that returns the greeting URL after an outbound call's cold transfer times out."""
+
+    def get_greeting_url():
+        call = line.place_call(member_client)
+        call.simulate_action("answer")
+        call.transfer(member_client, "cold", toUserId=teammate.id)
+        clock.advance_seconds(20)
+        return playbacks[-1][3]
+
+    return get_greeting_url
+
+
+def test_unanswered_transfer_plays_the_workspaces_default_greeting(admin_client, transfer_without_answer):
+    greeting = post_greeting(admin_client).json()
+
+    assert transfer_without_answer() == build_greeting_url(greeting["mediaKey"])
+
+
+def test_unanswered_transfer_plays_the_flows_open_hours_greeting(
+    set_routing, admin_client, transfer_without_answer
+):
+    _, closed_greeting, open_greeting = (post_greeting(admin_client).json() for _ in range(3))
+    set_routing(
+        ("hours", "hours", {"openStep": "open", "closedStep": "closed"}),
+        ("closed", "voicemail", {"greetingId": closed_greeting["id"]}),
+        ("open", "voicemail", {"greetingId": open_greeting["id"]}),
+    )
+
+    assert transfer_without_answer() == build_greeting_url(open_greeting["mediaKey"])
+
+
+def test_unanswered_transfer_does_not_choose_between_menu_options(
+    set_routing, admin_client, transfer_without_answer
+):
+    default_greeting, sales_greeting, support_greeting = (
+        post_greeting(admin_client).json() for _ in range(3)
+    )
+    set_routing(
+        build_menu("menu", {"1": "sales", "2": "support"}),
+        ("sales", "voicemail", {"greetingId": sales_greeting["id"]}),
+        ("support", "voicemail", {"greetingId": support_greeting["id"]}),
+    )
+
+    assert transfer_without_answer() == build_greeting_url(default_greeting["mediaKey"])
+
+
 def test_failed_greeting_is_replaced_by_the_built_in_one(line, set_routing, gateway, admin_client, playbacks):
     post_greeting(admin_client)
     set_routing(VOICEMAIL)

@@ -78,3 +78,20 @@ def test_workspace_number_gets_no_auto_reply(workspace, number):
     other_number = PhoneNumberFactory(workspace=workspace)
 
     assert send_auto_reply(ThreadFactory(number=number, counterpart_e164s=[other_number.e164])) is None
+
+
+def test_workspace_has_a_daily_limit(settings, number):
+    settings.RATE_LIMITS = settings.RATE_LIMITS | {"auto_reply_per_workspace": (2, 86400)}
+
+    replies = [send_auto_reply(ThreadFactory(number=number)) for _ in range(3)]
+
+    assert [reply is not None for reply in replies] == [True, True, False]
+
+
+def test_reply_above_the_limit_does_not_start_the_counterparts_interval(settings, thread):
+    default_limits = settings.RATE_LIMITS
+    settings.RATE_LIMITS = default_limits | {"auto_reply_per_workspace": (0, 86400)}
+    send_auto_reply(thread)
+    settings.RATE_LIMITS = default_limits
+
+    assert send_auto_reply(thread) is not None

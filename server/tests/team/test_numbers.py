@@ -27,6 +27,26 @@ def test_owned_number_is_not_offered(admin_client, number):
     assert list_available(admin_client, "212")[:2] == ["+12125550101", "+12125550102"]
 
 
+def test_workspace_has_a_maximum_number_count(settings, admin_client, number):
+    settings.MAX_NUMBERS_PER_WORKSPACE = 1
+
+    assert_error(buy_number(admin_client), 409, "number_limit")
+
+
+def test_released_number_does_not_count_toward_the_maximum(settings, admin_client, number):
+    settings.MAX_NUMBERS_PER_WORKSPACE = 1
+    admin_client.delete(f"/api/numbers/{number.id}")
+
+    assert buy_number(admin_client).status_code == 201
+
+
+def test_released_number_counts_toward_the_daily_purchases(settings, admin_client):
+    settings.RATE_LIMITS = settings.RATE_LIMITS | {"number_purchase_per_workspace": (1, 86400)}
+    admin_client.delete(f"/api/numbers/{buy_number(admin_client).json()['id']}")
+
+    assert_error(buy_number(admin_client), 429, "number_purchase_limit")
+
+
 def test_invalid_area_code_offers_nothing(admin_client):
     assert list_available(admin_client, "099") == []
 

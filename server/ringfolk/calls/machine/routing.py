@@ -39,7 +39,7 @@ def route_digit(transition: Transition, digit: str) -> None:
 def send_to_voicemail(transition: Transition) -> None:
     """Offer voicemail to a customer whose call no longer has a handling party."""
     transition.machine.is_held = False
-    _apply_decision(transition, engine.route_to_voicemail())
+    _apply_decision(transition, engine.route_to_voicemail(transition.machine.flow))
 
 
 def play_default_greeting(transition: Transition, prompt: Prompt) -> None:
@@ -48,7 +48,9 @@ def play_default_greeting(transition: Transition, prompt: Prompt) -> None:
 
 def _get_conditions(transition: Transition) -> engine.Conditions:
     return engine.Conditions(
-        is_open=transition.machine.is_open, available_user_ids=transition.context.available_user_ids
+        is_open=transition.machine.is_open,
+        available_user_ids=transition.context.available_user_ids,
+        authorize_forward=transition.context.authorize_forward,
     )
 
 

@@ -1,6 +1,6 @@
 """The working state of one transition, and the operations that every part of the machine uses."""
 
-from collections.abc import Container
+from collections.abc import Callable, Container
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -24,6 +24,8 @@ class Context:
     now: datetime
     # Members who have access to the number, are not away, and can take another call.
     available_user_ids: Container[UUID]
+    # See `engine.Conditions`.
+    authorize_forward: Callable[[str], bool] = lambda e164: True
     is_recording_enabled: bool = False
     records_every_call: bool = False
 
