@@ -3616,7 +3616,7 @@ components:
       - results
     ContactsChanged:
       type: object
-      description: One event covers a whole write, which can be an import of 100,000
+      description: One event covers a whole write, which can be thousands of imported
         contacts.
       properties:
         lastRevision:
