@@ -90,7 +90,7 @@ describe("timeline", () => {
       .reply(200, buildOutboundMessage({ status: "delivered", version: 2 }));
     await renderThread([message], { counterparts: [buildCounterpart(), lena] });
 
-    await pressButton("Not delivered to Lena Park – tap to retry for them only");
+    await pressButton("Not delivered to Lena Park – tap to retry");
 
     expect(await screen.findByText(/Delivered$/)).toBeOnTheScreen();
   });
