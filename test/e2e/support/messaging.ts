@@ -45,6 +45,8 @@ export async function attachPictures(page: Page, count: number): Promise<void> {
     buffer: PICTURE_BYTES,
   }));
   await (await fileChooser).setFiles(files);
+  // The picker decodes the files first. A send before then would leave them in the draft.
+  await expect(page.getByRole("button", { name: /^Remove picture/ })).toHaveCount(count);
 }
 
 /** The bodies that the carrier accepted from `number`, oldest first. */
