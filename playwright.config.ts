@@ -32,12 +32,6 @@ export default defineConfig({
   projects: [
     { name: "phone", testDir: "test/e2e", testMatch: "*.spec.ts" },
     { name: "screenshots", testDir: "test/screenshots", testMatch: "*.spec.ts", timeout: 600_000 },
-    {
-      name: "benchmark",
-      testDir: "test/benchmarks",
-      testMatch: "*.benchmark.ts",
-      timeout: 600_000,
-    },
   ],
   webServer: [
     {

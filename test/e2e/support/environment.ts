@@ -10,6 +10,7 @@ export const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 export const APP_URL = `http://127.0.0.1:${APP_PORT}`;
 export const DATABASE_URL = DEV_DATABASE_URL.replace(/(\?|$)/, "_e2e$1");
 
+export const RELEASE_EXPORT_DIRECTORY = "build/benchmark";
 export const TIME_ZONE = "America/New_York";
 
 export function findChromium(): string {

@@ -1,4 +1,7 @@
-/** Exports the dev entry for the web, unless the sources are unchanged, and serves the export. */
+/**
+ * Exports the app, unless the sources are unchanged, and serves its web bundle. The export is the
+ * dev entry, or with `--release` the minified production entry for every platform.
+ */
 import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
@@ -6,9 +9,21 @@ import path from "node:path";
 
 import express from "express";
 
-import { APP_PORT, SERVER_URL } from "./environment";
+import { APP_PORT, RELEASE_EXPORT_DIRECTORY, SERVER_URL } from "./environment";
 
-const OUTPUT_DIRECTORY = path.resolve("build/e2e-web");
+const DEV_EXPORT = {
+  projectRoot: "dev",
+  options: ["--platform=web", "--no-minify"],
+  directory: "build/e2e-web",
+};
+const RELEASE_EXPORT = {
+  projectRoot: ".",
+  options: ["--no-bytecode"],
+  directory: RELEASE_EXPORT_DIRECTORY,
+};
+
+const EXPORT = process.argv.includes("--release") ? RELEASE_EXPORT : DEV_EXPORT;
+const OUTPUT_DIRECTORY = path.resolve(EXPORT.directory);
 const HASH_PATH = path.join(OUTPUT_DIRECTORY, "source-hash.txt");
 const UNBUNDLED_PATHS = ["server", "test", "docs", "deploy", ".ci", "*.md", "*.test.*"];
 
@@ -31,11 +46,11 @@ function exportApp(): void {
   const exportedHash = existsSync(HASH_PATH) ? readFileSync(HASH_PATH, "utf8") : null;
   if (exportedHash === sourceHash || (exportedHash && process.env.E2E_SKIP_BUILD)) return;
 
-  execFileSync(
-    "npx",
-    ["expo", "export", "--platform=web", "--no-minify", `--output-dir=${OUTPUT_DIRECTORY}`],
-    { cwd: "dev", stdio: "inherit", env: { ...process.env, EXPO_PUBLIC_SERVER_URL: SERVER_URL } },
-  );
+  execFileSync("npx", ["expo", "export", ...EXPORT.options, `--output-dir=${OUTPUT_DIRECTORY}`], {
+    cwd: EXPORT.projectRoot,
+    stdio: "inherit",
+    env: { ...process.env, EXPO_PUBLIC_SERVER_URL: SERVER_URL },
+  });
   writeFileSync(HASH_PATH, sourceHash);
 }
 
