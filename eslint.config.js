@@ -9,6 +9,10 @@ const NAVIGATION_IMPORTS = {
   group: ["@react-navigation/*"],
   message: "Import React Navigation through @/lib/navigation.",
 };
+const DATE_FNS_INDEX = {
+  name: "date-fns",
+  message: "Import date-fns/<function>: Metro bundles every function of the index.",
+};
 const TEST_FILES = ["**/*.test.{ts,tsx}"];
 
 module.exports = defineConfig([
@@ -34,6 +38,11 @@ module.exports = defineConfig([
   {
     files: ["index.ts", "{app,components,constants,hooks,lib}/**/*.{ts,tsx}"],
     ignores: [...TEST_FILES, "lib/navigation/**"],
-    rules: { "no-restricted-imports": ["error", { patterns: [DEV_IMPORTS, NAVIGATION_IMPORTS] }] },
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { paths: [DATE_FNS_INDEX], patterns: [DEV_IMPORTS, NAVIGATION_IMPORTS] },
+      ],
+    },
   },
 ]);

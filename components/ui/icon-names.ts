@@ -103,3 +103,5 @@ export const ICON_GLYPHS = {
 } as const satisfies Record<string, IconGlyphs>;
 
 export type IconName = keyof typeof ICON_GLYPHS;
+
+export type GlyphProps = { name: IconName; size: number; color: string };

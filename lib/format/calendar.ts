@@ -1,4 +1,7 @@
-import { addDays, format, parse, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { parse } from "date-fns/parse";
+import { parseISO } from "date-fns/parseISO";
 
 /** Converts between `Date` and the API's zone-less calendar dates (`2027-04-13`) and times (`08:30`). */
 

@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, format, isSameYear, parseISO } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
 import { t } from "i18next";
 
 /** An ISO 8601 timestamp, a calendar date (`2027-04-13`) or a `Date`. Output uses the device's time zone. */

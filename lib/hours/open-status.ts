@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, format } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
 import { t } from "i18next";
 
 import { getZonedDateTime, parseCalendarDate, parseClockTime } from "@/lib/format/calendar";

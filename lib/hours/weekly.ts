@@ -1,4 +1,4 @@
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 
 import { parseClockTime, toClockTime } from "@/lib/format/calendar";
 

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { previousSunday } from "date-fns";
+import { previousSunday } from "date-fns/previousSunday";
 
 import type { Schemas } from "@/lib/api";
 import { toCalendarDate } from "@/lib/format/calendar";
