@@ -1,3 +1,4 @@
+export { dropLaterPages } from "./cache-limits";
 export { getIsOnline, subscribeToConnectivity, useIsForeground, useIsOnline } from "./connectivity";
 export { loadPage } from "./load-page";
 export {

@@ -2,6 +2,9 @@ import type { InfiniteData } from "@tanstack/react-query";
 
 import type { Page } from "@/lib/api";
 
+/** Several screens of rows. */
+const MIN_KEPT_ITEM_COUNT = 60;
+
 interface Identified {
   id: string;
 }
@@ -32,18 +35,39 @@ export function findListItem<Item extends Identified>(
   list: PagedList<Item> | undefined,
   id: string,
 ): Item | undefined {
-  return list?.pages.flatMap((page) => page.results).find((item) => item.id === id);
+  for (const page of list?.pages ?? []) {
+    const item = page.results.find((other) => other.id === id);
+    if (item) return item;
+  }
+  return undefined;
 }
 
+/** The first pages that hold `MIN_KEPT_ITEM_COUNT` items, or `list` itself if it has no others. */
+export function keepFirstPages<Item>(list: PagedList<Item>): PagedList<Item> {
+  let itemCount = 0;
+  const pages = list.pages.filter((page) => {
+    const isKept = itemCount < MIN_KEPT_ITEM_COUNT;
+    itemCount += page.results.length;
+    return isKept;
+  });
+  if (pages.length === list.pages.length) return list;
+  return { pages, pageParams: list.pageParams.slice(0, pages.length) };
+}
+
+export function hasSameElements(first: unknown[], second: unknown[]): boolean {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
+/** An unchanged page, and an unchanged list, keep their identity. */
 function mapResults<Item>(
   list: PagedList<Item>,
   mapper: (results: Item[], pageIndex: number) => Item[],
 ): PagedList<Item> {
-  const pages = list.pages.map((page, index) => ({
-    ...page,
-    results: mapper(page.results, index),
-  }));
-  return { ...list, pages };
+  const pages = list.pages.map((page, index) => {
+    const results = mapper(page.results, index);
+    return hasSameElements(results, page.results) ? page : { ...page, results };
+  });
+  return hasSameElements(pages, list.pages) ? list : { ...list, pages };
 }
 
 export function updateListItem<Item extends Identified>(

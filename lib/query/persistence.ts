@@ -7,14 +7,13 @@ import type {
 } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 
-import { isPagedList } from "./paged-list";
+import { isPagedList, keepFirstPages } from "./paged-list";
 import { CACHE_LIFETIME_MS } from "./query-client";
 
 type StoredQuery = DehydratedState["queries"][number];
 
 /** Android's AsyncStorage cannot read a value of over 2 MB. */
 const MAX_STORED_CHARACTERS = 1_000_000;
-const MAX_STORED_PAGES = 2;
 
 /** The user whose cache may be written. A throttled write must not outlive a sign-out. */
 let writableUserId: string | null = null;
@@ -26,17 +25,11 @@ function getStorageKey(userId: string): string {
 /** Keeps the first pages of a list, and marks the data as readable but due for a refetch. */
 function trimQuery(query: StoredQuery): StoredQuery {
   const { data } = query.state;
-  const storedData = isPagedList(data)
-    ? {
-        pages: data.pages.slice(0, MAX_STORED_PAGES),
-        pageParams: data.pageParams.slice(0, MAX_STORED_PAGES),
-      }
-    : data;
   return {
     ...query,
     state: {
       ...query.state,
-      data: storedData,
+      data: isPagedList(data) ? keepFirstPages(data) : data,
       status: "success",
       error: null,
       fetchFailureReason: null,

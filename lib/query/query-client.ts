@@ -2,6 +2,7 @@ import { QueryClient } from "@tanstack/react-query";
 
 import { hasErrorCode, isTransientError } from "@/lib/api";
 
+import { limitUnusedData } from "./cache-limits";
 import { isPagedList } from "./paged-list";
 import { shareStructure } from "./share-structure";
 
@@ -33,7 +34,7 @@ function getRefetchInterval(data: unknown): number {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       // With `networkMode: 'always'`, an offline request fails with "No connection". The default
       // mode would pause it behind an endless spinner.
@@ -51,4 +52,6 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: "always", retryDelay: getRetryDelay },
     },
   });
+  limitUnusedData(queryClient);
+  return queryClient;
 }

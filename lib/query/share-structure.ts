@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 
-import { isPagedList, type PagedList } from "./paged-list";
+import { hasSameElements, isPagedList, type PagedList } from "./paged-list";
 
 function getId(item: unknown): unknown {
   return typeof item === "object" && item !== null && "id" in item ? item.id : undefined;
@@ -17,19 +17,19 @@ function shareItems(oldItemsById: Map<unknown, unknown>, items: unknown[]): unkn
 /** Compares no items by index: after a move, that would traverse every item in between. */
 function shareList(oldItems: unknown[], items: unknown[]): unknown[] {
   const sharedItems = shareItems(indexById(oldItems), items);
-  const isUnchanged =
-    items.length === oldItems.length &&
-    sharedItems.every((item, index) => item === oldItems[index]);
-  return isUnchanged ? oldItems : sharedItems;
+  return hasSameElements(sharedItems, oldItems) ? oldItems : sharedItems;
 }
 
+/** An event changes one or two pages. The others have their old identity and are not traversed. */
 function sharePages(oldList: PagedList<unknown>, list: PagedList<unknown>): PagedList<unknown> {
   if (replaceEqualDeep(oldList, list) === oldList) return oldList;
-  const oldItemsById = indexById(oldList.pages.flatMap((page) => page.results));
-  const pages = list.pages.map((page) => ({
-    ...page,
-    results: shareItems(oldItemsById, page.results),
-  }));
+  const [oldPages, newPages] = [new Set(oldList.pages), new Set(list.pages)];
+  const oldItemsById = indexById(
+    oldList.pages.flatMap((page) => (newPages.has(page) ? [] : page.results)),
+  );
+  const pages = list.pages.map((page) =>
+    oldPages.has(page) ? page : { ...page, results: shareItems(oldItemsById, page.results) },
+  );
   return { ...list, pages };
 }
 

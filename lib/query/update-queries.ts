@@ -26,10 +26,10 @@ export function updateQueries<Data>(
     const applyUpdate = (): void => {
       const { data, dataUpdatedAt, isInvalidated } = query.state;
       if (data === undefined) return;
+      const updatedData = update(data as Data, query.queryKey);
+      if (updatedData === data) return;
       // A partial change does not make the rest of the data fresh, so the query keeps its age.
-      queryClient.setQueryData(query.queryKey, update(data as Data, query.queryKey), {
-        updatedAt: dataUpdatedAt,
-      });
+      queryClient.setQueryData(query.queryKey, updatedData, { updatedAt: dataUpdatedAt });
       if (isInvalidated) query.invalidate();
     };
     applyUpdate();

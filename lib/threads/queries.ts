@@ -27,7 +27,8 @@ export function useThreads(params: ThreadListParams, isEnabled = true) {
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: threadKeys.list(params),
-    queryFn: ({ pageParam: cursor }) => fetchJson<Page<Thread>>("/threads", { ...params, cursor }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      fetchJson<Page<Thread>>("/threads", { ...params, cursor }, signal),
     select: flattenPages<Thread>,
     enabled: isEnabled,
   });
@@ -86,10 +87,11 @@ export function getTimelineOptions(threadId: string, anchorItemId: string | null
   return infiniteQueryOptions({
     ...cursorPagination,
     queryKey: threadKeys.timeline(threadId, anchorItemId),
-    queryFn: ({ pageParam: cursor }) =>
+    queryFn: ({ pageParam: cursor, signal }) =>
       fetchJson<TimelinePage>(
         `/threads/${encodeURIComponent(threadId)}/items`,
         cursor ? { cursor } : { around: anchorItemId },
+        signal,
       ),
     getPreviousPageParam: (page: TimelinePage) => page.previous ?? undefined,
     ...(anchorItemId !== null && { gcTime: 0, meta: { persist: false } }),

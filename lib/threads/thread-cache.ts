@@ -2,7 +2,6 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import {
   findListItem,
-  flattenPages,
   orderNewestFirst,
   type PagedList,
   removeListItem,
@@ -40,13 +39,15 @@ export function findCachedThread(
 ): Thread | undefined {
   const listedThreads = queryClient
     .getQueriesData<PagedList<Thread>>({ queryKey: threadKeys.lists })
-    .flatMap(([, list]) => flattenPages(list));
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.results.filter(predicate));
   const openedThreads = queryClient
     .getQueriesData<Thread>({ queryKey: threadKeys.details })
-    .flatMap(([, thread]) => thread ?? []);
-  return [...openedThreads, ...listedThreads]
-    .filter(predicate)
-    .sort((first, second) => second.version - first.version)[0];
+    .flatMap(([, thread]) => thread ?? [])
+    .filter(predicate);
+  return [...openedThreads, ...listedThreads].sort(
+    (first, second) => second.version - first.version,
+  )[0];
 }
 
 /** One request serves a burst of changes. */
