@@ -1,14 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
 import { type ReactElement, useCallback, useMemo } from "react";
 import { View } from "react-native";
 
 import { OptionSheet } from "@/components/ui/option-sheet";
+import { PagedVirtualList } from "@/components/ui/paged-virtual-list";
 import { SectionLabel } from "@/components/ui/section-label";
-import { SkeletonRows } from "@/components/ui/skeleton";
-import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { joinClassNames } from "@/lib/class-names";
 import type { Contact, useContacts } from "@/lib/contacts";
+import { contactKeys } from "@/lib/contacts/queries";
 import { buildContactListItems } from "@/lib/contacts/sections";
 
 import { ContactRow } from "./contact-row";
@@ -18,7 +17,7 @@ import { useContactActions } from "./use-contact-actions";
 interface ContactListProps {
   contacts: Contact[];
   query: ReturnType<typeof useContacts>;
-  hasHeadings: boolean;
+  searchText: string;
   /** Makes the list a picker, whose rows neither open nor call their contact. */
   onPick?: (contact: Contact) => void;
 }
@@ -26,15 +25,14 @@ interface ContactListProps {
 export function ContactList({
   contacts,
   query,
-  hasHeadings,
+  searchText,
   onPick,
 }: ContactListProps): ReactElement {
   const router = useRouter();
   const { startAction, numberSheetProps } = useContactActions();
-  const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
   const items = useMemo(
-    () => buildContactListItems(contacts, hasHeadings),
-    [contacts, hasHeadings],
+    () => buildContactListItems(contacts, searchText === ""),
+    [contacts, searchText],
   );
 
   const openContact = useCallback(
@@ -48,7 +46,9 @@ export function ContactList({
 
   return (
     <ListFrame>
-      <FlashList
+      <PagedVirtualList
+        query={query}
+        queryKey={contactKeys.list(searchText)}
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
@@ -66,14 +66,6 @@ export function ContactList({
             />
           )
         }
-        ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows rowCount={2} /> : null}
-        onEndReached={() => {
-          if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-        }}
-        onEndReachedThreshold={1}
-        refreshing={isRefreshing}
-        onRefresh={onRefresh}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

@@ -50,7 +50,7 @@ export function SearchableContactList({ empty, onPick }: SearchableContactListPr
             key={searchText}
             contacts={contacts}
             query={query}
-            hasHeadings={!searchText}
+            searchText={searchText}
             onPick={onPick}
           />
         )}

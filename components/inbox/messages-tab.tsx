@@ -72,6 +72,7 @@ export function MessagesTab({ numberId, selectedThreadId }: MessagesTabProps): R
           {() => (
             <ThreadList
               key={`${filter}:${numberId}`}
+              params={{ filter, numberId }}
               query={query}
               selectedThreadId={selectedThreadId}
               header={

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Divider } from "@/components/ui/divider";
 import { SectionLabel } from "@/components/ui/section-label";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { joinClassNames } from "@/lib/class-names";
 import type { SearchResult } from "@/lib/search";
 
@@ -45,7 +45,7 @@ export function SearchResultList({ results, footer }: SearchResultListProps): Re
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={results}
       keyExtractor={(result) => `${result.type}:${result.id}`}
       getItemType={getSection}

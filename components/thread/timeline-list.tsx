@@ -1,11 +1,18 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type NativeScrollEvent, Platform, StyleSheet, View } from "react-native";
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  Platform,
+  StyleSheet,
+  View,
+} from "react-native";
 
 import { formatList } from "@/lib/format/name";
 import { IconButton } from "@/components/ui/icon-button";
 import { SlideIn } from "@/components/ui/slide-in";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { isOutboxEntry, type TimelineRow } from "@/lib/threads/timeline-rows";
 import type { NamedAddress } from "@/lib/threads/types";
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
@@ -25,10 +32,10 @@ interface TimelineListProps {
   newerItems?: { onLoad: () => void; onJump: () => void };
 }
 
-function isFarFromEnd(event: NativeScrollEvent): boolean {
+function countScreensToEnd(event: NativeScrollEvent): number {
   const { contentSize, contentOffset, layoutMeasurement } = event;
   const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distance > layoutMeasurement.height;
+  return distance / layoutMeasurement.height;
 }
 
 export function TimelineList({
@@ -47,6 +54,18 @@ export function TimelineList({
   const isAnchor = ({ content }: TimelineRow): boolean =>
     !isOutboxEntry(content) && content.id === anchorItemId;
   const [anchorIndex] = useState(() => rows.findIndex(isAnchor));
+  const isAtEndRef = useRef(anchorIndex < 0);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const screenCount = countScreensToEnd(nativeEvent);
+    isAtEndRef.current = screenCount <= FOLLOW_THRESHOLD;
+    setIsScrolledBack(screenCount > 1);
+  }
+
+  /** FlashList stops following the end when the keyboard or the composer covers much of it. */
+  function keepEndVisible(): void {
+    if (isAtEndRef.current && !newerItems) listRef.current?.scrollToEnd({ animated: false });
+  }
 
   // The user's own text always comes into view, however far back they had scrolled.
   const lastRow = rows.at(-1);
@@ -91,8 +110,8 @@ export function TimelineList({
   }
 
   return (
-    <View className="flex-1">
-      <FlashList
+    <View className="flex-1" onLayout={keepEndVisible}>
+      <VirtualList
         ref={listRef}
         role="region"
         aria-label={t("timeline.label")}
@@ -109,7 +128,7 @@ export function TimelineList({
         onStartReached={onLoadOlder}
         onStartReachedThreshold={1}
         onEndReached={newerItems?.onLoad}
-        onScroll={({ nativeEvent }) => setIsScrolledBack(isFarFromEnd(nativeEvent))}
+        onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
         contentContainerStyle={styles.content}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { SearchField } from "@/components/ui/search-field";
 import { SectionLabel } from "@/components/ui/section-label";
 import { Text } from "@/components/ui/text";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { filterEntries } from "@/lib/contacts/address-book";
 import type { AddressBookEntry } from "@/lib/platform/address-book-types";
 
@@ -78,7 +78,7 @@ export function EntryPicker({
         />
       ) : (
         <ListFrame>
-          <FlashList
+          <VirtualList
             data={shownEntries}
             extraData={selectedIds}
             keyExtractor={({ id }) => id}

@@ -1,0 +1,21 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { Activity, type ReactElement, type Ref } from "react";
+
+import { useIsFocused } from "@/lib/navigation";
+
+import { SortedDomCell } from "./sorted-dom-cell";
+
+/**
+ * A covered screen has `display: none`, where every row measures 0. FlashList would then mount all
+ * rows, load all pages and lose its scroll position. A hidden `Activity` stops its measuring.
+ */
+export function VirtualList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <Activity mode={isFocused ? "visible" : "hidden"}>
+      <FlashList CellRendererComponent={SortedDomCell} {...props} />
+    </Activity>
+  );
+}
