@@ -17,7 +17,7 @@ import { useEarlyMicrophonePermission } from "@/lib/calls/use-early-microphone-p
 
 import { CallDialog } from "./call-dialog";
 import { InCallScreen } from "./in-call-screen";
-import { IncomingCallScreen } from "./incoming-call-screen";
+import { InboundCallScreen } from "./inbound-call-screen";
 
 const NOTICE_DURATION_MS = 5_000;
 
@@ -100,7 +100,7 @@ export function CallOverlay(): ReactElement {
       {isScreenCovered ? (
         <FullScreenLayer label={t(ringingCall ? "incoming.title" : "title")}>
           {ringingCall ? (
-            <IncomingCallScreen call={ringingCall.call} />
+            <InboundCallScreen call={ringingCall.call} />
           ) : (
             currentCall && <InCallScreen key={currentCall.call.id} deviceCall={currentCall} />
           )}

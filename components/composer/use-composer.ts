@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 
-import { type PickedPicture, PictureError, useIncomingPictures } from "@/lib/pictures";
+import { type PickedPicture, PictureError, usePastedPictures } from "@/lib/pictures";
 import { playHaptic } from "@/lib/platform/haptics";
 import { findDraftProblem, isDraftEmpty } from "@/lib/threads/draft-validation";
 import {
@@ -50,7 +50,7 @@ export function useComposer({
     },
     [draftKey, reportError],
   );
-  useIncomingPictures(appendPictures);
+  usePastedPictures(appendPictures);
 
   async function submitDraft(): Promise<void> {
     const draft = getDraft(draftKey);

@@ -10,7 +10,7 @@ import { SettingsRow } from "@/components/ui/settings-row";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
-import { useDraft } from "@/hooks/use-draft";
+import { useEditableCopy } from "@/hooks/use-editable-copy";
 import { getErrorMessage, hasErrorCode } from "@/lib/api";
 import { useWorkspace } from "@/lib/auth";
 import {
@@ -43,7 +43,7 @@ function OpenStatus({ hours }: { hours: Hours }): ReactElement {
 function HoursEditor({ hours }: { hours: Hours }): ReactElement {
   const { t } = useTranslation(["hours", "common", "ui"]);
   const { country } = useWorkspace();
-  const { draft, isDirty, baseVersion, setDraft, markSaved } = useDraft<Schedule>(
+  const { draft, isDirty, baseVersion, setDraft, markSaved } = useEditableCopy<Schedule>(
     {
       timezone: hours.timezone,
       weekly: hours.weekly,

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Composer } from "@/components/composer/composer";
-import { ConversationLayout } from "@/components/thread/conversation-layout";
+import { ThreadLayout } from "@/components/thread/thread-layout";
 import { Timeline } from "@/components/thread/timeline";
 import { TimelineList } from "@/components/thread/timeline-list";
 import { UnavailableThread } from "@/components/thread/unavailable-thread";
@@ -77,7 +77,7 @@ function NewThreadForm({
   }
 
   return (
-    <ConversationLayout
+    <ThreadLayout
       header={<DetailHeader title={t("new.title")} isFullWidth />}
       composer={
         <Composer
@@ -91,7 +91,7 @@ function NewThreadForm({
     >
       <RecipientField recipients={recipients} />
       {renderContent()}
-    </ConversationLayout>
+    </ThreadLayout>
   );
 }
 

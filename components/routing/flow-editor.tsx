@@ -7,7 +7,7 @@ import { EditorScreen } from "@/components/ui/editor-screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
 import { showToast } from "@/components/ui/toast";
-import { useDraft } from "@/hooks/use-draft";
+import { useEditableCopy } from "@/hooks/use-editable-copy";
 import { getErrorMessage, hasErrorCode } from "@/lib/api";
 import { useWorkspace } from "@/lib/auth";
 import { useMemberName, type Member } from "@/lib/members";
@@ -58,7 +58,10 @@ export function FlowEditor({
   const { t } = useTranslation(["routing", "ui"]);
   const { country } = useWorkspace();
   const getMemberName = useMemberName();
-  const { draft, isDirty, baseVersion, setDraft, markSaved } = useDraft(savedDraft, savedVersion);
+  const { draft, isDirty, baseVersion, setDraft, markSaved } = useEditableCopy(
+    savedDraft,
+    savedVersion,
+  );
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const saveFlow = useSaveFlow(flowId);
 

@@ -21,9 +21,9 @@ import { isPhoneNumber } from "@/lib/threads/thread-address";
 import type { Thread } from "@/lib/threads/types";
 import { useMarkThreadRead } from "@/lib/threads/use-mark-thread-read";
 
-import { ConversationLayout } from "./conversation-layout";
 import { getContactHref } from "./thread-details-sheet";
 import { ThreadHeader } from "./thread-header";
+import { ThreadLayout } from "./thread-layout";
 import { Timeline, TimelineSkeleton } from "./timeline";
 import { TypingIndicator } from "./typing-indicator";
 import { UnavailableThread } from "./unavailable-thread";
@@ -91,7 +91,7 @@ function LoadedThread({ thread, itemId }: { thread: Thread; itemId?: string }): 
   }
 
   return (
-    <ConversationLayout
+    <ThreadLayout
       header={<ThreadHeader thread={thread} />}
       composer={
         <Composer
@@ -107,7 +107,7 @@ function LoadedThread({ thread, itemId }: { thread: Thread; itemId?: string }): 
       <AddContactBar thread={thread} />
       <Timeline thread={thread} anchorItemId={itemId} onJumpToLatest={jumpToLatest} />
       <TypingIndicator threadId={threadId} />
-    </ConversationLayout>
+    </ThreadLayout>
   );
 }
 

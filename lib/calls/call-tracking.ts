@@ -68,7 +68,7 @@ function applyToUnjoinedCall(call: Call): void {
   if (call.ringingUserIds.some((userId) => userId === getUserId())) {
     if (isRinging) updateDeviceCall(call.id, { call });
     else addDeviceCall(call);
-    systemCallScreen.showIncomingCall(buildSystemCall(call));
+    systemCallScreen.showInboundCall(buildSystemCall(call));
     scheduleRingExpiry(call.id, call.ringExpiresAt);
   } else if (isRinging || wasPushed) {
     removeCall(call.id, call.answeredAt ? "answeredElsewhere" : "unanswered");

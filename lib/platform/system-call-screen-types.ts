@@ -12,7 +12,7 @@ export interface SystemCall {
 export type SystemCallEndReason = "ended" | "answeredElsewhere" | "unanswered" | "failed";
 
 export type SystemCallEvent =
-  /** The listener must answer with `showIncomingCall` or `reportEnded`. */
+  /** The listener must answer with `showInboundCall` or `reportEnded`. */
   | { type: "ringPushReceived"; callId: string; expiresAt: string }
   | { type: "answerRequested"; callId: string }
   | { type: "endRequested"; callId: string }
@@ -25,7 +25,7 @@ export type SystemCallEvent =
  * ringtone and notification. Every method is idempotent, and none causes an event.
  */
 export interface SystemCallScreen {
-  showIncomingCall(call: SystemCall): void;
+  showInboundCall(call: SystemCall): void;
   showOutgoingCall(call: SystemCall): void;
   reportAnswered(callId: string): void;
   reportConnected(callId: string): void;

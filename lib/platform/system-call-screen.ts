@@ -43,7 +43,7 @@ class CallKeepScreen implements SystemCallScreen {
   private idleCallbacks: (() => void)[] = [];
   private emit: (event: SystemCallEvent) => void = () => {};
 
-  showIncomingCall(display: SystemCall): void {
+  showInboundCall(display: SystemCall): void {
     const status = this.calls.get(display.callId)?.status;
     if (status && status !== "pushed") return;
     this.trackCall(display.callId, "ringing", display);

@@ -33,7 +33,7 @@ export function createSystemCallScreen(): SystemCallScreen {
   }
 
   return {
-    showIncomingCall(call) {
+    showInboundCall(call) {
       if (stopRingByCallId.has(call.callId) || joinedCallIds.has(call.callId)) return;
       const stopRingtone = startRingtone(joinedCallIds.size > 0);
       const notification = showRingNotification(call);

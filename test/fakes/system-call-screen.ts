@@ -3,7 +3,7 @@ import type { SystemCallScreen } from "@/lib/platform/system-call-screen-types";
 /** Displays nothing and emits nothing. */
 export function createFakeSystemCallScreen(): SystemCallScreen {
   return {
-    showIncomingCall() {},
+    showInboundCall() {},
     showOutgoingCall() {},
     reportAnswered() {},
     reportConnected() {},

@@ -2,10 +2,10 @@ from django.core.management.base import BaseCommand
 from django.db import transaction
 
 from dev.seed.calls import seed_calls
-from dev.seed.conversations import seed_conversations
 from dev.seed.customers import seed_customers
 from dev.seed.routing import seed_routing
 from dev.seed.team import EMAIL_DOMAIN, seed_team
+from dev.seed.threads import seed_threads
 from ringfolk.accounts.models import User
 
 
@@ -13,7 +13,7 @@ from ringfolk.accounts.models import User
 def seed_demo_workspace() -> None:
     team = seed_team()
     seed_customers(team)
-    seed_conversations(team)
+    seed_threads(team)
     seed_routing(team)
     seed_calls(team)
 

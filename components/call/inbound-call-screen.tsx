@@ -83,7 +83,7 @@ function useRingContext(call: Call): string | null {
   return names.length > 0 ? t("incoming.alsoRinging", { names: formatList(names) }) : null;
 }
 
-export function IncomingCallScreen({ call }: { call: Call }): ReactElement {
+export function InboundCallScreen({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation("calls");
   const workspace = useWorkspace();
   const isCompact = useIsCompactStage();

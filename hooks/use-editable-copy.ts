@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-interface Draft<Value> {
+interface EditableCopy<Value> {
   draft: Value;
   isDirty: boolean;
   /** The saved version that the draft started from. The server refuses a save if it is outdated. */
@@ -16,7 +16,10 @@ interface Edit<Value> {
 }
 
 /** An editable copy of JSON data. It follows `savedValue` until the first edit. */
-export function useDraft<Value>(savedValue: Value, savedVersion: string | undefined): Draft<Value> {
+export function useEditableCopy<Value>(
+  savedValue: Value,
+  savedVersion: string | undefined,
+): EditableCopy<Value> {
   const [edit, setEdit] = useState<Edit<Value> | null>(null);
   const baseVersion = edit ? edit.baseVersion : savedVersion;
   return {

@@ -16,7 +16,7 @@ function acceptFileDrag(event: DragEvent): void {
 }
 
 /** Reports the pictures that are pasted into or dropped on the focused screen. */
-export function useIncomingPictures(onPictures: (pictures: PickedPicture[]) => void): void {
+export function usePastedPictures(onPictures: (pictures: PickedPicture[]) => void): void {
   useFocusEffect(
     useCallback(() => {
       function handlePaste(event: ClipboardEvent): void {

@@ -43,7 +43,7 @@ EXCHANGES = [
 ]
 
 
-def seed_conversations(team: DemoTeam) -> None:
+def seed_threads(team: DemoTeam) -> None:
     _seed_history(team)
     _seed_earlier_threads(team)
     _seed_current_threads(team)

@@ -6,18 +6,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Screen } from "@/components/ui/screen";
 
-interface ConversationLayoutProps {
+interface ThreadLayoutProps {
   header: ReactNode;
   composer: ReactNode;
   children: ReactNode;
 }
 
 /** The keyboard shrinks `children` rather than covering them, so the newest item stays visible. */
-export function ConversationLayout({
-  header,
-  composer,
-  children,
-}: ConversationLayoutProps): ReactElement {
+export function ThreadLayout({ header, composer, children }: ThreadLayoutProps): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const spacerStyle = useAnimatedStyle(() => ({
