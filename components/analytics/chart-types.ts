@@ -1,6 +1,6 @@
 import type { ColorName } from "@/constants/colors";
 
-/** Stands for a value that does not exist, such as the average wait without answered calls. */
+/** The placeholder for a missing value, such as the average wait without answered calls. */
 export const MISSING_VALUE = "–";
 
 export interface Series {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 
 const VALUE_CLASS_NAME = "w-[17%] max-w-28 text-right";
-/** A generous estimate, which keeps each heading on one line at a width of 320. */
+/** An upper estimate, which keeps each heading on one line at a width of 320. */
 const HEADING_CHARACTER_WIDTH = 7.8;
 
 type DataTableProps = {

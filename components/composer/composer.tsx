@@ -23,7 +23,7 @@ interface FromNumberPickerProps {
 }
 
 interface ComposerProps extends ComposerOptions, FromNumberPickerProps {
-  /** Absent in a new conversation, which cannot have notes yet. */
+  /** Absent in a new thread, which cannot have notes yet. */
   thread?: Thread;
 }
 

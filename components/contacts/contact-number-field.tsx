@@ -19,7 +19,7 @@ interface ContactNumberFieldProps {
   onSubmit: () => void;
 }
 
-/** Says so when another contact has the number. That does not prevent saving. */
+/** Shows a warning if another contact has the number. That does not prevent saving. */
 export function ContactNumberField({
   control,
   index,

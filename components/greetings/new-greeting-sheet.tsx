@@ -28,7 +28,7 @@ import { usePlayback } from "@/lib/playback/use-playback";
 
 import { RecorderPanel } from "./recorder-panel";
 
-/** Stopping takes a moment, and the server refuses audio that exceeds its limit. */
+/** Stopping is asynchronous, and the server refuses audio that exceeds its limit. */
 const MAX_RECORDING_SEC = MAX_GREETING_SEC - 1;
 
 type PendingAudio = Recording | { file: LocalFile };

@@ -28,7 +28,7 @@ interface ThreadRowProps {
   onOpen: (threadId: string) => void;
 }
 
-/** Unsent text on this device takes the place of the latest item, unless that item is unread. */
+/** Unsent text on this device replaces the latest item, unless that item is unread. */
 function useSnippetLine(thread: Thread, isUnread: boolean, isSelected: boolean): SnippetLine {
   const { t } = useTranslation("inbox");
   const { getMemberLabel, formatAddress } = useThreadLabels();

@@ -56,7 +56,7 @@ function LoadedEditor({
     [flow, templateDraft],
   );
 
-  // Leaves after the editor has unmounted, so that its unsaved changes guard does not ask.
+  // Navigates after the editor has unmounted, so that its unsaved changes guard does not prompt.
   useEffect(() => {
     if (deleteFlow.isSuccess) router.dismissTo("/settings/routing");
   }, [deleteFlow.isSuccess, router]);

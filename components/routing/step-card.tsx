@@ -50,7 +50,7 @@ export function StepCard({ step, summary, errorMessage, onPress }: StepCardProps
   );
 }
 
-/** Stands for a step that is drawn elsewhere in the flow. */
+/** A reference to a step that is drawn elsewhere in the flow. */
 export function StepReference({
   step,
   onPress,

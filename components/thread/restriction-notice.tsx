@@ -13,7 +13,7 @@ interface RestrictionNoticeProps {
   counterparts: Counterpart[];
 }
 
-/** Explains why a thread cannot be texted. It takes the place of the composer's field. */
+/** Explains why a thread cannot be texted. It replaces the composer's field. */
 export function RestrictionNotice({
   restriction,
   counterparts,

@@ -34,7 +34,7 @@ interface ThreadScreenProps {
   itemId?: string;
 }
 
-/** Opens the same counterparts' thread on another business number, and takes the draft along. */
+/** Opens the same counterparts' thread on another business number, and moves the draft to it. */
 function useSwitchNumber(thread: Thread): (numberId: string) => Promise<void> {
   const queryClient = useQueryClient();
   const router = useRouter();

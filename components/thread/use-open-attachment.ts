@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { getMediaPath, openDownload } from "@/lib/media";
 import type { Attachment } from "@/lib/threads/types";
 
-/** Hands an attachment of any type to the system, to be viewed, saved or shared. */
+/** Passes an attachment of any type to the system, to be viewed, saved or shared. */
 export function useOpenAttachment() {
   return useMutation({
     mutationFn: ({ key, filename, mime }: Attachment) =>

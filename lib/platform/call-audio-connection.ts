@@ -23,7 +23,7 @@ function toRtcIceServer({ urls, username, credential }: IceServer): RTCIceServer
     : { urls: [...urls] };
 }
 
-/** Matches the SDP line of the IPv4 UDP candidate that is the last one worth waiting for. */
+/** Matches the SDP line of the IPv4 UDP candidate that is the last one that gathering waits for. */
 function buildSufficientCandidatePattern(iceServers: readonly IceServer[]): RegExp {
   const urls = iceServers.flatMap((server) => server.urls);
   const typeWithoutTurn = urls.length > 0 ? "srflx" : "host";

@@ -4,7 +4,7 @@ const JOIN_RUNNING_FETCH = { cancelRefetch: false };
 
 /**
  * Loads one more page after any running refetch. By default a page request cancels the refetch,
- * and with it the changes that the refetch was about to bring.
+ * and discards the changes that it would have returned.
  */
 export async function loadPage(
   query: UseInfiniteQueryResult<unknown>,

@@ -89,7 +89,7 @@ export function removeListItem<Item extends Identified>(
 
 /**
  * Inserts or replaces `item` at its position in the order of `compare`. An item that sorts after
- * the loaded pages is left out, because a later page will bring it.
+ * the loaded pages is left out, because a later page contains it.
  */
 export function upsertListItem<Item extends Identified>(
   list: PagedList<Item>,

@@ -18,7 +18,7 @@ import type { FlowGraph, Step, StepOfType } from "./types";
 
 const NO_BREAK_SPACE = "\u00A0";
 
-/** What is needed to describe a step in the user's words. */
+/** The data from which a step's description is formatted. */
 export interface DescriptionContext {
   country: string;
   timeZone: string;

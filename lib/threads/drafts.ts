@@ -96,7 +96,7 @@ export function moveDraft(sourceKey: string, targetKey: string): void {
   updateDraft(sourceKey, EMPTY_DRAFT);
 }
 
-/** The draft key of the new conversation screen when it opens with these recipients. */
+/** The draft key of the new thread screen when it opens with these recipients. */
 export function getNewThreadDraftKey(counterpartE164s: string[]): string {
   return `new:${[...counterpartE164s].sort().join(",")}`;
 }

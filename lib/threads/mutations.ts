@@ -21,7 +21,7 @@ function applyChanges({ thread, changes }: ThreadUpdate, userId: string): Thread
   return { ...thread, ...fields, unreadBy: isUnread ? [...otherUserIds, userId] : otherUserIds };
 }
 
-/** Shows the change at once, and takes it back if the server refuses it. */
+/** Updates the cache optimistically, and rolls back if the server refuses the change. */
 export function useUpdateThread() {
   const queryClient = useQueryClient();
   const { id: userId } = useCurrentUser();

@@ -60,7 +60,7 @@ function scheduleUnreadCountsRefetch(queryClient: QueryClient): void {
   }, UNREAD_COUNTS_THROTTLE_MS);
 }
 
-/** Serves HTTP responses and events alike. They arrive in any order, so the higher version wins. */
+/** Applies a response or an event. They arrive in any order, so the higher version is kept. */
 export function upsertThread(queryClient: QueryClient, thread: Thread, userId: string): void {
   const cachedThread = findCachedThread(queryClient, ({ id }) => id === thread.id);
   if (cachedThread && cachedThread.version > thread.version) return;

@@ -27,7 +27,7 @@ function isBeyondNewestPage(timeline: Timeline, item: TimelineItem): boolean {
   return newestPage.results.every((loadedItem) => compareItems(item, loadedItem) < 0);
 }
 
-/** Serves HTTP responses and events alike. They arrive in any order, so the higher version wins. */
+/** Applies a response or an event. They arrive in any order, so the higher version is kept. */
 export function upsertTimelineItem(
   queryClient: QueryClient,
   threadId: string,

@@ -7,7 +7,7 @@ import { useIsForeground, useIsOnline } from "@/lib/query";
 import { useUpdateThread } from "./mutations";
 import type { Thread } from "./types";
 
-/** Marks each new activity of a visible thread as read, once, so that "Mark unread" sticks. */
+/** Marks each new activity of a visible thread as read, once, so that "Mark unread" persists. */
 export function useMarkThreadRead(thread: Thread): void {
   const { id: userId } = useCurrentUser();
   const { mutate: updateThread } = useUpdateThread();

@@ -8,7 +8,7 @@ import { type Account, simulator } from "../e2e/support/fixtures";
 
 const RETRY_DELAY_MS = 250;
 const MAX_ATTEMPT_COUNT = 400;
-/** A refusal is an answer. A lost connection or a 5xx response is not. */
+/** A 4xx response is final. A lost connection or a 5xx response is retried. */
 const CLIENT_ERROR = /returned 4\d\d/;
 
 export interface Line {

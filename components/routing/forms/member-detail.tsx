@@ -6,7 +6,7 @@ import type { Member } from "@/lib/members";
 import type { BusinessNumber } from "@/lib/numbers";
 import { findInaccessibleNumber } from "@/lib/routing/access";
 
-/** Says whether calls to `numbers` can ring `member` now. */
+/** Describes whether calls to `numbers` can ring `member` now. */
 export function MemberDetail({
   member,
   numbers,

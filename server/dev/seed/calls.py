@@ -86,7 +86,7 @@ def _build_random_call(
 ) -> Call:
     # The campaign and emergency numbers have fewer distinct callers than the main one.
     e164 = generator.choice(customers.REGULARS if writer.number.label == "Main" else customers.REGULARS[::3])
-    # Members late in the alphabet answer less, so that the per-member chart has a shape.
+    # Members late in the alphabet answer less, so that the per-member chart's values differ.
     [user] = generator.choices(writer.users, weights=range(len(writer.users) + 1, 1, -1))
     duration_seconds = generator.randint(25, 420)
     [outcome] = generator.choices(["answered", "outbound", "voicemail", "missed"], weights=[70, 15, 9, 6])

@@ -1,4 +1,4 @@
-"""What a party on the telephone network does to the fake gateway.
+"""The actions of a party on the telephone network, against the fake gateway.
 
 Each action first and last executes the pending gateway work itself, so that its result does not
 depend on how quickly `run_telephony` wakes.

@@ -82,7 +82,7 @@ def simulate_flow(
     at: datetime | None = None,
     digits: str = "",
 ) -> FlowTest:
-    """Route an imaginary call through unsaved `steps`, with the members' current availability."""
+    """Route a simulated call through unsaved `steps`, with the members' current availability."""
     flow = Flow(name=None, steps=parse_steps(steps, workspace.country, get_flow_scope(workspace.id, [])))
     members = filter_number_audience(number) if number else filter_members(workspace.id)
     conditions = Conditions(

@@ -1,4 +1,4 @@
-"""What members do to a thread: assign it, transfer it, mark it done or read."""
+"""Member actions on a thread: assignment, transfer, and the done and read states."""
 
 from typing import TypedDict
 from uuid import UUID
@@ -50,7 +50,7 @@ def update_thread(user: User, thread_id: UUID, update: ThreadUpdate) -> ThreadDe
 
 @transaction.atomic
 def transfer_thread(user: User, thread_id: UUID, to_user_id: UUID, kind: str = TransferKind.COLD) -> Transfer:
-    """Make another member the assignee, and put the thread in front of them: open and unread."""
+    """Make another member the assignee, and mark the thread open and unread for them."""
     change = ThreadChange(lock_visible_thread(user, thread_id))
     require_active_number(change.thread.number)
     if to_user_id == user.id:

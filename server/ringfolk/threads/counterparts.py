@@ -1,4 +1,4 @@
-"""Who is on the other side of a thread, and whether they can be sent a message."""
+"""A thread's counterparts, and whether each can receive a message."""
 
 import hashlib
 import re

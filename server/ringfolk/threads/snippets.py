@@ -9,7 +9,7 @@ MAX_SNIPPET_LENGTH = 160
 
 @dataclass(frozen=True)
 class Snippet:
-    """What the Inbox shows about a thread's latest item. The app turns these facts into words."""
+    """What the Inbox shows about a thread's latest item. The app formats these fields as text."""
 
     type: ItemType
     item_id: UUID

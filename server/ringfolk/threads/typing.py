@@ -8,7 +8,7 @@ from ringfolk.threads.selectors import get_visible_thread
 
 
 def publish_typing(user: User, thread_id: UUID) -> None:
-    """Tell the user's teammates. Nothing is stored: a client expires the indicator by itself."""
+    """Publish to the user's teammates. Nothing is stored: a client expires the indicator by itself."""
     thread = get_visible_thread(user, thread_id)
     teammate_ids = [user_id for user_id in get_number_audience_ids(thread.number) if user_id != user.id]
     publish_event(TYPING_CHANGED, {"thread_id": thread.id, "user_id": user.id}, teammate_ids)

@@ -20,7 +20,7 @@ THIRD_CUSTOMER_E164 = "+12125550144"
 
 
 class Clock:
-    """A clock that moves only when told to."""
+    """A clock that only the test advances."""
 
     def __init__(self, time_machine):
         self._time_machine = time_machine

@@ -18,7 +18,7 @@ def call(line, member_client):
 
 @pytest.fixture
 def enter_state(call, teammate, member_client, teammate_client, disconnect_devices):
-    """Return a function that starts a transfer and brings it to the named state."""
+    """Return a function that starts a transfer and advances it to the named state."""
 
     def start_transfer(name):
         kind, target_type, state = name.split("-")

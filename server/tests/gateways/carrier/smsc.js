@@ -76,7 +76,7 @@ function handleSession(newSession) {
 }
 
 const COMMANDS = {
-  /** Starts afresh and returns the port. `tlsOptions` has `key` and `cert`, or neither. */
+  /** Resets its state and returns the port. `tlsOptions` has `key` and `cert`, or neither. */
   startServer(tlsOptions) {
     dropConnection();
     server?.close();
