@@ -3,7 +3,7 @@ import type { ColorName } from "@/constants/colors";
 /** The placeholder for a missing value, such as the average wait without answered calls. */
 export const MISSING_VALUE = "–";
 
-export interface Series {
+interface Series {
   name: string;
   color: ColorName;
   /** Shown in the legend. */

@@ -7,7 +7,7 @@ import { useWorkspace } from "@/lib/auth";
 import { useStartCall } from "@/lib/calls/use-start-call";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
 
-export type ContactAction = "call" | "text";
+type ContactAction = "call" | "text";
 
 interface ContactActions {
   /** Calls or texts the number. With several numbers, it opens the sheet for the user to pick one. */

@@ -20,7 +20,7 @@ const VARIANT_CLASS_NAMES = {
     "min-h-12 justify-between rounded-field border border-input-border bg-surface pl-3.5 pr-2.5",
 };
 
-export type SelectOption<Value extends string> = { value: Value; label: string; detail?: string };
+type SelectOption<Value extends string> = { value: Value; label: string; detail?: string };
 
 type SelectProps<Value extends string> = {
   /** The accessible name; the field variant also displays it. */

@@ -23,7 +23,7 @@ export interface CallNotice {
   tone: "success" | "danger";
 }
 
-export type CallDialog = { type: "microphone" } | { type: "emergency"; digits: string };
+type CallDialog = { type: "microphone" } | { type: "emergency"; digits: string };
 
 interface CallStoreState {
   calls: DeviceCall[];

@@ -9,7 +9,7 @@ export interface AddressBookEntry {
   phoneNumbers: string[];
 }
 
-export interface AddressBookPage {
+interface AddressBookPage {
   entries: AddressBookEntry[];
   hasNextPage: boolean;
 }

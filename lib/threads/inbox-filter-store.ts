@@ -3,7 +3,7 @@ import { create } from "zustand";
 import type { ThreadFilter } from "./types";
 
 export const INBOX_TABS = ["messages", "calls", "voicemail"] as const;
-export type InboxTab = (typeof INBOX_TABS)[number];
+type InboxTab = (typeof INBOX_TABS)[number];
 
 interface InboxFilterState {
   tab: InboxTab;

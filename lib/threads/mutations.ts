@@ -8,7 +8,7 @@ import { upsertThread } from "./thread-cache";
 import { removeTimelineItem, upsertTimelineItem } from "./timeline-cache";
 import type { Message, Note, Thread, ThreadAddress } from "./types";
 
-export type ThreadChanges = Partial<Pick<Thread, "state" | "assigneeId">> & { isUnread?: boolean };
+type ThreadChanges = Partial<Pick<Thread, "state" | "assigneeId">> & { isUnread?: boolean };
 
 interface ThreadUpdate {
   thread: Thread;
