@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Avatar } from "@/components/ui/avatar";
 import type { Analytics } from "@/lib/analytics";
-import { getFirstName } from "@/lib/format/name";
 import { formatCount } from "@/lib/format/number";
+import { getShortName } from "@/lib/members/short-name";
 
 import { ChartCard } from "./chart-card";
 import { DataTable } from "./data-table";
@@ -12,11 +12,9 @@ import { DataTable } from "./data-table";
 export function MembersCard({ members }: { members: Analytics["members"] }): ReactElement {
   const { t } = useTranslation("analytics");
 
-  function getMemberLabel({ name, isRemoved }: Analytics["members"][number]): string {
-    const isFirstNameUnique =
-      members.filter((other) => getFirstName(other.name) === getFirstName(name)).length === 1;
-    const label = isFirstNameUnique ? getFirstName(name) : name;
-    return isRemoved ? t("removedMember", { name: label }) : label;
+  function getMemberLabel(member: Analytics["members"][number]): string {
+    const name = getShortName(member, members);
+    return member.isRemoved ? t("removedMember", { name }) : name;
   }
 
   return (

@@ -17,9 +17,8 @@ import type { Call } from "@/lib/calls/types";
 import { useCallOutcome } from "@/lib/calls/use-call-outcome";
 import { joinClassNames } from "@/lib/class-names";
 import { formatDuration, formatShortDuration } from "@/lib/format/duration";
-import { getFirstName } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
-import { useMemberName } from "@/lib/members";
+import { useMemberShortName } from "@/lib/members";
 
 /** Below this width, a phone number does not fit between the avatar and the buttons. */
 const MIN_WIDTH_FOR_AVATAR = 360;
@@ -84,11 +83,11 @@ function CounterpartRow({ call }: { call: Call }): ReactElement {
 
 export function CallFactsCard({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation("calls");
-  const getMemberName = useMemberName();
+  const getMemberShortName = useMemberShortName();
   const outcome = useCallOutcome(call);
   const { direction, answeredAt, startedAt, campaignTag } = call;
   const isInbound = direction === "in";
-  const memberName = getMemberName(isInbound ? call.answeredByUserId : call.placedByUserId);
+  const memberName = getMemberShortName(isInbound ? call.answeredByUserId : call.placedByUserId);
   const duration = isLiveCall(call) ? t("outcomes.inProgress") : formatDuration(call.durationSec);
 
   return (
@@ -109,10 +108,7 @@ export function CallFactsCard({ call }: { call: Call }): ReactElement {
           <Fact label={t("detail.result")} value={outcome} />
         )}
         {memberName ? (
-          <Fact
-            label={t(isInbound ? "detail.answeredBy" : "detail.calledBy")}
-            value={getFirstName(memberName)}
-          />
+          <Fact label={t(isInbound ? "detail.answeredBy" : "detail.calledBy")} value={memberName} />
         ) : null}
         <Fact label={t("detail.number")} value={call.numberLabel} />
         {campaignTag ? (

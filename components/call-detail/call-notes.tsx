@@ -16,13 +16,12 @@ import { getErrorMessage, type Schemas } from "@/lib/api";
 import { useAddCallNote, useCallNotes } from "@/lib/calls/queries";
 import type { Call } from "@/lib/calls/types";
 import { formatListTimestamp } from "@/lib/format/date";
-import { getFirstName } from "@/lib/format/name";
 import { joinDetails } from "@/lib/format/text-direction";
-import { useMemberName } from "@/lib/members";
+import { useMemberShortName } from "@/lib/members";
 import { useNumber } from "@/lib/numbers";
 
 function CallNote({ note }: { note: Schemas["Note"] }): ReactElement {
-  const authorName = getFirstName(useMemberName()(note.authorId));
+  const authorName = useMemberShortName()(note.authorId);
   const byline = joinDetails([authorName, formatListTimestamp(note.createdAt)]);
   return <NoteCard body={note.body} byline={byline} />;
 }

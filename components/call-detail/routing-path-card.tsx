@@ -11,9 +11,9 @@ import type { Tone } from "@/components/ui/tones";
 import { useWorkspace } from "@/lib/auth";
 import type { Call, RoutingLogEntry } from "@/lib/calls/types";
 import { formatDuration } from "@/lib/format/duration";
-import { formatList, getFirstName } from "@/lib/format/name";
+import { formatList } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
-import { useMemberName } from "@/lib/members";
+import { useMemberShortName } from "@/lib/members";
 
 const ENTRY_STYLES: Record<RoutingLogEntry["type"], { icon: IconName; tone: Tone }> = {
   open: { icon: "clock", tone: "success" },
@@ -40,12 +40,12 @@ const ENTRY_STYLES: Record<RoutingLogEntry["type"], { icon: IconName; tone: Tone
 export function RoutingPathCard({ call }: { call: Call }): ReactElement | null {
   const { t } = useTranslation("calls");
   const { country } = useWorkspace();
-  const getMemberName = useMemberName();
+  const getMemberShortName = useMemberShortName();
   const { routingLog, startedAt } = call;
   if (routingLog.length === 0) return null;
 
   function describeEntry({ type, userIds, e164, digit, name }: RoutingLogEntry): string {
-    const memberNames = userIds.map((userId) => getFirstName(getMemberName(userId)));
+    const memberNames = userIds.map(getMemberShortName);
     const names = e164 ? formatPhoneNumber(e164, country) : formatList(memberNames);
     if (type === "rang" && name) return t("path.rangGroup", { group: name, names });
     if (type === "menuInvalid" && !digit) return t("path.menuTimeout");

@@ -17,9 +17,9 @@ import { answerCall } from "@/lib/calls/call-joining";
 import { selectCurrentCall, useCallStore } from "@/lib/calls/call-store";
 import { describeCounterpart } from "@/lib/calls/call-summary";
 import type { Call } from "@/lib/calls/types";
-import { formatList, getFirstName, getInitials } from "@/lib/format/name";
+import { formatList, getInitials } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
-import { useMemberName } from "@/lib/members";
+import { useMemberShortName } from "@/lib/members";
 
 import { CallStage, MAX_HERO_NAME_LENGTH, useIsCompactStage } from "./call-stage";
 import { RoundButton } from "./round-button";
@@ -70,15 +70,15 @@ function RingingAvatar({ name, size }: { name: string | null; size: number }): R
 function useRingContext(call: Call): string | null {
   const { t } = useTranslation("calls");
   const { id: userId } = useCurrentUser();
-  const getMemberName = useMemberName();
+  const getMemberShortName = useMemberShortName();
 
   if (call.transfer) {
-    const name = getFirstName(getMemberName(call.transfer.fromUserId));
+    const name = getMemberShortName(call.transfer.fromUserId);
     return name && t(`incoming.${call.transfer.kind}Transfer`, { name });
   }
   const names = call.ringingUserIds
     .filter((ringingUserId) => ringingUserId !== userId)
-    .map((ringingUserId) => getFirstName(getMemberName(ringingUserId)))
+    .map(getMemberShortName)
     .filter(Boolean);
   return names.length > 0 ? t("incoming.alsoRinging", { names: formatList(names) }) : null;
 }

@@ -9,9 +9,8 @@ import { Text } from "@/components/ui/text";
 import { useCurrentUser, useWorkspace } from "@/lib/auth";
 import { cancelTransfer, completeTransfer, declineTransfer } from "@/lib/calls/call-controls";
 import type { LiveTransfer } from "@/lib/calls/types";
-import { getFirstName } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
-import { useMemberName } from "@/lib/members";
+import { useMemberName, useMemberShortName } from "@/lib/members";
 
 type TransferAction = (callId: string) => Promise<void>;
 
@@ -23,13 +22,14 @@ export function TransferPanel({ callId, transfer, callerName }: TransferPanelPro
   const { id: userId } = useCurrentUser();
   const { country } = useWorkspace();
   const getMemberName = useMemberName();
+  const getMemberShortName = useMemberShortName();
   const [pendingAction, setPendingAction] = useState<TransferAction | null>(null);
 
   const isInitiator = transfer.fromUserId === userId;
   const isConsulting = transfer.state === "consulting";
   const peerId = isInitiator ? transfer.toUserId : transfer.fromUserId;
   const peerName = getMemberName(peerId);
-  const peerLabel = getFirstName(peerName) || formatPhoneNumber(transfer.toE164 ?? "", country);
+  const peerLabel = getMemberShortName(peerId) || formatPhoneNumber(transfer.toE164 ?? "", country);
 
   function buildActionProps(action: TransferAction) {
     return {

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import type { Tone } from "@/components/ui/tones";
 import type { Schemas } from "@/lib/api";
 import { formatShortDuration } from "@/lib/format/duration";
-import { formatList, getFirstName } from "@/lib/format/name";
+import { formatList } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
 import type { DescriptionContext } from "@/lib/routing/descriptions";
 import { useDescriptionContext } from "@/lib/routing/use-description-context";
@@ -21,9 +21,9 @@ type PathRow = { icon: IconName; tone: Tone; title: string; detail?: string };
 /** Null for entries that the following row implies, such as "no answer". */
 function describeEntry(
   entry: PathEntry,
-  { country, getMemberName }: DescriptionContext,
+  { country, getMemberShortName }: DescriptionContext,
 ): PathRow | null {
-  const names = formatList(entry.userIds.map((userId) => getFirstName(getMemberName(userId))));
+  const names = formatList(entry.userIds.map(getMemberShortName));
   switch (entry.type) {
     case "open":
     case "closed":

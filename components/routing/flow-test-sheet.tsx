@@ -17,6 +17,7 @@ import { serializeSteps } from "@/lib/routing/draft";
 import { useFlowTest } from "@/lib/routing/queries";
 import { getStepErrors } from "@/lib/routing/step-errors";
 import type { FlowDraft } from "@/lib/routing/types";
+import { useMemberName } from "@/lib/members";
 import { useDescriptionContext } from "@/lib/routing/use-description-context";
 
 import { CallPath } from "./call-path";
@@ -31,7 +32,8 @@ export function FlowTestSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation(["routing", "common"]);
-  const { timeZone, getMemberName } = useDescriptionContext();
+  const { timeZone } = useDescriptionContext();
+  const getMemberName = useMemberName();
   const [{ date, time }, setDateTime] = useState(() => getZonedDateTime(timeZone));
   const [digits, setDigits] = useState("");
   const steps = serializeSteps(draft.graph);

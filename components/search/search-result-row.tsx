@@ -10,9 +10,8 @@ import { Text } from "@/components/ui/text";
 import { joinClassNames } from "@/lib/class-names";
 import { formatListTimestamp } from "@/lib/format/date";
 import { formatDuration } from "@/lib/format/duration";
-import { getFirstName } from "@/lib/format/name";
 import { joinDetails } from "@/lib/format/text-direction";
-import { useMemberName } from "@/lib/members";
+import { useMemberShortName } from "@/lib/members";
 import { useNumber } from "@/lib/numbers";
 import type { SearchResult } from "@/lib/search";
 import { useOpenThread } from "@/lib/threads";
@@ -33,7 +32,7 @@ const ICONS_BY_TYPE: Record<SearchResult["type"], IconName> = {
 /** "Sent by Priya · Main" or "Voicemail · 0:27 · Main" */
 function ResultSource({ result }: { result: SearchResult }): ReactElement {
   const { t } = useTranslation("search");
-  const memberName = getFirstName(useMemberName()(result.userId));
+  const memberName = useMemberShortName()(result.userId);
   const number = useNumber(result.numberId);
 
   function describeType(): string {

@@ -8,6 +8,7 @@ import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SettingsGroup } from "@/components/ui/settings-group";
 import { SettingsRow } from "@/components/ui/settings-row";
+import { SettingsGroupSkeleton } from "@/components/ui/skeleton";
 import { showErrorToast, showToast } from "@/components/ui/toast";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useWorkspace } from "@/lib/auth";
@@ -61,6 +62,7 @@ export function BlockedNumbersScreen(): ReactNode {
     >
       <QueryState
         query={query}
+        skeleton={<SettingsGroupSkeleton />}
         isEmpty={(blocks) => blocks.length === 0}
         empty={<EmptyState icon="block" title={t("emptyTitle")} message={t("emptyMessage")} />}
       >

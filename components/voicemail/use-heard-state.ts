@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { showErrorToast } from "@/components/ui/toast";
 import { useCurrentUser } from "@/lib/auth";
 import type { Call, Voicemail } from "@/lib/calls/types";
-import { formatList, getFirstName } from "@/lib/format/name";
-import { useMemberName } from "@/lib/members";
+import { formatList } from "@/lib/format/name";
+import { useMemberShortName } from "@/lib/members";
 import { subscribeToPlaybackFinish } from "@/lib/playback/playback-store";
 import { useSetVoicemailHeard } from "@/lib/voicemail/queries";
 
@@ -29,9 +29,9 @@ export function useHeardState({ id: callId, voicemail }: Call): HeardState {
 /** "Heard by Dana and Alex", or null if nobody has heard it. */
 export function useHeardByText({ heardBy }: Voicemail): string | null {
   const { t } = useTranslation("voicemail");
-  const getMemberName = useMemberName();
+  const getMemberShortName = useMemberShortName();
   if (heardBy.length === 0) return null;
-  return t("heardBy", { names: formatList(heardBy.map((id) => getFirstName(getMemberName(id)))) });
+  return t("heardBy", { names: formatList(heardBy.map(getMemberShortName)) });
 }
 
 /** Marks the call's voicemail as heard when it has played to its end. */

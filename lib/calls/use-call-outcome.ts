@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useCurrentUser } from "@/lib/auth";
-import { getFirstName } from "@/lib/format/name";
-import { useMemberName } from "@/lib/members";
+import { useMemberShortName } from "@/lib/members";
 
 import { isLiveCall } from "./call-summary";
 import type { Call } from "./types";
@@ -11,12 +10,12 @@ import type { Call } from "./types";
 export function useCallOutcome(call: Call): string {
   const { t } = useTranslation("calls");
   const { id: userId } = useCurrentUser();
-  const getMemberName = useMemberName();
+  const getMemberShortName = useMemberShortName();
 
   if (call.answeredAt) {
     const isOutbound = call.direction === "out";
     const memberId = isOutbound ? call.placedByUserId : call.answeredByUserId;
-    const name = getFirstName(getMemberName(memberId));
+    const name = getMemberShortName(memberId);
     if (memberId === userId)
       return t(isOutbound ? "outcomes.calledByYou" : "outcomes.answeredByYou");
     if (!name) return t("outcomes.answered");

@@ -1,1 +1,1 @@
-export { type Member, useMemberName, useMembers } from "./queries";
+export { type Member, useMemberName, useMembers, useMemberShortName } from "./queries";

@@ -6,6 +6,8 @@ import { fetchJson, type Page, type Schemas } from "@/lib/api";
 import { updateQueries } from "@/lib/query";
 import { upsertById } from "@/lib/query/upsert-by-id";
 
+import { getShortName } from "./short-name";
+
 export type Member = Schemas["Member"];
 
 const memberKeys = {
@@ -32,17 +34,33 @@ export function useMembers(): UseQueryResult<Member[]> {
   });
 }
 
-/** Returns a lookup that also names removed members. It gives "" until the list has loaded. */
-export function useMemberName(): (userId: string | null) => string {
+type NameLookup = (userId: string | null) => string;
+
+function useNameLookup(getName: (member: Member, members: Member[]) => string): NameLookup {
   const { t } = useTranslation();
   const { data: members } = useQuery({ queryKey: memberKeys.list(), queryFn: fetchMembers });
   return useCallback(
     (userId) => {
       if (!members || !userId) return "";
-      return members.find((member) => member.id === userId)?.name ?? t("formerMember");
+      const member = members.find(({ id }) => id === userId);
+      return member ? getName(member, members) : t("formerMember");
     },
-    [members, t],
+    [getName, members, t],
   );
+}
+
+function getFullName({ name }: Member): string {
+  return name;
+}
+
+/** Returns a lookup that also names removed members. It gives "" until the list has loaded. */
+export function useMemberName(): NameLookup {
+  return useNameLookup(getFullName);
+}
+
+/** Like `useMemberName`, with the names of `getShortName`. */
+export function useMemberShortName(): NameLookup {
+  return useNameLookup(getShortName);
 }
 
 /** The routing flows that removing the member would change. */

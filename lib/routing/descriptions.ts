@@ -1,7 +1,7 @@
 import { t } from "i18next";
 
 import { formatDuration, formatShortDuration } from "@/lib/format/duration";
-import { formatList, getFirstName } from "@/lib/format/name";
+import { formatList } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
 import {
   findEffectiveGreeting,
@@ -23,7 +23,7 @@ export interface DescriptionContext {
   country: string;
   timeZone: string;
   greetings: Greeting[];
-  getMemberName: (userId: string | null) => string;
+  getMemberShortName: (userId: string | null) => string;
 }
 
 function formatTimeout(timeoutSec: number): string {
@@ -60,9 +60,7 @@ function describeTraversal(
   context: DescriptionContext,
 ): string {
   const names = config.targets.map(({ userId, e164 }) =>
-    userId
-      ? getFirstName(context.getMemberName(userId))
-      : formatPhoneNumber(e164 ?? "", context.country),
+    userId ? context.getMemberShortName(userId) : formatPhoneNumber(e164 ?? "", context.country),
   );
   const [timeoutSec, ...otherTimeouts] = new Set(config.targets.map((target) => target.timeoutSec));
   if (timeoutSec === undefined) return t("routing:summary.noTargets");
@@ -86,9 +84,7 @@ export function summarizeStep(graph: FlowGraph, step: Step, context: Description
     case "traversal":
       return describeTraversal(step, context);
     case "ringGroup": {
-      const names = step.config.userIds.map((userId) =>
-        getFirstName(context.getMemberName(userId)),
-      );
+      const names = step.config.userIds.map((userId) => context.getMemberShortName(userId));
       if (names.length === 0) return t("routing:summary.noTargets");
       return `${names.join(", ")} · ${formatTimeout(step.config.timeoutSec)}`;
     }

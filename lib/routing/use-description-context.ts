@@ -1,11 +1,11 @@
 import { useWorkspace } from "@/lib/auth";
 import { useGreetings } from "@/lib/greetings";
-import { useMemberName } from "@/lib/members";
+import { useMemberShortName } from "@/lib/members";
 
 import type { DescriptionContext } from "./descriptions";
 
 export function useDescriptionContext(): DescriptionContext {
   const { country, timezone } = useWorkspace();
   const { data: greetings = [] } = useGreetings();
-  return { country, timeZone: timezone, greetings, getMemberName: useMemberName() };
+  return { country, timeZone: timezone, greetings, getMemberShortName: useMemberShortName() };
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { useCurrentUser, useWorkspace } from "@/lib/auth";
-import { getFirstName } from "@/lib/format/name";
 import { formatPhoneNumber } from "@/lib/format/phone-number";
 import { isolateRtlText } from "@/lib/format/text-direction";
-import { useMemberName } from "@/lib/members";
+import { useMemberShortName } from "@/lib/members";
 
 import type { NamedAddress } from "./types";
 
@@ -13,7 +12,7 @@ interface ThreadLabels {
   /** The contact's name, else the formatted number. */
   getCounterpartName: (counterpart: NamedAddress) => string;
   getThreadTitle: (counterparts: NamedAddress[]) => string;
-  /** "You", or a teammate's first name. */
+  /** "You", or a teammate's short name. */
   getMemberLabel: (userId: string | null) => string;
 }
 
@@ -21,7 +20,7 @@ export function useThreadLabels(): ThreadLabels {
   const { t } = useTranslation("thread");
   const user = useCurrentUser();
   const { country } = useWorkspace();
-  const getMemberName = useMemberName();
+  const getMemberShortName = useMemberShortName();
 
   const formatAddress = (address: string): string => formatPhoneNumber(address, country);
   const getCounterpartName = ({ name, address }: NamedAddress): string =>
@@ -29,7 +28,7 @@ export function useThreadLabels(): ThreadLabels {
 
   function getMemberLabel(userId: string | null): string {
     if (userId === null) return t("deletedMember");
-    return userId === user.id ? t("you") : isolateRtlText(getFirstName(getMemberName(userId)));
+    return userId === user.id ? t("you") : isolateRtlText(getMemberShortName(userId));
   }
 
   return {

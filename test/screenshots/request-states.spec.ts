@@ -14,6 +14,7 @@ for (const [name, path, apiPath] of [
   ["contact-sync", "/settings/contact-sync", "/sync-keys"],
   ["search", "/search?q=invoice", "/search"],
   ["notification-settings", "/settings/notifications", "/notification-settings"],
+  ["blocked-numbers", "/settings/blocked", "/blocks"],
   ["numbers", "/settings/numbers", "/numbers"],
   ["team", "/settings/team", "/members"],
   ["routing-list", "/settings/routing", "/flows"],
