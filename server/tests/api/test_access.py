@@ -86,12 +86,11 @@ def test_no_response_holds_data_of_invisible_number(clients, scenario, caller):
 
     responses = call_every_operation(clients[caller], scenario)
 
+    bodies = {
+        name: response.getvalue() for name, response in responses.items() if response.status_code == 200
+    }
     leaking_operations = [
-        name
-        for name, response in responses.items()
-        if response.status_code == 200
-        and not response.streaming
-        and any(value.encode() in response.content for value in private_values)
+        name for name, body in bodies.items() if any(value.encode() in body for value in private_values)
     ]
     assert leaking_operations == []
 
