@@ -39,7 +39,7 @@ SAMPLE_SEARCH_ROW_COUNT = 100
 # Above this count, scanning the whole workspace is faster than comparing arrays of numbers.
 MAX_FILTERED_RECORD_COUNT = 200
 # PostgreSQL builds one hash table from each JSON array, so the scan is linear. Without IS TRUE, it
-# would make the inner IN a join, which parses its array again for each contact.
+# would make the inner IN a nested loop, which reads the whole array for each contact.
 SCAN_CONDITION_SQL = """
     external_id IN (SELECT json_array_elements_text(%s::json))
     OR EXISTS (
