@@ -39,7 +39,7 @@ export function ColumnChartCard({
       onPress={() => setIsTableShown(!isTableShown)}
       className="min-h-6 justify-center"
     >
-      <Text variant="secondary" weight="semibold" color="primary-text">
+      <Text variant="secondary" maxFontSizeMultiplier={1.4} weight="semibold" color="primary-text">
         {toggleLabel}
       </Text>
     </Pressable>

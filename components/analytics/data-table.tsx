@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/text";
 
 const VALUE_CLASS_NAME = "w-[17%] max-w-28 text-right";
 /** An upper estimate, which keeps each heading on one line at a width of 320. */
-const HEADING_CHARACTER_WIDTH = 7.8;
+const HEADING_CHARACTER_WIDTH = 7.5;
 
 type DataTableProps = {
   label: string;

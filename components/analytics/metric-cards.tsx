@@ -26,14 +26,14 @@ function MetricCard({
       aria-label={`${label}: ${value}, ${detail}`}
       className="flex-1 gap-0.5 px-3.5 py-3"
     >
-      <Text variant="caption" color="muted">
+      <Text variant="caption" maxFontSizeMultiplier={1.3} color="muted">
         {label}
       </Text>
 
-      <Text variant="title" isTabular maxFontSizeMultiplier={1.5}>
+      <Text variant="title" maxFontSizeMultiplier={1.5}>
         {value}
       </Text>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" maxFontSizeMultiplier={1.3} color="muted">
         {detail}
       </Text>
     </Card>

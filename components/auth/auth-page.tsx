@@ -47,7 +47,7 @@ export function AuthPage({
               <Text role="heading" aria-level={1} variant="hero" className="mt-4 text-center">
                 {title}
               </Text>
-              <Text color="muted" className="mt-1.5 max-w-full text-center">
+              <Text color="muted" className="mt-1.5 max-w-full text-center web:text-balance">
                 {intro}
               </Text>
             </View>

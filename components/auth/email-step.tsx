@@ -95,7 +95,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
         error={requestCode.error && getErrorMessage(requestCode.error)}
       />
       <Button label={t("email.submit")} isLoading={requestCode.isPending} onPress={submitEmail} />
-      <Text variant="secondary" color="muted" className="text-center">
+      <Text variant="secondary" color="muted" className="text-center web:text-balance">
         {t("email.hint")}
       </Text>
     </AuthPage>

@@ -31,13 +31,19 @@ function Fact({ label, value, children }: FactProps): ReactElement {
   const widthClassName = width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS ? "w-1/2" : "w-1/3";
   return (
     <View accessible role="group" className={joinClassNames("gap-0.5 pr-2", widthClassName)}>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" maxFontSizeMultiplier={1.3} color="muted">
         {label}
       </Text>
       <View className="min-h-5 flex-row items-center gap-1">
         {children}
         {value ? (
-          <Text variant="secondary" weight="semibold" numberOfLines={2} className="shrink">
+          <Text
+            variant="secondary"
+            maxFontSizeMultiplier={1.3}
+            weight="semibold"
+            numberOfLines={2}
+            className="shrink"
+          >
             {value}
           </Text>
         ) : null}
@@ -61,11 +67,17 @@ function CounterpartRow({ call }: { call: Call }): ReactElement {
         </View>
       )}
       <View className="flex-1">
-        <Text variant="heading" numberOfLines={2} className="text-left">
+        <Text variant="heading" maxFontSizeMultiplier={1.3} numberOfLines={2} className="text-left">
           {title}
         </Text>
         {name && call.counterpart.e164 ? (
-          <Text selectable variant="secondary" color="muted" numberOfLines={1}>
+          <Text
+            selectable
+            variant="secondary"
+            maxFontSizeMultiplier={1.3}
+            color="muted"
+            numberOfLines={1}
+          >
             {formatPhoneNumber(call.counterpart.e164, country)}
           </Text>
         ) : null}

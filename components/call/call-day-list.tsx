@@ -38,7 +38,7 @@ export function CallDayList({ params, Row, empty }: CallDayListProps): ReactElem
 
   return (
     <View className="flex-1 border-t border-border bg-surface">
-      <QueryState query={query} isEmpty={(calls) => calls.length === 0} empty={empty}>
+      <QueryState query={query} isScrollable isEmpty={(calls) => calls.length === 0} empty={empty}>
         {() => (
           <PagedVirtualList
             query={query}

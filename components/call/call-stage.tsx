@@ -60,7 +60,7 @@ export function CallStage({ className, header, footer, children }: CallStageProp
         )}
       >
         {header}
-        <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-5">
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerClassName="grow px-5">
           {children}
         </ScrollView>
         <View className={joinClassNames("px-5", isCompact ? "pb-3 pt-2" : "pb-10 pt-4")}>

@@ -162,7 +162,12 @@ export function InboundCallScreen({ call }: { call: Call }): ReactElement {
         </Text>
         <View className="mt-3 min-h-10 max-w-full flex-row items-center gap-2 rounded-sheet bg-foreground/10 px-4 py-2">
           <Icon name="call-inbound" size={16} color="success-text" />
-          <Text variant="secondary" weight="semibold" className="shrink">
+          <Text
+            variant="secondary"
+            weight="semibold"
+            maxFontSizeMultiplier={1.4}
+            className="shrink"
+          >
             {[businessNumber, call.routingPath].filter(Boolean).join("  ·  ")}
           </Text>
         </View>

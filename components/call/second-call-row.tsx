@@ -22,7 +22,7 @@ export function SecondCallRow({ deviceCall, canSwap }: SecondCallRowProps): Reac
   const { title, name, colorKey } = describeCounterpart(deviceCall.call, country);
 
   return (
-    <Card className="flex-row items-center gap-3 px-3 py-2">
+    <Card className="flex-row items-center gap-2.5 px-3 py-2">
       <Avatar name={name} colorKey={colorKey} size={36} />
       <View className="flex-1">
         <Text variant="rowTitle" numberOfLines={1}>

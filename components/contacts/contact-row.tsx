@@ -48,10 +48,10 @@ export const ContactRow = memo(function ContactRow({
         >
           <Avatar name={contact.name} colorKey={contact.id} size={44} />
           <View className="flex-1 items-start gap-0.5">
-            <Text variant="rowTitle" numberOfLines={1}>
+            <Text variant="rowTitle" maxFontSizeMultiplier={1.5} numberOfLines={1}>
               {contact.name}
             </Text>
-            <Text variant="secondary" color="muted" numberOfLines={1}>
+            <Text variant="secondary" maxFontSizeMultiplier={1.5} color="muted" numberOfLines={1}>
               {describeContact(contact, country)}
             </Text>
           </View>

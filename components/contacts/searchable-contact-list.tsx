@@ -5,11 +5,13 @@ import { View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryState } from "@/components/ui/query-state";
 import { SearchField } from "@/components/ui/search-field";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { type Contact, useContacts } from "@/lib/contacts";
 import { MAX_TEXT_LENGTH } from "@/lib/contacts/contact-form";
 
 import { ContactList } from "./contact-list";
+import { ListFrame } from "./list-frame";
 
 interface SearchableContactListProps {
   /** Shown when the workspace has no contacts. */
@@ -42,6 +44,12 @@ export function SearchableContactList({ empty, onPick }: SearchableContactListPr
       </View>
       <QueryState
         query={query}
+        skeleton={
+          <ListFrame>
+            <SkeletonRows avatarSize={44} />
+          </ListFrame>
+        }
+        isScrollable
         isEmpty={(contacts) => contacts.length === 0}
         empty={searchText ? noMatch : empty}
       >

@@ -28,7 +28,14 @@ function RowTag({ icon, label }: { icon: IconName; label: string }): ReactElemen
   return (
     <View className="shrink flex-row items-center gap-1">
       <Icon name={icon} size={13} color="muted" />
-      <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+      <Text
+        variant="caption"
+        color="muted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        className="shrink"
+      >
+        {" "}
         {label}
       </Text>
     </View>
@@ -99,6 +106,7 @@ export function InboxRow({
             {snippet.icon && <Icon name={snippet.icon} size={16} color={snippetColor} />}
             <Text
               variant="secondary"
+              maxFontSizeMultiplier={1.5}
               color={snippetColor}
               weight={isUnread ? "medium" : "regular"}
               numberOfLines={1}

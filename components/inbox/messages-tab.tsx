@@ -62,12 +62,9 @@ export function MessagesTab({ numberId, selectedThreadId }: MessagesTabProps): R
       <View className="flex-1 border-t border-border bg-surface">
         <QueryState
           query={hasNoOpenThreads && doneQuery.isPending ? doneQuery : query}
+          isScrollable
           isEmpty={() => isEmpty}
-          empty={
-            <ScrollView contentContainerClassName="grow">
-              <EmptyFilterState filter={filter} />
-            </ScrollView>
-          }
+          empty={<EmptyFilterState filter={filter} />}
         >
           {() => (
             <ThreadList

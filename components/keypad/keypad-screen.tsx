@@ -127,7 +127,7 @@ export function KeypadScreen(): ReactElement {
             <FromNumberPicker />
           </View>
           <View className="w-full grow items-center justify-center py-1">
-            <View className="min-h-10 justify-center">
+            <View className="min-h-10 max-w-full justify-center">
               <Text
                 aria-live="polite"
                 variant={displayedNumber.length > MAX_LARGE_TEXT_LENGTH ? "title" : "hero"}

@@ -13,7 +13,7 @@ import { formatDuration } from "@/lib/format/duration";
 import { joinDetails } from "@/lib/format/text-direction";
 import { useMemberShortName } from "@/lib/members";
 import { useNumber } from "@/lib/numbers";
-import type { SearchResult } from "@/lib/search";
+import type { SearchResult, TextSegment } from "@/lib/search";
 import { useOpenThread } from "@/lib/threads";
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
 
@@ -61,6 +61,11 @@ function ResultSource({ result }: { result: SearchResult }): ReactElement {
   );
 }
 
+/** The server formats a contact's numbers with spaces at which a line could break. */
+function joinDigitGroups(segment: TextSegment): TextSegment {
+  return { ...segment, text: segment.text.replace(/([\d)]) (?=\d)/g, "$1\u00A0") };
+}
+
 export function SearchResultRow({ result }: { result: SearchResult }): ReactElement {
   const router = useRouter();
   const openThread = useOpenThread();
@@ -86,20 +91,30 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactElem
       <GroupAvatar people={people} size={40} />
       <View className="flex-1 justify-center gap-0.5">
         {contactName ? (
-          <HighlightedText segments={contactName} variant="rowTitle" numberOfLines={1} />
+          <HighlightedText
+            segments={contactName}
+            variant="rowTitle"
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={1}
+          />
         ) : (
           <View className="flex-row items-baseline gap-2">
-            <Text variant="rowTitle" numberOfLines={1} className="flex-1">
+            <Text
+              variant="rowTitle"
+              maxFontSizeMultiplier={1.5}
+              numberOfLines={1}
+              className="flex-1"
+            >
               {getThreadTitle(counterparts)}
             </Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
               {formatListTimestamp(result.occurredAt)}
             </Text>
           </View>
         )}
         {excerpt.length > 0 && (
           <HighlightedText
-            segments={excerpt}
+            segments={contactName ? excerpt.map(joinDigitGroups) : excerpt}
             variant="secondary"
             color={contactName ? "muted" : "foreground"}
             numberOfLines={3}

@@ -9,6 +9,7 @@ import { Chip } from "@/components/ui/chip";
 import { DateRangeSheet } from "@/components/ui/date-range-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FieldError } from "@/components/ui/field-error";
+import { MessageScrollView } from "@/components/ui/message-scroll-view";
 import { QueryState } from "@/components/ui/query-state";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
@@ -101,7 +102,9 @@ export function SearchScreen(): ReactElement {
         </View>
       </View>
       {searchText === "" ? (
-        <EmptyState icon="search" title={t("intro.title")} message={t("intro.message")} />
+        <MessageScrollView>
+          <EmptyState icon="search" title={t("intro.title")} message={t("intro.message")} />
+        </MessageScrollView>
       ) : (
         <QueryState
           query={searchQuery}
@@ -110,6 +113,7 @@ export function SearchScreen(): ReactElement {
               <SkeletonRows rowCount={4} avatarSize={40} />
             </Card>
           }
+          isScrollable
           isEmpty={(results) => results.length === 0}
           empty={noResults}
         >

@@ -74,8 +74,10 @@ export function Sidebar(): ReactNode {
       <View className="flex-row items-center gap-3 px-5 py-4">
         <Logo size={32} />
         <View className="flex-1">
-          <Text variant="heading">{t("common:appName")}</Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="heading" maxFontSizeMultiplier={1.3}>
+            {t("common:appName")}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {workspace.name}
           </Text>
         </View>

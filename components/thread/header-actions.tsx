@@ -34,7 +34,6 @@ export function HeaderActions({ actions }: { actions: HeaderAction[] }): ReactEl
             label={shortLabel ?? label}
             aria-label={label}
             onPress={onPress}
-            className="px-3"
           />
         ))}
       </>

@@ -50,7 +50,7 @@ export function NoteCard({ body, byline, onOpenMenu }: NoteCardProps): ReactElem
           />
         )}
       </View>
-      <LinkedText text={body} />
+      <LinkedText text={body} selectable={!onOpenMenu} />
     </View>
   );
 }

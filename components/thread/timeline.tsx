@@ -74,6 +74,7 @@ export function Timeline({
       <QueryState
         query={{ ...query, data: hasRows ? rows : undefined }}
         skeleton={<TimelineSkeleton />}
+        isScrollable
         isEmpty={() => rows.length === 0}
         empty={
           <EmptyState icon="conversations" title={t("empty.title")} message={t("empty.message")} />

@@ -58,6 +58,7 @@ export function Button({
         isSmall
           ? "min-h-9 gap-1.5 rounded-full px-4 py-1"
           : "min-h-12 gap-2 rounded-field px-5 py-2",
+        isSmall && icon && "px-3",
         variantClassName,
         isLoading && "opacity-80",
         className,

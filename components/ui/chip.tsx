@@ -41,6 +41,7 @@ export function Chip({
       {icon && <Icon name={icon} size={16} color={accentColor} />}
       <Text
         variant="secondary"
+        maxFontSizeMultiplier={1.4}
         weight="semibold"
         color={isSelected ? "on-primary" : "foreground"}
         numberOfLines={1}
@@ -49,7 +50,13 @@ export function Chip({
         {label}
       </Text>
       {count ? (
-        <Text variant="secondary" weight="semibold" color={accentColor} isTabular>
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={1.4}
+          weight="semibold"
+          color={accentColor}
+          isTabular
+        >
           {count}
         </Text>
       ) : null}

@@ -33,7 +33,7 @@ export function DateTimeValue({ mode, value, isFocused }: DateTimeValueProps): R
         isFocused ? "border-primary-text" : "border-transparent",
       )}
     >
-      <Text variant="secondary" weight="semibold" numberOfLines={1}>
+      <Text variant="secondary" maxFontSizeMultiplier={1.3} weight="semibold" numberOfLines={1}>
         {formatDateTimeValue({ mode, value })}
       </Text>
     </View>

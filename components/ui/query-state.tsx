@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { getErrorMessage } from "@/lib/api";
 
 import { ErrorState } from "./error-state";
+import { MessageScrollView } from "./message-scroll-view";
 import { SkeletonRows } from "./skeleton";
 
 type QueryStateProps<Data> = {
@@ -13,6 +14,8 @@ type QueryStateProps<Data> = {
   skeleton?: ReactNode;
   isEmpty?: (data: Data) => boolean;
   empty?: ReactNode;
+  /** Scrolls the empty and error states. For a screen that does not scroll itself. */
+  isScrollable?: boolean;
   children: (data: Data) => ReactNode;
 };
 
@@ -22,12 +25,18 @@ export function QueryState<Data>({
   skeleton = <SkeletonRows />,
   isEmpty,
   empty,
+  isScrollable,
   children,
 }: QueryStateProps<Data>): ReactNode {
-  if (query.data !== undefined) return isEmpty?.(query.data) ? empty : children(query.data);
-  if (query.error)
-    return (
-      <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
-    );
-  return skeleton;
+  function renderMessage(message: ReactNode): ReactNode {
+    return isScrollable ? <MessageScrollView>{message}</MessageScrollView> : message;
+  }
+
+  if (query.data !== undefined) {
+    return isEmpty?.(query.data) ? renderMessage(empty) : children(query.data);
+  }
+  if (!query.error) return skeleton;
+  return renderMessage(
+    <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />,
+  );
 }

@@ -52,7 +52,7 @@ export function RowContent({
             {label}
           </Text>
           {detail ? (
-            <Text variant="secondary" color="muted">
+            <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
               {detail}
             </Text>
           ) : null}

@@ -65,6 +65,8 @@ export function Screen({
           bottomOffset={KEYBOARD_GAP + (footer ? FOOTER_HEIGHT : 0)}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
+          // With its actions in the footer, the content may have no focus target to scroll by.
+          tabIndex={footer ? 0 : undefined}
           style={styles.scrollView}
           contentContainerStyle={[styles.scrollContent, { paddingBottom: contentBottomInset }]}
           refreshControl={

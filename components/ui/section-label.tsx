@@ -14,11 +14,18 @@ export function SectionLabel({ label, action, className }: SectionLabelProps): R
   return (
     <View
       className={joinClassNames(
-        "min-h-6 flex-row flex-wrap items-center justify-between gap-x-3 px-1",
+        "min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-1",
         className,
       )}
     >
-      <Text role="heading" aria-level={2} variant="label" color="muted" className="shrink">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="label"
+        maxFontSizeMultiplier={1.4}
+        color="muted"
+        className="shrink"
+      >
         {label}
       </Text>
       {action && (
@@ -28,7 +35,12 @@ export function SectionLabel({ label, action, className }: SectionLabelProps): R
           hitSlop={getHitSlop(24)}
           className="min-h-6 justify-center"
         >
-          <Text variant="secondary" weight="semibold" color="primary-text">
+          <Text
+            variant="secondary"
+            maxFontSizeMultiplier={1.4}
+            weight="semibold"
+            color="primary-text"
+          >
             {action.label}
           </Text>
         </Pressable>

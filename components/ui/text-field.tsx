@@ -69,7 +69,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={joinClassNames(
-            "min-w-0 flex-1 px-0 text-[16px] text-foreground web:font-system",
+            "min-w-0 flex-1 px-0 text-[16px] text-foreground web:text-ellipsis web:font-system",
             inputProps.multiline ? "min-h-24 py-3" : "min-h-11 py-2",
             inputClassName,
           )}

@@ -58,7 +58,7 @@ export function ToastHost(): ReactElement | null {
         <ColorSchemeScope
           scheme="dark"
           role="status"
-          className="min-h-12 flex-row items-center gap-2.5 rounded-card border border-fill-selected bg-fill px-4"
+          className="min-h-12 max-w-[520px] flex-row items-center gap-2.5 rounded-card border border-fill-selected bg-fill px-4"
         >
           {tone === "danger" ? (
             <Icon name="error-filled" size={20} color="danger-text" />

@@ -7,7 +7,7 @@ import type { Call } from "@/lib/calls/types";
 import { useHeardState } from "./use-heard-state";
 
 /** Marks the call's voicemail as heard or unheard. */
-export function HeardButton({ call, className }: { call: Call; className?: string }): ReactElement {
+export function HeardButton({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation("voicemail");
   const { isHeard, isSaving, toggleHeard } = useHeardState(call);
   return (
@@ -18,7 +18,6 @@ export function HeardButton({ call, className }: { call: Call; className?: strin
       label={t(isHeard ? "markUnheard" : "markHeard")}
       isLoading={isSaving}
       onPress={toggleHeard}
-      className={className}
     />
   );
 }

@@ -41,10 +41,9 @@ function RowActions({ call }: { call: Call }): ReactElement {
           icon="call"
           label={t("calls:actions.callBack")}
           onPress={callBack}
-          className="px-3"
         />
       )}
-      <HeardButton call={call} className="px-3" />
+      <HeardButton call={call} />
     </View>
   );
 }

@@ -108,13 +108,13 @@ test("composer states", async ({ workspace, openApp }) => {
   const number = await workspace.buyNumber();
   const dana = await workspace.addMember("Dana Whitfield", [number]);
   const { path } = await receiveText({ to: number.e164, body: "Can you resend the invoice?" });
+
+  const draftPage = await openApp(workspace.admin, path);
+  await attachPictures(draftPage, 11);
+  await getTextField(draftPage).fill("Here are the pictures of the valve and the new heater.");
+  await captureScreen(draftPage, "thread-too-many-pictures");
+
   const page = await openApp(workspace.admin, path);
-
-  await attachPictures(page, 11);
-  await getTextField(page).fill("Here are the pictures of the valve and the new heater in place.");
-  await captureScreen(page, "thread-too-many-pictures");
-
-  await page.reload();
   await page.getByRole("tab", { name: "Note" }).click();
   await page.getByRole("textbox").fill("Bill the realty office, not the tenant.");
   await captureScreen(page, "thread-note");
