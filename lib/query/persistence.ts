@@ -14,6 +14,8 @@ type StoredQuery = DehydratedState["queries"][number];
 
 /** Android's AsyncStorage cannot read a value of over 2 MB. */
 const MAX_STORED_CHARACTERS = 1_000_000;
+/** A larger query would displace most of the others. */
+const MAX_QUERY_CHARACTERS = MAX_STORED_CHARACTERS / 2;
 
 /** The user whose cache may be written. A throttled write must not outlive a sign-out. */
 let writableUserId: string | null = null;
@@ -38,18 +40,21 @@ function trimQuery(query: StoredQuery): StoredQuery {
   };
 }
 
-/** Serializes the most recently fetched queries that fit in `MAX_STORED_CHARACTERS`. */
+/** Serializes the most recently fetched queries, up to `MAX_STORED_CHARACTERS`. */
 function serializeCache(client: PersistedClient): string {
+  const newestQueries = [...client.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries: StoredQuery[] = [];
   let characterCount = 0;
-  const queries = client.clientState.queries
-    .map(trimQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .filter((query) => {
-      const { length } = JSON.stringify(query);
-      if (characterCount + length > MAX_STORED_CHARACTERS) return false;
-      characterCount += length;
-      return true;
-    });
+  for (const query of newestQueries.map(trimQuery)) {
+    const { length } = JSON.stringify(query);
+    if (length > MAX_QUERY_CHARACTERS) continue;
+    characterCount += length;
+    // This runs every second while events arrive, so the older queries are not measured.
+    if (characterCount > MAX_STORED_CHARACTERS) break;
+    queries.push(query);
+  }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 

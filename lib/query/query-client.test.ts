@@ -148,6 +148,22 @@ describe("persistence", () => {
     );
   });
 
+  it("stores the newest queries when the cache exceeds its size limit", async () => {
+    for (const updatedAt of [1, 2, 3]) {
+      queryClient.setQueryData([updatedAt], "a".repeat(400_000), { updatedAt });
+    }
+    await saveClient("user-a");
+    const queries = (await restoreClient("user-a")).getQueryCache().getAll();
+    expect(queries.map((query) => query.queryKey)).toEqual([[3], [2]]);
+  });
+
+  it("stores the queries that are older than an oversized one", async () => {
+    queryClient.setQueryData(queryKey, ["a"], { updatedAt: 1 });
+    queryClient.setQueryData(["oversized"], "a".repeat(2_000_000));
+    await saveClient("user-a");
+    expect((await restoreClient("user-a")).getQueryData(queryKey)).toEqual(["a"]);
+  });
+
   it("writes nothing after the user's cache is cleared", async () => {
     const persistOptions = createPersistOptions("user-a");
     await clearPersistedQueries("user-a");
