@@ -154,7 +154,7 @@ it("keeps the edit after a conflict, and saves it without a version on request",
   pressButton("Save");
   await screen.findByText(/Someone else changed this/);
 
-  pressButton("Save mine anyway");
+  pressButton("Overwrite");
 
   await screen.findByText("Business hours saved");
   expect(getRequestBodies("put", "/hours").at(-1)).toMatchObject({

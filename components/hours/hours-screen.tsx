@@ -78,7 +78,7 @@ function HoursEditor({ hours }: { hours: Hours }): ReactElement {
         saveHours.error && {
           message: getErrorMessage(saveHours.error),
           action: hasErrorCode(saveHours.error, "stale_version")
-            ? { label: t("ui:saveAnyway"), onPress: () => saveDraft(undefined) }
+            ? { label: t("ui:overwrite"), onPress: () => saveDraft(undefined) }
             : { label: t("common:retry"), onPress: () => saveDraft(baseVersion) },
         }
       }

@@ -88,7 +88,7 @@ export function FlowEditor({
     saveFlow.isError && (submittedErrors.size === 0 || errorsByStepId.size > 0);
 
   const overwriteAction = hasErrorCode(saveFlow.error, "stale_version")
-    ? { label: t("ui:saveAnyway"), onPress: () => saveDraft(undefined) }
+    ? { label: t("ui:overwrite"), onPress: () => saveDraft(undefined) }
     : undefined;
 
   function saveDraft(version: string | undefined): void {

@@ -138,7 +138,7 @@ it("keeps the edit after a conflict, and saves it without a version on request",
   pressButton("Save");
   await screen.findByText(/Someone else changed this/);
 
-  pressButton("Save mine anyway");
+  pressButton("Overwrite");
 
   await screen.findByText("Routing saved");
   const { steps } = getRequestBodies("put", FLOW_PATH).at(-1) as Flow;

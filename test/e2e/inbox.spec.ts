@@ -106,6 +106,29 @@ test("a group text goes to the number that the user picks for a contact", async 
   expect(await listCarrierTexts(number, CUSTOMER_E164)).toEqual(["Does Thursday work?"]);
 });
 
+test("a group text is retried only for the recipient that it missed", async ({
+  workspace,
+  openApp,
+}) => {
+  const number = await workspace.buyNumber();
+  const missedE164 = "+17185550262";
+  await workspace.admin.api.post("/contacts", { name: "Ben Carter", e164s: [missedE164] });
+  const thread = await workspace.admin.api.post<{ id: string }>("/threads", {
+    numberId: number.id,
+    counterpartE164s: [CUSTOMER_E164, missedE164],
+  });
+  const page = await openApp(workspace.admin, `/threads/${thread.id}`);
+  await sendText(page, "Does Thursday work?");
+  await expect(getTimeline(page).getByText(/Sent$/)).toBeVisible();
+  const { providerId } = (await simulator.listSentTexts(missedE164)).at(-1)!;
+  await simulator.sendReceipt(providerId, "failed", missedE164);
+
+  await pressButton(page, /^Not delivered to Ben Carter/);
+
+  await expect.poll(() => listCarrierTexts(number, missedE164)).toHaveLength(2);
+  expect(await listCarrierTexts(number, CUSTOMER_E164)).toHaveLength(1);
+});
+
 test("a long thread opens at its end, and at an old item on request", async ({
   workspace,
   openApp,

@@ -183,3 +183,21 @@ test("leaving the editor asks before it discards edits", async ({ workspace, ope
   await expect(page.getByText("Decide who gets each call")).toBeVisible();
   await expect(page).toHaveURL("/settings/routing");
 });
+
+test("hours that someone else changed are overwritten only on request", async ({
+  workspace,
+  openApp,
+}) => {
+  const { api } = workspace.admin;
+  const page = await openApp(workspace.admin, "/settings/hours");
+  await page.getByRole("switch", { name: "Open on Sunday" }).click();
+  await api.put("/hours", { timezone: "America/New_York", weekly: ALWAYS_OPEN, holidays: [] });
+
+  await getButton(page, "Save").click();
+  await expect(page.getByText(/^Someone else changed this/)).toBeVisible();
+  expect((await api.get<Schemas["Hours"]>("/hours")).weekly).toEqual(ALWAYS_OPEN);
+
+  await getButton(page, "Overwrite").click();
+  await expect(page.getByText("Business hours saved")).toBeVisible();
+  expect((await api.get<Schemas["Hours"]>("/hours")).weekly).toHaveLength(6);
+});

@@ -78,8 +78,8 @@ export const simulator = {
   captureSignInCode,
   sendText,
   listSentTexts: (to: string) => listResults<OutboundMessage>("/messages", to),
-  sendReceipt: (providerId: string, status: string) =>
-    client.post("/receipts", { providerId, status }),
+  sendReceipt: (providerId: string, status: string, to?: string) =>
+    client.post("/receipts", { providerId, status, to }),
   startCall,
   getCall: (callId: string) => client.get<{ state: string; prompts: string[] }>(`/calls/${callId}`),
   pressDigits: (callId: string, digits: string) =>
