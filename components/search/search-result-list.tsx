@@ -52,6 +52,7 @@ export function SearchResultList({ results, footer }: SearchResultListProps): Re
       renderItem={renderResult}
       ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />

@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import type { Hours } from "@/lib/hours";
+
 import { getButton } from "../e2e/support/calls";
 import { expect, test } from "../e2e/support/fixtures";
 import { captureScreen, signInToDemo } from "./capture";
@@ -78,6 +80,18 @@ test("business hours", async ({ openApp }) => {
 
   await openRow(page, "Time zone");
   await captureScreen(page, "hours-time-zone");
+});
+
+test("business hours that another admin changed", async ({ workspace, openApp }) => {
+  const { api } = workspace.admin;
+  const page = await openApp(workspace.admin, "/settings/hours");
+  await page.getByRole("switch").last().click();
+  const { timezone, weekly } = await api.get<Hours>("/hours");
+  await api.put("/hours", { timezone, weekly, holidays: ["2030-12-25"] });
+
+  await getButton(page, "Save").click();
+  await expect(page.getByText(/^Someone else changed this/)).toBeVisible();
+  await captureScreen(page, "hours-conflict");
 });
 
 test("greetings", async ({ openApp }) => {
