@@ -62,11 +62,6 @@ export function mockThread(thread: Thread, items: TimelineItem[] = []): void {
   apiMock.onGet(`/threads/${thread.id}/items`).reply(200, buildTimelinePage(items));
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
 export async function typeText(body: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText("Write a text"), body);
 }

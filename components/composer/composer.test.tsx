@@ -18,14 +18,9 @@ import {
 } from "@/test/factories/threads";
 import { createFile, createPictureFile } from "@/test/fakes/image-manipulator";
 import { fileSizesByUri } from "@/test/fakes/in-memory-file-system";
+import { pressButton } from "@/test/interactions";
 import { chooseSelectValue } from "@/test/pickers";
-import {
-  mockThread,
-  pressButton,
-  renderMessaging,
-  setDeviceOnline,
-  typeText,
-} from "@/test/render-messaging";
+import { mockThread, renderMessaging, setDeviceOnline, typeText } from "@/test/render-messaging";
 
 jest.mock("expo-file-system", () => jest.requireActual("@/test/fakes/in-memory-file-system"));
 jest.mock("expo-image-manipulator", () => jest.requireActual("@/test/fakes/image-manipulator"));

@@ -7,6 +7,7 @@ import { setPlaybackSuspended } from "@/lib/playback/playback-store";
 import { apiMock, buildErrorBody, buildPage, getRequestBodies } from "@/test/api-mock";
 import { buildGreeting } from "@/test/factories/routing";
 import { createAudioPlayer, requestRecordingPermissionsAsync } from "@/test/fakes/expo-audio";
+import { pressButton } from "@/test/interactions";
 import { renderScreen } from "@/test/render";
 
 import { GreetingsScreen } from "./greetings-screen";
@@ -16,11 +17,6 @@ jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   openSettings: jest.fn(),
 }));
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function renderGreetings(greetings: Greeting[] = []): Promise<void> {
   apiMock.onGet("/greetings").reply(200, buildPage(greetings));

@@ -4,14 +4,11 @@ import { useSessionStore } from "@/lib/auth";
 import type { Hours, Schedule } from "@/lib/hours";
 import { apiMock, buildErrorBody, buildPage, getRequestBodies } from "@/test/api-mock";
 import { buildFlow, buildHours, buildVoicemailStep } from "@/test/factories/routing";
+import { pressButton } from "@/test/interactions";
 import { chooseDateTime } from "@/test/pickers";
 import { renderScreen } from "@/test/render";
 
 import { HoursScreen } from "./hours-screen";
-
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
 
 async function renderHours(hours: Hours = buildHours()): Promise<void> {
   apiMock.onGet("/hours").reply(200, hours);
@@ -21,7 +18,7 @@ async function renderHours(hours: Hours = buildHours()): Promise<void> {
 }
 
 async function saveHours(): Promise<Schedule> {
-  pressButton("Save");
+  await pressButton("Save");
   await screen.findByText("Business hours saved");
   return getRequestBodies("put", "/hours").at(-1) as Schedule;
 }
@@ -78,8 +75,8 @@ it("marks an interval that closes the next day", async () => {
 it("adds a second interval to a day", async () => {
   await renderHours();
 
-  pressButton("Tuesday options");
-  pressButton("Add more hours");
+  await pressButton("Tuesday options");
+  await pressButton("Add more hours");
 
   expect((await saveHours()).weekly.slice(1)).toEqual([
     { day: 2, open: "09:00", close: "17:00" },
@@ -90,8 +87,8 @@ it("adds a second interval to a day", async () => {
 it("copies a day to the weekdays", async () => {
   await renderHours();
 
-  pressButton("Monday options");
-  pressButton("Copy to Monday–Friday");
+  await pressButton("Monday options");
+  await pressButton("Copy to Monday–Friday");
 
   expect((await saveHours()).weekly).toEqual(
     [1, 2, 3, 4, 5].map((day) => ({ day, open: "07:00", close: "18:00" })),
@@ -101,9 +98,9 @@ it("copies a day to the weekdays", async () => {
 it("adds a holiday in date order", async () => {
   await renderHours(buildHours({ holidays: ["2027-12-25"] }));
 
-  pressButton("Add holiday");
+  await pressButton("Add holiday");
   chooseDateTime("Date", new Date(2027, 6, 5));
-  pressButton("Add");
+  await pressButton("Add");
 
   expect((await saveHours()).holidays).toEqual(["2027-07-05", "2027-12-25"]);
 });
@@ -111,7 +108,7 @@ it("adds a holiday in date order", async () => {
 it("applies a saved time zone to the workspace", async () => {
   await renderHours();
 
-  pressButton("Time zone");
+  await pressButton("Time zone");
   fireEvent.changeText(screen.getByLabelText("Search by city or country"), "germany");
   fireEvent.press(screen.getByRole("radio", { name: "Berlin" }));
   await saveHours();
@@ -124,7 +121,7 @@ it("keeps the edits when a save fails", async () => {
   apiMock.onPut("/hours").reply(500);
   fireEvent.press(screen.getByRole("switch", { name: "Open on Monday" }));
 
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("Not saved")).toBeOnTheScreen();
   expect(screen.getByRole("switch", { name: "Open on Monday" })).not.toBeChecked();
@@ -151,10 +148,10 @@ it("keeps the edit after a conflict, and saves it without a version on request",
       "version" in JSON.parse(data) ? [409, buildErrorBody("stale_version")] : [200, buildHours()],
     );
   fireEvent.press(screen.getByRole("switch", { name: "Open on Saturday" }));
-  pressButton("Save");
+  await pressButton("Save");
   await screen.findByText(/Someone else changed this/);
 
-  pressButton("Overwrite");
+  await pressButton("Overwrite");
 
   await screen.findByText("Business hours saved");
   expect(getRequestBodies("put", "/hours").at(-1)).toMatchObject({

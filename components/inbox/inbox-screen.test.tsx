@@ -11,8 +11,9 @@ import {
   buildThread,
   THREAD_ID,
 } from "@/test/factories/threads";
+import { pressButton } from "@/test/interactions";
 import { chooseSelectValue } from "@/test/pickers";
-import { mockThread, pressButton, renderMessaging } from "@/test/render-messaging";
+import { mockThread, renderMessaging } from "@/test/render-messaging";
 
 import * as describeSnippetModule from "./describe-snippet";
 

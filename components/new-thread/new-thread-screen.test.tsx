@@ -8,13 +8,8 @@ import {
   CUSTOMER_E164,
   THREAD_ID,
 } from "@/test/factories/threads";
-import {
-  mockThread,
-  pressButton,
-  renderMessaging,
-  setDeviceOnline,
-  typeText,
-} from "@/test/render-messaging";
+import { pressButton } from "@/test/interactions";
+import { mockThread, renderMessaging, setDeviceOnline, typeText } from "@/test/render-messaging";
 
 const BEN = {
   id: "contact-ben",

@@ -5,13 +5,10 @@ import { togglePlayback, usePlaybackStore } from "@/lib/playback/playback-store"
 import { resamplePeaks } from "@/lib/playback/waveform";
 import { buildRingingCall } from "@/test/factories/calls";
 import { getLatestAudioPlayer } from "@/test/fakes/expo-audio";
+import { pressButton } from "@/test/interactions";
 import { renderScreen, TEST_TOKEN } from "@/test/render";
 
 import { Player } from "./player";
-
-function pressButton(name: string | RegExp): Promise<void> {
-  return act(async () => fireEvent.press(screen.getByRole("button", { name })));
-}
 
 async function renderPlayer(): Promise<void> {
   await renderScreen(

@@ -6,16 +6,13 @@ import type { Flow } from "@/lib/routing";
 import { apiMock, buildErrorBody, buildPage, getRequestBodies } from "@/test/api-mock";
 import { ALEX, DANA, MAIN_NUMBER } from "@/test/factories/accounts";
 import { buildFlow, buildGreeting, buildHours } from "@/test/factories/routing";
+import { pressButton } from "@/test/interactions";
 import { chooseDateTime, chooseSelectValue } from "@/test/pickers";
 import { renderRoutes } from "@/test/render";
 
 import { FlowListScreen } from "./flow-list-screen";
 
 const FLOW_PATH = "/flows/flow-1";
-
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
 
 async function renderRouting(
   flows: Flow[],
@@ -36,7 +33,7 @@ async function renderEditor(): ReturnType<typeof renderRoutes> {
 }
 
 async function saveFlow(): Promise<Flow> {
-  pressButton("Save");
+  await pressButton("Save");
   await screen.findByText("Routing saved");
   return getRequestBodies("put", FLOW_PATH).at(-1) as Flow;
 }
@@ -88,11 +85,11 @@ it("names the closed greeting on the closed branch's voicemail", async () => {
 
 it("saves a ring group's members and timeout", async () => {
   await renderEditor();
-  pressButton("Sales");
+  await pressButton("Sales");
 
   fireEvent.press(screen.getByRole("checkbox", { name: ALEX.name }));
   chooseSelectValue("Ring for", "45");
-  pressButton("Done");
+  await pressButton("Done");
 
   expect((await saveFlow()).steps[2]).toMatchObject({
     id: "sales",
@@ -102,11 +99,11 @@ it("saves a ring group's members and timeout", async () => {
 
 it("reorders the people of a new traversal", async () => {
   await renderEditor();
-  pressButton("Add a step here: When you’re closed");
-  pressButton("Ring in order");
+  await pressButton("Add a step here: When you’re closed");
+  await pressButton("Ring in order");
 
-  pressButton(`Move ${DANA.name} up`);
-  pressButton("Done");
+  await pressButton(`Move ${DANA.name} up`);
+  await pressButton("Done");
 
   expect((await saveFlow()).steps.at(-2)).toMatchObject({
     config: { targets: [{ userId: DANA.id }, { userId: ALEX.id }], nextStep: "closed" },
@@ -115,10 +112,10 @@ it("reorders the people of a new traversal", async () => {
 
 it("adds a menu option on the next digit", async () => {
   await renderEditor();
-  pressButton("Phone menu");
+  await pressButton("Phone menu");
 
-  pressButton("Add option");
-  pressButton("Done");
+  await pressButton("Add option");
+  await pressButton("Done");
 
   expect(screen.getByText("Press 3")).toBeOnTheScreen();
 });
@@ -132,13 +129,13 @@ it("keeps the edit after a conflict, and saves it without a version on request",
         ? [409, buildErrorBody("stale_version")]
         : [200, buildFlow()],
     );
-  pressButton("Sales");
+  await pressButton("Sales");
   chooseSelectValue("Ring for", "45");
-  pressButton("Done");
-  pressButton("Save");
+  await pressButton("Done");
+  await pressButton("Save");
   await screen.findByText(/Someone else changed this/);
 
-  pressButton("Overwrite");
+  await pressButton("Overwrite");
 
   await screen.findByText("Routing saved");
   const { steps } = getRequestBodies("put", FLOW_PATH).at(-1) as Flow;
@@ -147,21 +144,21 @@ it("keeps the edit after a conflict, and saves it without a version on request",
 
 it("moves a step to the start", async () => {
   await renderEditor();
-  pressButton("Sales");
+  await pressButton("Sales");
 
-  pressButton("Move step");
-  pressButton("First, when a call comes in");
+  await pressButton("Move step");
+  await pressButton("First, when a call comes in");
 
   expect((await saveFlow()).steps[0]).toMatchObject({ id: "sales", config: { nextStep: "hours" } });
 });
 
 it("states what else is deleted with a menu", async () => {
   await renderEditor();
-  pressButton("Phone menu");
+  await pressButton("Phone menu");
 
-  pressButton("Delete step");
+  await pressButton("Delete step");
   expect(screen.getByText(/The step on its other path is deleted too/)).toBeOnTheScreen();
-  pressButton("Delete");
+  await pressButton("Delete");
 
   expect(screen.queryByText("Support")).toBeNull();
 });
@@ -170,13 +167,13 @@ it("shows a validation error until its step is edited", async () => {
   const fields = { "steps.2.config.userIds.1": ["member_without_access"] };
   apiMock.onPut(FLOW_PATH).reply(422, buildErrorBody("invalid_flow", fields));
   await renderEditor();
-  pressButton("Support");
+  await pressButton("Support");
   fireEvent.changeText(screen.getByLabelText("Name (optional)"), "Repairs");
-  pressButton("Done");
+  await pressButton("Done");
 
-  pressButton("Save");
+  await pressButton("Save");
   expect(await screen.findByText(/Share the number with Dana Whitfield/)).toBeOnTheScreen();
-  pressButton("Sales");
+  await pressButton("Sales");
   fireEvent.press(screen.getByRole("checkbox", { name: DANA.name }));
 
   expect(screen.queryByText(/Share the number with/)).toBeNull();
@@ -185,11 +182,11 @@ it("shows a validation error until its step is edited", async () => {
 it("keeps the edits when a save fails", async () => {
   apiMock.onPut(FLOW_PATH).reply(500);
   await renderEditor();
-  pressButton("Name and numbers");
+  await pressButton("Name and numbers");
   fireEvent.changeText(screen.getByLabelText("Name"), "Reception");
-  pressButton("Done");
+  await pressButton("Done");
 
-  pressButton("Save");
+  await pressButton("Save");
 
   expect(await screen.findByText("Not saved")).toBeOnTheScreen();
   expect(screen.getByText("Reception")).toBeOnTheScreen();
@@ -197,13 +194,13 @@ it("keeps the edits when a save fails", async () => {
 
 it("asks before discarding edits", async () => {
   const { getUrl } = await renderEditor();
-  pressButton("Name and numbers");
+  await pressButton("Name and numbers");
   fireEvent.press(screen.getByRole("checkbox", { name: "Main" }));
-  pressButton("Done");
+  await pressButton("Done");
 
-  pressButton("Back");
+  await pressButton("Back");
   expect(getUrl()).toBe("/settings/routing/flow-1");
-  pressButton("Discard changes");
+  await pressButton("Discard changes");
 
   expect(getUrl()).toBe("/settings/routing");
 });
@@ -223,7 +220,7 @@ it("tests the flow at a time in the workspace's time zone", async () => {
   };
   apiMock.onPost("/flows/test").reply(200, result);
   await renderEditor();
-  pressButton("Test this routing");
+  await pressButton("Test this routing");
 
   chooseDateTime("Date", new Date(2027, 2, 15));
   chooseDateTime("Time", new Date(2027, 0, 4, 8, 30));
@@ -242,8 +239,8 @@ it("returns to the list after deleting a flow", async () => {
   apiMock.onDelete(FLOW_PATH).reply(204);
   const { getUrl } = await renderEditor();
 
-  pressButton("Delete routing");
-  pressButton("Delete");
+  await pressButton("Delete routing");
+  await pressButton("Delete");
 
   await waitFor(() => expect(getUrl()).toBe("/settings/routing"));
 });

@@ -20,7 +20,8 @@ import {
   CUSTOMER_E164,
   THREAD_ID,
 } from "@/test/factories/threads";
-import { mockThread, pressButton, renderMessaging } from "@/test/render-messaging";
+import { pressButton } from "@/test/interactions";
+import { mockThread, renderMessaging } from "@/test/render-messaging";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-linking", () => ({

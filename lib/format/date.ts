@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
@@ -6,8 +7,6 @@ import { t } from "i18next";
 
 /** An ISO 8601 timestamp, a calendar date (`2027-04-13`) or a `Date`. Output uses the device's time zone. */
 type DateInput = string | Date;
-
-const DAYS_PER_WEEK = 7;
 
 function toDate(input: DateInput): Date {
   return typeof input === "string" ? parseISO(input) : input;
@@ -35,7 +34,7 @@ export function formatDayHeading(input: DateInput, now = new Date()): string {
   const dayCount = differenceInCalendarDays(now, date);
   if (dayCount === 0) return t("ui:date.today");
   if (dayCount === 1) return t("ui:date.yesterday");
-  if (dayCount > 1 && dayCount < DAYS_PER_WEEK) return format(date, "EEEE");
+  if (dayCount > 1 && dayCount < daysInWeek) return format(date, "EEEE");
   return formatShortDate(date, now);
 }
 

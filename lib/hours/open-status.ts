@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { t } from "i18next";
@@ -6,8 +7,6 @@ import { getZonedDateTime, parseCalendarDate, parseClockTime } from "@/lib/forma
 import { formatShortDate, formatTime } from "@/lib/format/date";
 
 import { useHours, type Hours } from "./queries";
-
-const DAYS_PER_WEEK = 7;
 
 /** "6:00 PM", "tomorrow 7:00 AM", "Mon 7:00 AM" or "Jul 6 7:00 AM", in `timeZone`. */
 function formatUpcomingTime(instant: Date, timeZone: string, now: Date): string {
@@ -20,7 +19,7 @@ function formatUpcomingTime(instant: Date, timeZone: string, now: Date): string 
   );
   if (dayCount <= 0) return time;
   if (dayCount === 1) return t("hours:status.tomorrow", { time });
-  return `${dayCount < DAYS_PER_WEEK ? format(date, "EEE") : formatShortDate(date, now)} ${time}`;
+  return `${dayCount < daysInWeek ? format(date, "EEE") : formatShortDate(date, now)} ${time}`;
 }
 
 /** `detail` is null when the status does not change within a year. */

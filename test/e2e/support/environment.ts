@@ -13,6 +13,9 @@ export const DATABASE_URL = DEV_DATABASE_URL.replace(/(\?|$)/, "_e2e$1");
 export const RELEASE_EXPORT_DIRECTORY = "build/benchmark";
 export const TIME_ZONE = "America/New_York";
 
+/** Chromium itself logs every refused or offline request, which tests cause on purpose. */
+export const BROWSER_NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+
 export function findChromium(): string {
   try {
     return execSync(

@@ -6,15 +6,12 @@ import {
   test as baseTest,
 } from "@playwright/test";
 
-import { APP_URL } from "./environment";
+import { APP_URL, BROWSER_NETWORK_LOG } from "./environment";
 import { type Account, TestWorkspace } from "./workspace";
 
 export { expect };
 export { CUSTOMER_E164, simulator } from "./simulator";
 export { type Account, createEmail, pickAreaCode, signIn } from "./workspace";
-
-/** Chromium itself logs every refused or offline request, which tests cause on purpose. */
-const BROWSER_NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
 
 interface Fixtures {
   /** A new workspace that only this test uses. */

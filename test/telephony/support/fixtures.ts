@@ -1,6 +1,7 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its pattern. */
 import { expect, test as baseTest } from "@playwright/test";
 
+import { BROWSER_NETWORK_LOG } from "../../e2e/support/environment";
 import { expectConversation } from "./audio";
 import { Deployment } from "./deployment";
 import { Member } from "./member";
@@ -10,8 +11,6 @@ import { type BusinessNumber, Workspace } from "./workspace";
 export { expect };
 
 const STARTUP_TIMEOUT_MS = 300_000;
-/** Chromium itself logs every refused request and connection, which tests cause on purpose. */
-const BROWSER_NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
 
 interface WorkerFixtures {
   deployment: Deployment;
