@@ -12,14 +12,13 @@ import {
   CALL_ID,
   UNKNOWN_CALLER,
 } from "@/test/factories/calls";
+import { pressButton } from "@/test/interactions";
 import { renderScreen } from "@/test/render";
 
 import { CallDetailScreen } from "./call-detail-screen";
 
 const CALL_PATH = `/calls/${CALL_ID}`;
 const PENDING_SUMMARY = { summary: null, summaryState: "pending" } as const;
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
 
 async function renderDetail(call: Call, user = buildCurrentUser()) {
   apiMock.onGet(CALL_PATH).reply(200, call);
@@ -49,7 +48,7 @@ it("replaces a pending summary when its event arrives", async () => {
 it("retries a failed summary", async () => {
   apiMock.onPost(`${CALL_PATH}/summary`).reply(200, buildRecordedCall(PENDING_SUMMARY));
   await renderDetail(buildRecordedCall({ summary: null, summaryState: "failed" }));
-  pressButton("Retry summary");
+  await pressButton("Retry summary");
   expect(await screen.findByText("Summary pending")).toBeOnTheScreen();
 });
 
@@ -60,7 +59,7 @@ it("expands a long transcript", async () => {
   }));
   await renderDetail(buildRecordedCall({ transcript: "word ".repeat(200), transcriptSegments }));
   expect(screen.queryByText("Line 3")).toBeNull();
-  pressButton("Show all");
+  await pressButton("Show all");
   expect(screen.getByText("Line 3")).toBeOnTheScreen();
 });
 
@@ -87,18 +86,18 @@ it("adds a note", async () => {
   await renderDetail(buildCall());
   apiMock.onPost(`${CALL_PATH}/notes`).reply(201, note);
   apiMock.onGet(`${CALL_PATH}/notes`).reply(200, buildPage([note]));
-  pressButton("Add note");
+  await pressButton("Add note");
   fireEvent.changeText(screen.getByLabelText("Note"), note.body);
-  pressButton("Save note");
+  await pressButton("Save note");
   expect(await screen.findByText(note.body)).toBeOnTheScreen();
 });
 
 it("keeps the text of a note that could not be saved", async () => {
   apiMock.onPost(`${CALL_PATH}/notes`).reply(500);
   await renderDetail(buildCall());
-  pressButton("Add note");
+  await pressButton("Add note");
   fireEvent.changeText(screen.getByLabelText("Note"), "Bring a valve.");
-  pressButton("Save note");
+  await pressButton("Save note");
   await screen.findByText(/having trouble/);
   expect(screen.getByLabelText("Note")).toHaveDisplayValue("Bring a valve.");
 });
@@ -106,8 +105,8 @@ it("keeps the text of a note that could not be saved", async () => {
 it("lets an admin delete the recording after a confirmation", async () => {
   apiMock.onDelete(`${CALL_PATH}/recording`).reply(200, buildCall({ version: 101 }));
   await renderDetail(buildRecordedCall());
-  pressButton("Delete recording");
-  pressButton("Delete");
+  await pressButton("Delete recording");
+  await pressButton("Delete");
   await waitFor(() => expect(screen.queryByRole("button", { name: "Play recording" })).toBeNull());
 });
 
@@ -144,14 +143,14 @@ describe("a voicemail", () => {
     const pendingCall = buildVoicemailCall({ transcript: null, transcriptState: "pending" });
     apiMock.onPost(`${CALL_PATH}/transcript`).reply(200, pendingCall);
     await renderDetail(buildVoicemailCall({ transcript: null, transcriptState: "failed" }));
-    pressButton("Retry transcript");
+    await pressButton("Retry transcript");
     expect(await screen.findByText("Transcribing…")).toBeOnTheScreen();
   });
 
   it("is marked heard", async () => {
     apiMock.onPost(`${CALL_PATH}/heard`).reply(200, buildVoicemailCall({ heardBy: [ALEX.id] }));
     await renderDetail(buildVoicemailCall());
-    pressButton("Mark heard");
+    await pressButton("Mark heard");
     expect(await screen.findByText("Heard by Alex")).toBeOnTheScreen();
     expect(getRequestBodies("post", `${CALL_PATH}/heard`)).toEqual([{ isHeard: true }]);
   });
