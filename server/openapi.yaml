@@ -325,7 +325,7 @@ paths:
     post:
       operationId: answerCall
       description: |-
-        The first answer wins; the others get 409. It holds the member's other call.
+        The first answer succeeds; the others get 409. It holds the member's other call.
 
         The device that has the call answers again to rejoin it with new credentials.
       parameters:

@@ -14,7 +14,7 @@ CONNECTED_LEG_STATES = (LegState.JOINED, LegState.SCREENING)
 
 def end_vanished_legs(gateway: VoiceGateway) -> None:
     """End the connected legs that the gateway no longer has. A joining leg has its own deadline."""
-    # Reading the calls first means that a leg which joins in between is not mistaken for vanished.
+    # Reading the calls first means that a leg which joins in between is not classified as lost.
     machines = [call.machine for call in filter_live_calls() if call.machine]
     if not machines:
         return

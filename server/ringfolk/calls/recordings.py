@@ -1,4 +1,4 @@
-"""What members do to the recordings and voicemails of ended calls."""
+"""Member actions on the recordings and voicemails of ended calls."""
 
 from uuid import UUID
 

@@ -55,7 +55,7 @@ class CallView(APIView):
 class AnswerView(APIView):
     @extend_schema(operation_id="answerCall", request=None, responses=CallJoinSerializer)
     def post(self, request: Request, call_id: UUID) -> Response:
-        """The first answer wins; the others get 409. It holds the member's other call.
+        """The first answer succeeds; the others get 409. It holds the member's other call.
 
         The device that has the call answers again to rejoin it with new credentials.
         """

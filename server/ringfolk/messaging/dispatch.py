@@ -1,4 +1,4 @@
-"""Hands queued messages to the gateway: in order within a thread, and at most once.
+"""Submits queued messages to the gateway: in order within a thread, and at most once.
 
 Texts and MMS have one dispatcher each, so a slow upload delays only its own thread's texts.
 """

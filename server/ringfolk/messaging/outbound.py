@@ -1,4 +1,4 @@
-"""Accepts outbound messages. `dispatch` hands them to the gateway."""
+"""Accepts outbound messages. `dispatch` submits them to the gateway."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

@@ -60,7 +60,7 @@ def publish_expired_texts() -> None:
 
 
 def _select_repeated_segments_before(text: MultipartText, segment_number: int) -> dict[str, str]:
-    """Texts from one template start alike, so a new text's first segments look like repeats."""
+    """Texts from one template share a prefix, so a new text's first segments look like repeats."""
     return {
         number: content for number, content in text.repeated_segments.items() if int(number) < segment_number
     }

@@ -69,7 +69,7 @@ def _select_provider_id(parts: Sequence[MessagePart]) -> str:
 
 def _apply_receipt(receipt: PendingReceipt) -> bool:
     """Return False if no part has the receipt's provider id."""
-    # Carriers reuse ids after a while, so the latest part is the one meant.
+    # Carriers reuse ids after a while, so the receipt refers to the latest part.
     parts = MessagePart.objects.filter(provider_id=receipt.provider_id)
     owner = parts.order_by("-id").values_list("message_id", "message__thread_id").first()
     if owner is None:

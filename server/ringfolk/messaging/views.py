@@ -55,7 +55,7 @@ class MessageRetryView(APIView):
 
 @require_POST
 def receive_carrier_request(request: HttpRequest) -> HttpResponse:
-    """Hand an MM7 request to the gateway, which authenticates it. The protocol is SOAP, not the JSON API."""
+    """Pass an MM7 request to the gateway, which authenticates it. The protocol is SOAP, not the JSON API."""
     carrier_request = CarrierRequest(
         headers={name.lower(): value for name, value in request.headers.items()}, body=request.body
     )

@@ -4,7 +4,7 @@ from ringfolk.search.scope import Scope
 from ringfolk.search_index.tokenizer import QueryTerm
 
 PAGE_SIZE = 50
-# So that neither a contact is buried under messages, nor messages under hundreds of contacts.
+# The first page then has both contacts and items, however many of either match.
 LEADING_CONTACT_COUNT = 5
 
 Match = ItemMatch | Contact

@@ -91,7 +91,7 @@ def handle_leg_ended(transition: Transition, leg: Leg, cause: LegEndCause) -> No
 
 
 def hang_up_leg(transition: Transition, leg: Leg) -> None:
-    """The handler or the candidate left on purpose."""
+    """The handler or the candidate hung up or declined."""
     machine = transition.machine
     if leg is machine.candidate:
         transition.append_path_entry(PathEntryType.DECLINED, leg.user_id, leg.e164)

@@ -1,4 +1,4 @@
-"""What members do to a call. An action that the state does not allow raises an API error."""
+"""Member actions on a call. An action that the state does not allow raises an API error."""
 
 from uuid import UUID
 

@@ -16,7 +16,7 @@ from ringfolk.contacts.text import clean_text
 from ringfolk.core.phone_numbers import find_e164
 
 NUMBER_SEPARATOR = re.compile(r":::|[;,|\r\n]|\s(?:/|or|&)\s|(?<=\d{4})/(?=[+(]?\d{3}\D*\d{3}\D*\d{4})")
-# The forms that a spreadsheet gives to a phone number that it took for a quantity.
+# The forms that a spreadsheet gives to a phone number that it parsed as a number.
 SCIENTIFIC_NOTATION = re.compile(r"\+?(?P<digits>\d(?:[.,]\d+)?)[eE]\+?(?P<exponent>\d{1,2})")
 QUANTITY = re.compile(r"(?P<integer>\+?\d{7,}|\d{1,3}(?:[,.' ]\d{3}){2,})(?:[.,]0{1,2})?")
 # The same for an external id. Shortened ids of different records would be equal, and would merge them.

@@ -58,7 +58,7 @@ class Layout:
 
     recognized_header_count: int
     column_count: int
-    # Negated, so that the earliest row wins a tie. 0 means that the file has no header.
+    # Negated, so that the earliest row ranks first in a tie. 0 means that the file has no header.
     negated_header_row_number: int
     delimiter: str
 
@@ -160,7 +160,7 @@ def find_layout(sample: str, delimiter: str) -> Layout:
             follows_data = True
             continue
         recognized_count = sum(guess_field(cell) != ContactField.IGNORE for cell in filled_cells)
-        # After a row with a number, only a clear header counts: that row may be a letterhead.
+        # After a row with a number, only a clear header counts: that row may be a title row.
         if not follows_data or recognized_count >= 2:
             layouts.append(Layout(recognized_count, len(filled_cells), -row.number, delimiter))
     return max(layouts)
