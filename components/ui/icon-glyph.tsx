@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { type GlyphProps, ICON_GLYPHS } from "./icon-names";
 
-/** iOS has its own file, so that each bundle contains only its platform's icon library and fonts. */
+/** A separate iOS file keeps this font out of iOS, and the fonts of expo-symbols out of the web. */
 export function IconGlyph({ name, size, color }: GlyphProps): ReactElement {
   return <MaterialIcons name={ICON_GLYPHS[name].material} size={size} color={color} />;
 }
