@@ -1,10 +1,11 @@
 from collections import Counter
 from unittest.mock import patch
 
+import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from ringfolk.contacts.importing.merge import merge_records
+from ringfolk.contacts.importing.merge import choose_contact, merge_records
 from ringfolk.contacts.importing.partitions import partition_records
 from ringfolk.contacts.importing.records import ContactRecord
 from tests.contacts.helpers import generate_e164s
@@ -51,6 +52,34 @@ def test_every_merged_number_belongs_to_a_contact(earlier_records, records):
 
     stored_e164s = {e164 for contact in contacts for e164 in contact.e164s}
     assert {e164 for record in records for e164 in record.e164s} <= stored_e164s
+
+
+def build_records_with_one_number(count):
+    return [ContactRecord(1, f"Name {index}", ("+12125550142",), None, str(index)) for index in range(count)]
+
+
+def test_shared_number_matches_the_contact_with_the_same_name():
+    contacts, _ = apply_records([], build_records_with_one_number(20))
+
+    _, result = apply_records(contacts, [ContactRecord(1, "Name 7", ("+12125550142",), "Acme")])
+
+    assert [contact.external_id for contact in result.updated] == ["7"]
+
+
+@pytest.mark.parametrize("external_id", [None, "new"])
+def test_candidate_count_does_not_grow_with_the_contacts_of_a_number(monkeypatch, external_id):
+    contacts, _ = apply_records([], build_records_with_one_number(20))
+    compared_contacts = []
+
+    def record_candidates(candidates, record):
+        compared_contacts.extend(candidates)
+        return choose_contact(compared_contacts, record)
+
+    monkeypatch.setattr("ringfolk.contacts.importing.merge.choose_contact", record_candidates)
+
+    merge_records(contacts, [ContactRecord(1, "Ana", ("+12125550142",), None, external_id)])
+
+    assert len(compared_contacts) == (0 if external_id else 1)
 
 
 @settings(max_examples=500)

@@ -41,9 +41,7 @@ def merge_records(existing_contacts: Iterable[ContactDraft], records: list[Conta
     merger = ContactMerger(existing_contacts)
     for record in combine_external_records(records):
         merger.merge_external_record(record)
-    for record in records:
-        if record.external_id is None:
-            merger.merge_plain_record(record)
+    merger.merge_plain_records([record for record in records if record.external_id is None])
     return merger.build_result()
 
 
@@ -66,24 +64,59 @@ def get_state(contact: ContactDraft) -> ContactState:
     return contact.name, contact.company, contact.external_id, contact.e164s, contact.external_e164s
 
 
+def choose_contact(candidates: Iterable[ContactDraft], record: ContactRecord) -> ContactDraft | None:
+    """Prefer a contact with the name of `record`, and then the lowest id."""
+    return min(candidates, key=lambda contact: (contact.name != record.name, contact.id), default=None)
+
+
+class NumberIndex:
+    """Finds a record's contact in constant time, even if thousands share a company's number."""
+
+    def __init__(self, contacts: Iterable[ContactDraft]) -> None:
+        # Each key keeps the contact with the lowest id.
+        self._contacts_by_e164: dict[str, ContactDraft] = {}
+        self._contacts_by_e164_and_name: dict[tuple[str, str], ContactDraft] = {}
+        for contact in sorted(contacts, key=lambda contact: contact.id.int):
+            self.add_numbers(contact, contact.e164s)
+
+    def __contains__(self, e164: str) -> bool:
+        return e164 in self._contacts_by_e164
+
+    def add_numbers(self, contact: ContactDraft, e164s: Iterable[str]) -> None:
+        for e164 in e164s:
+            self._contacts_by_e164.setdefault(e164, contact)
+            self._contacts_by_e164_and_name.setdefault((e164, contact.name), contact)
+
+    def find_contact(self, record: ContactRecord) -> ContactDraft | None:
+        candidates = (
+            self._contacts_by_e164_and_name.get((e164, record.name), self._contacts_by_e164[e164])
+            for e164 in record.e164s
+            if e164 in self
+        )
+        return choose_contact(candidates, record)
+
+
 class ContactMerger:
     def __init__(self, existing_contacts: Iterable[ContactDraft]) -> None:
+        self._contacts = list(existing_contacts)
         self._contacts_by_external_id: dict[str, ContactDraft] = {}
-        self._contacts_by_e164: dict[str, list[ContactDraft]] = defaultdict(list)
+        # The contacts that had no external id before the merge.
+        self._unlinked_contacts_by_e164: dict[str, list[ContactDraft]] = defaultdict(list)
         # The state before the first change; None for a new contact.
         self._initial_states: dict[ContactDraft, ContactState | None] = {}
         self._skipped_rows: list[SkippedValue] = []
-        for contact in existing_contacts:
+        for contact in self._contacts:
             if contact.external_id is not None:
                 self._contacts_by_external_id[contact.external_id] = contact
+                continue
             for e164 in contact.e164s:
-                self._contacts_by_e164[e164].append(contact)
+                self._unlinked_contacts_by_e164[e164].append(contact)
 
     def merge_external_record(self, record: ContactRecord) -> None:
         contact = self._contacts_by_external_id.get(record.external_id or "")
         if contact is None:
             # Records with different external ids stay separate, even if they share a number.
-            contact = self._find_by_number(record, is_linked_allowed=False)
+            contact = self._find_unlinked_contact(record)
         # Numbers that the external system dropped are removed; numbers that a member added stay.
         dropped_e164s = set(contact.external_e164s) - set(record.e164s) if contact else set()
         kept_e164s = [e164 for e164 in contact.e164s if e164 not in dropped_e164s] if contact else []
@@ -96,12 +129,19 @@ class ContactMerger:
         if record.company is not None:
             contact.company = record.company or None
 
-    def merge_plain_record(self, record: ContactRecord) -> None:
-        contact = self._find_by_number(record, is_linked_allowed=True)
-        unowned_e164s = [e164 for e164 in record.e164s if not self._contacts_by_e164[e164]]
-        contact = self._assign_numbers(contact, record, (*(contact.e164s if contact else ()), *unowned_e164s))
-        if contact is not None:
-            contact.company = contact.company or record.company
+    def merge_plain_records(self, records: list[ContactRecord]) -> None:
+        """Call after the external records, which can rename a contact and remove its numbers."""
+        if not records:
+            return
+        index = NumberIndex(self._contacts)
+        for record in records:
+            contact = index.find_contact(record)
+            unowned_e164s = [e164 for e164 in record.e164s if e164 not in index]
+            owned_e164s = contact.e164s if contact else ()
+            contact = self._assign_numbers(contact, record, (*owned_e164s, *unowned_e164s))
+            if contact is not None:
+                contact.company = contact.company or record.company
+                index.add_numbers(contact, unowned_e164s)
 
     def build_result(self) -> MergeResult:
         result = MergeResult(skipped_rows=self._skipped_rows)
@@ -114,15 +154,14 @@ class ContactMerger:
                 result.updated.append(contact)
         return result
 
-    def _find_by_number(self, record: ContactRecord, *, is_linked_allowed: bool) -> ContactDraft | None:
-        """Among the contacts that have one of the numbers, prefer the one with the same name."""
-        candidates = [
+    def _find_unlinked_contact(self, record: ContactRecord) -> ContactDraft | None:
+        candidates = (
             contact
             for e164 in record.e164s
-            for contact in self._contacts_by_e164[e164]
-            if is_linked_allowed or contact.external_id is None
-        ]
-        return min(candidates, key=lambda contact: (contact.name != record.name, contact.id), default=None)
+            for contact in self._unlinked_contacts_by_e164.get(e164, [])
+            if contact.external_id is None
+        )
+        return choose_contact(candidates, record)
 
     def _assign_numbers(
         self, contact: ContactDraft | None, record: ContactRecord, e164s: tuple[str, ...]
@@ -133,11 +172,8 @@ class ContactMerger:
             return None
         if contact is None:
             contact = ContactDraft(generate_ordered_uuid(), record.name)
+            self._contacts.append(contact)
             self._initial_states[contact] = None
         self._initial_states.setdefault(contact, get_state(contact))
-        for e164 in set(contact.e164s) - set(e164s):
-            self._contacts_by_e164[e164].remove(contact)
-        for e164 in set(e164s) - set(contact.e164s):
-            self._contacts_by_e164[e164].append(contact)
         contact.e164s = e164s
         return contact
