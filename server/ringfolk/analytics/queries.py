@@ -103,7 +103,8 @@ def count_messages(scope: Scope) -> list[MessageGroup]:
 def _build_parameters(scope: Scope) -> dict[str, Any]:
     return {
         "workspace_id": scope.workspace.id,
-        "timezone": scope.workspace.timezone,
+        # Without the POSIX colon, PostgreSQL reads a zone such as CET as an abbreviation with a fixed offset.
+        "timezone": f":{scope.workspace.timezone}",
         "number_ids": scope.number_ids,
         "day_starts": scope.day_starts,
         "day_ends": [*scope.day_starts[1:], scope.end],

@@ -83,6 +83,8 @@ class History:
         ("America/Santiago", date(2026, 9, 6)),
         # The offset and the change are not whole hours.
         ("Australia/Lord_Howe", date(2026, 10, 4)),
+        # The zone's name is also the abbreviation of its winter time.
+        ("CET", date(2027, 3, 28)),
     ],
 )
 def test_report_equals_an_independent_count(
