@@ -15,6 +15,10 @@ class Migration(migrations.Migration):
     ]
 
     operations = [
+        # An interrupted build leaves an invalid index, whose name would fail every later attempt.
+        migrations.RunSQL(
+            "DROP INDEX CONCURRENTLY IF EXISTS search_item_tokens_owner_week", migrations.RunSQL.noop
+        ),
         AddIndexConcurrently(
             model_name="searchentry",
             index=django.contrib.postgres.indexes.GinIndex(
