@@ -47,6 +47,11 @@ class Sample:
         return match_count / share if share else math.inf
 
     @property
+    def gin_cost_in_entries(self) -> int:
+        """How many entries a scan reads in the time that the GIN index needs for the rarest term."""
+        return round(TERM_COST_IN_ENTRIES * min(self.term_shares.values()))
+
+    @property
     def is_scope_dominant(self) -> bool:
         return self.scope_share >= DOMINANT_SCOPE_SHARE
 
@@ -58,8 +63,7 @@ class Sample:
 def choose_scan_limit(sample: Sample, match_count: int) -> int | None:
     """Return how many entries to scan in time order, or None if the GIN index is faster."""
     entry_count = sample.estimate_entry_count(match_count)
-    is_scan_faster = entry_count <= TERM_COST_IN_ENTRIES * min(sample.term_shares.values())
-    return math.ceil(MARGIN * entry_count) if is_scan_faster else None
+    return math.ceil(MARGIN * entry_count) if entry_count <= sample.gin_cost_in_entries else None
 
 
 def choose_indexed_terms(sample: Sample, match_count: int) -> list[QueryTerm]:

@@ -45,7 +45,16 @@ GIN_SQL = f"""
     WHERE {{condition}} AND tokens @@ %(indexed_query)s::tsquery AND ts_match_vq(tokens, %(query)s::tsquery)
     {NEWEST_FIRST} LIMIT %(limit)s OFFSET %(offset)s
 """
-COUNT_SQL = "SELECT count(*) FROM search_index_searchentry WHERE {condition} AND tokens @@ %(query)s::tsquery"
+SCAN_COUNT_SQL = """
+    SELECT count(*) FILTER (WHERE tokens @@ %(query)s::tsquery)
+    FROM search_index_searchentry WHERE {condition}
+"""
+GIN_COUNT_SQL = """
+    SELECT count(*) FROM search_index_searchentry WHERE {condition} AND tokens @@ %(query)s::tsquery
+"""
+SCOPE_SIZE_SQL = """
+    SELECT count(*) FROM (SELECT FROM search_index_searchentry WHERE {condition} LIMIT %(limit)s) AS entry
+"""
 # Each entry reads only the table of its kind. Five joins would take longer to plan than this takes to run.
 ADD_FACTS_SQL = """
     SELECT
@@ -106,6 +115,8 @@ def find_items(scope: Scope, terms: list[QueryTerm], offset: int, limit: int) ->
         matches = _fetch_matches(scan_sql, {**page, "scan_limit": scan_limit})
         if len(matches) == limit:
             return matches
+    if _is_full_scan_faster(scope, sample):
+        return _fetch_matches(scan_sql, {**page, "scan_limit": None})
     indexed_query = format_tsquery(planning.choose_indexed_terms(sample, offset + limit))
     for weeks in planning.iterate_week_ranges(
         sample, offset + limit, has_dates=bool(scope.start or scope.end)
@@ -128,9 +139,22 @@ def find_contacts(scope: Scope, terms: list[QueryTerm], offset: int, limit: int)
 
 
 def count_items(scope: Scope, terms: list[QueryTerm]) -> int:
-    condition = _format_gin_condition(scope, index_owner=True, index_weeks=False)
-    statement = COUNT_SQL.format(condition=condition)
+    sample = _take_sample(scope, terms)
+    if sample is None or _is_full_scan_faster(scope, sample):
+        statement = SCAN_COUNT_SQL.format(condition=_format_scan_condition(scope))
+    else:
+        condition = _format_gin_condition(scope, index_owner=True, index_weeks=False)
+        statement = GIN_COUNT_SQL.format(condition=condition)
     return int(_fetch_rows(statement, {**_build_parameters(scope), "query": format_tsquery(terms)})[0][0])
+
+
+def _is_full_scan_faster(scope: Scope, sample: planning.Sample) -> bool:
+    """The GIN index reads a prefix's matches in all workspaces, which can take longer than a small scope."""
+    limit = sample.gin_cost_in_entries
+    if limit <= planning.SAMPLE_SIZE:
+        return False
+    statement = SCOPE_SIZE_SQL.format(condition=_format_scan_condition(scope))
+    return int(_fetch_rows(statement, {**_build_parameters(scope), "limit": limit})[0][0]) < limit
 
 
 def _take_sample(scope: Scope, terms: list[QueryTerm]) -> planning.Sample | None:

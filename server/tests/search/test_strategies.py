@@ -7,11 +7,13 @@ from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from ringfolk.search import planning
-from ringfolk.search.queries import find_items
+from ringfolk.search.queries import count_items, find_items
 from ringfolk.search.scope import build_scope
-from ringfolk.search_index.models import EntryKind
+from ringfolk.search_index.models import OWNER_IDS_SQL, EntryKind
 from ringfolk.search_index.services import index_item
 from ringfolk.search_index.tokenizer import tokenize_query
 from ringfolk.threads.models import Thread
@@ -74,10 +76,11 @@ def has_prefixes(entry, query):
     "constants",
     [
         {"TERM_COST_IN_ENTRIES": 10**9},
+        {"TERM_COST_IN_ENTRIES": 100},
         {"TERM_COST_IN_ENTRIES": 0, "DOMINANT_SCOPE_SHARE": 0},
         {"TERM_COST_IN_ENTRIES": 0, "DOMINANT_SCOPE_SHARE": 2, "MAX_CANDIDATE_COUNT": 0},
     ],
-    ids=["scan", "fewest index keys", "most index keys"],
+    ids=["scan", "scan, then index", "fewest index keys", "most index keys"],
 )
 def test_pages_hold_every_visible_match_newest_first(
     request, monkeypatch, workspace, thread, entries, user_fixture, days, constants
@@ -100,3 +103,24 @@ def test_pages_hold_every_visible_match_newest_first(
     assert ids_by_query == {
         query: [entry.id for entry in visible_entries if has_prefixes(entry, query)] for query in QUERIES
     }
+
+
+@pytest.mark.parametrize("term_cost", [10**9, 0], ids=["scan", "index"])
+def test_count_includes_every_visible_match(monkeypatch, member, thread, entries, term_cost):
+    monkeypatch.setattr(planning, "SAMPLE_SIZE", 10)
+    monkeypatch.setattr(planning, "TERM_COST_IN_ENTRIES", term_cost)
+
+    match_count = count_items(build_scope(member, None, None), tokenize_query("common"))
+
+    assert match_count == sum(entry.thread == thread and "common" in entry.words for entry in entries)
+
+
+def test_page_past_the_matches_of_a_small_scope_does_not_read_the_gin_index(monkeypatch, admin, entries):
+    monkeypatch.setattr(planning, "SAMPLE_SIZE", 10)
+    scope, terms = build_scope(admin, None, None), tokenize_query("f")
+
+    with CaptureQueriesContext(connection) as queries:
+        find_items(scope, terms, ENTRY_COUNT, PAGE_SIZE)
+        count_items(scope, terms)
+
+    assert [query["sql"] for query in queries if OWNER_IDS_SQL in query["sql"]] == []
