@@ -76,7 +76,8 @@ def _apply_receipt(receipt: PendingReceipt) -> bool:
         return False
     message_id, thread_id = owner
     thread = lock_thread(thread_id)
-    for part in _select_recipient_parts(list(parts.filter(message_id=message_id)), receipt.to_address):
+    message_parts = list(parts.filter(message_id=message_id))
+    for part in _select_recipient_parts(message_parts, thread.counterpart_e164s, receipt.to_address):
         if STATUS_RANKS[receipt.status] > STATUS_RANKS[part.status]:
             part.status, part.failure_reason = receipt.status, receipt.failure_reason
             part.save(update_fields=["status", "failure_reason"])
@@ -87,11 +88,17 @@ def _apply_receipt(receipt: PendingReceipt) -> bool:
     return True
 
 
-def _select_recipient_parts(parts: list[MessagePart], to_address: str | None) -> list[MessagePart]:
-    """A carrier can write the recipient without "+" or the country code."""
-    if to_address is None or len(parts) == 1:
+def _select_recipient_parts(
+    parts: list[MessagePart], recipients: Sequence[str], to_address: str | None
+) -> list[MessagePart]:
+    """Return no part if `to_address` is one of `recipients` whose part a retry has deleted."""
+    if to_address is None:
         return parts
-    return [part for part in parts if part.to_address.endswith(to_address.lstrip("+0"))]
+    # A carrier can write the recipient without "+" or the country code.
+    matching_recipients = {address for address in recipients if address.endswith(to_address.lstrip("+0"))}
+    if not matching_recipients and len(parts) == 1:
+        return parts
+    return [part for part in parts if part.to_address in matching_recipients]
 
 
 def _combine_part_statuses(parts: Sequence[MessagePart]) -> MessageStatus:

@@ -147,6 +147,20 @@ def test_group_message_is_delivered_when_its_retry_is(member_client, group, grou
     assert get_delivery(member_client, group) == ("delivered", [])
 
 
+@pytest.mark.parametrize("status", ["failed", "delivered"])
+def test_late_receipt_of_a_retried_recipient_does_not_apply_to_another(
+    member_client, group, group_message, status
+):
+    post_group_receipts(group_message, ["failed"])
+    retry_message(member_client, group_message)
+    dispatch_messages()
+    post_receipt(get_latest_item(member_client, group.id)["providerId"], "delivered")
+
+    post_group_receipts(group_message, [status])
+
+    assert get_delivery(member_client, group) == ("sent", [])
+
+
 def test_retry_queues_a_failed_message(teammate_client, failed_message):
     message = retry_message(teammate_client, failed_message).json()
 
