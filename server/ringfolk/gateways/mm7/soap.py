@@ -94,7 +94,9 @@ def parse_xml(document: bytes, charset: str | None) -> Element:
     Vibes declares UTF-16 in documents that it sends and labels as UTF-8.
     """
     try:
-        source = document.decode(charset) if charset and not has_byte_order_mark(document) else document
+        source: str | bytes = document
+        if charset and not has_byte_order_mark(document):
+            source = document.decode(charset, errors="replace")
         root: Element = SafeElementTree.fromstring(source.lstrip(), forbid_dtd=True)
     # defusedxml's errors and unsupported encodings are ValueErrors; unknown ones are LookupErrors.
     except (ParseError, ValueError, LookupError) as error:

@@ -139,6 +139,16 @@ def test_byte_order_mark_overrides_the_charset_parameter():
     assert receipt.provider_id == "mms-é"
 
 
+def test_message_with_bytes_outside_its_envelopes_charset_is_kept():
+    body = build_deliver_request(HELLO_PARTS, subject="Café").replace(
+        b"Content-Type: text/xml", b"Content-Type: text/xml; charset=us-ascii"
+    )
+
+    _, messages = handle_request(body)
+
+    assert [message.body.splitlines()[-1] for message in messages] == ["Hello"]
+
+
 def test_storage_failure_asks_the_carrier_to_retry():
     response, _ = handle_request(HELLO_REQUEST, failure_count=1)
 
