@@ -52,6 +52,14 @@ def run_concurrently(functions):
         return list(executor.map(run_function, functions))
 
 
+def is_blocking_another_connection():
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+        )
+        return cursor.fetchone() is not None
+
+
 @dataclass(frozen=True)
 class EmittedEvent:
     name: str

@@ -66,10 +66,11 @@ def place_call(session: Session, *, client_id: str, number_id: UUID, to_e164: st
         else:
             enforce_rate_limit("dial_per_member", str(user.id))
             other_calls = lock_member_calls(user, None).values()
-            enforce_international_limit(number.workspace, to_e164)
             call = _build_outbound_call(user, number, client_id, to_e164)
             # The first transition always changes the machine, so it inserts the row.
             _switch_to_call(user, call, other_calls, events.OutboundCallPlaced(user.id, session.id))
+            # Last, because an inbound call also locks its thread before this limit's row.
+            enforce_international_limit(number.workspace, to_e164)
     return _create_join(user, call)
 
 

@@ -1,9 +1,17 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
+from django.db import transaction
+from django.utils import timezone
 
 from dev.voice.gateway import filter_live_legs
+from ringfolk.calls.gateway_events import receive_inbound_call
+from ringfolk.gateways.voice import InboundLegArrived
+from ringfolk.threads.selectors import lock_thread
 from tests.calls.driver import get_ids
-from tests.helpers import assert_error
+from tests.helpers import assert_error, is_blocking_another_connection, run_concurrently, wait_until
 from tests.routing.helpers import EXTERNAL_E164, build_ring_group, create_flow
+from tests.threads.factories import ThreadFactory
 
 LONDON_E164 = "+442079460123"
 JAMAICA_E164 = "+18765230123"
@@ -83,3 +91,37 @@ def test_international_transfer_above_the_limit_keeps_the_call(line, set_limit, 
 
     assert_error(call.transfer(member_client, "cold", toE164=LONDON_E164), 429, "international_call_limit")
     assert call.participant_ids == get_ids(member)
+
+
+def test_international_call_above_the_limit_does_not_hold_the_current_call(line, set_limit, member_client):
+    set_limit("international_call_per_workspace", 0)
+    call = line.receive_answered_call(member_client)
+
+    line.post_call(member_client, LONDON_E164)
+
+    assert (call.state, filter_live_legs().count()) == ("active", 2)
+
+
+def test_caller_gets_voicemail_if_a_forward_above_the_limit_is_the_last_step(
+    line, set_limit, admin_client, number
+):
+    set_limit("forward_per_workspace", 0)
+    create_flow(admin_client, ("forward", "forward", {"e164": EXTERNAL_E164}), number=number)
+
+    assert line.receive_call().path_types == ["limitReached", "voicemail"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_call_to_a_customer_who_is_being_forwarded_does_not_deadlock(number, forward_to, member_client):
+    forward_to(JAMAICA_E164)
+    thread = ThreadFactory(number=number, counterpart_e164s=[LONDON_E164])
+    body = {"clientId": "call-1", "numberId": number.id, "toE164": LONDON_E164}
+    event = InboundLegArrived("leg-1", LONDON_E164, number.e164, timezone.now())
+
+    with ThreadPoolExecutor(1) as executor, transaction.atomic():
+        lock_thread(thread.id)
+        future = executor.submit(run_concurrently, [lambda: member_client.post("/api/calls", body)])
+        wait_until(is_blocking_another_connection)
+        receive_inbound_call(event)
+
+    assert [response.status_code for response in future.result()] == [201]

@@ -3,21 +3,13 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from django.db import connection, transaction
+from django.db import transaction
 
 from ringfolk.routing.services import lock_routing
 from ringfolk.team.members import remove_member
-from tests.helpers import assert_error, run_concurrently, wait_until
+from tests.helpers import assert_error, is_blocking_another_connection, run_concurrently, wait_until
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-def is_blocking_another_connection():
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-        )
-        return cursor.fetchone() is not None
 
 
 def send_during_removal(member, send_request):
