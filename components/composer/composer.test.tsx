@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
+  launchCameraAsync,
   launchImageLibraryAsync,
   type PermissionResponse,
   requestCameraPermissionsAsync,
@@ -176,6 +177,17 @@ describe("pictures", () => {
     );
   });
 
+  it("show the progress of their upload", async () => {
+    apiMock.onPost("/media").replyOnce(201, { key: "media-1" });
+    apiMock.onPost("/media").reply(() => new Promise(() => {}));
+    await renderComposer();
+    await attachPictures([createPictureFile(), createPictureFile()]);
+    await pressButton("Send");
+    expect(
+      await screen.findByRole("progressbar", { name: "Uploading pictures", value: { now: 50 } }),
+    ).toBeOnTheScreen();
+  });
+
   it("can be sent after a restart that purged the picker's file", async () => {
     apiMock.onPost("/media").reply(201, { key: "media-1" });
     const pickedUri = createPictureFile();
@@ -217,6 +229,17 @@ describe("pictures", () => {
     await pressButton("Send");
     expect(await screen.findByText(/can’t be read/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Remove picture 1" })).toBeOnTheScreen();
+  });
+
+  it("can be taken with the camera", async () => {
+    const permission = { granted: true } as PermissionResponse;
+    jest.mocked(requestCameraPermissionsAsync).mockResolvedValue(permission);
+    const assets = [{ uri: createPictureFile(), width: 4_000, height: 3_000 }];
+    jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: false, assets });
+    await renderComposer();
+    await pressButton("Add pictures");
+    await pressButton("Take a picture");
+    expect(await screen.findByRole("button", { name: "Remove picture 1" })).toBeOnTheScreen();
   });
 
   it("lead to Settings when the camera is denied", async () => {
