@@ -5349,6 +5349,8 @@ components:
           $ref: '#/components/schemas/Transfer'
         typing:changed:
           $ref: '#/components/schemas/Typing'
+        voicemails:heard:
+          $ref: '#/components/schemas/VoicemailsHeard'
         workspace:updated:
           $ref: '#/components/schemas/Workspace'
       required:
@@ -5374,6 +5376,7 @@ components:
       - transcript:ready
       - transfer:new
       - typing:changed
+      - voicemails:heard
       - workspace:updated
     SignIn:
       type: object
@@ -5963,6 +5966,16 @@ components:
       - id
       - order
       - type
+    VoicemailsHeard:
+      type: object
+      description: The user marked all voicemails as heard, so the device must refetch
+        its calls.
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     WeeklyInterval:
       type: object
       description: Day 0 is Sunday. Times are HH:mm. A `close` at or before `open`

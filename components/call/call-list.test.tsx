@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { VoicemailList } from "@/components/voicemail/voicemail-list";
 import { upsertCall } from "@/lib/calls/call-cache";
 import type { Call } from "@/lib/calls/types";
+import { applyServerEvent } from "@/lib/realtime/event-table";
 import { apiMock, buildPage, getRequestBodies } from "@/test/api-mock";
 import { ALEX, DANA } from "@/test/factories/accounts";
 import {
@@ -127,6 +128,17 @@ describe("Voicemail", () => {
     await screen.findByText("3 new voicemails");
 
     fireEvent.press(screen.getByRole("button", { name: "Mark all heard" }));
+
+    await waitFor(() => expect(screen.queryByText("3 new voicemails")).toBeNull());
+  });
+
+  it("updates the count when another device marks all as heard", async () => {
+    apiMock.onGet("/voicemails/unheard-count").reply(200, { count: 3 });
+    const { queryClient } = await renderList(VoicemailList, [buildVoicemailCall()]);
+    await screen.findByText("3 new voicemails");
+    apiMock.onGet("/voicemails/unheard-count").reply(200, { count: 0 });
+
+    applyServerEvent("voicemails:heard", { userId: ALEX.id }, { queryClient, userId: ALEX.id });
 
     await waitFor(() => expect(screen.queryByText("3 new voicemails")).toBeNull());
   });

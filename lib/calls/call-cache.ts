@@ -52,6 +52,8 @@ function handleNote({ callId }: { callId: string | null }, { queryClient }: Even
 
 export const callEventHandlers: ServerEventHandlers = {
   ...Object.fromEntries(CALL_EVENT_NAMES.map((name) => [name, handleCall])),
+  "voicemails:heard": (_payload, { queryClient }) =>
+    void queryClient.invalidateQueries({ queryKey: callKeys.all }),
   "note:new": handleNote,
   "note:updated": handleNote,
   "note:deleted": handleNote,

@@ -9,13 +9,17 @@ from django.db.models import F, Func, Value
 from ringfolk.accounts.models import User
 from ringfolk.calls.choices import JobState, RecordingKind
 from ringfolk.calls.effects import can_summarize, publish_change
+from ringfolk.calls.events import VOICEMAILS_HEARD
 from ringfolk.calls.locks import lock_visible_call
 from ringfolk.calls.models import Call, Recording
 from ringfolk.calls.selectors import filter_unheard_voicemails
 from ringfolk.calls.speech import index_call_text
 from ringfolk.calls.tasks import start_speech_job
 from ringfolk.core.errors import ConflictError, NotFoundError
+from ringfolk.events.publisher import publish_event
 from ringfolk.media.services import delete_media
+from ringfolk.numbers.models import PhoneNumber
+from ringfolk.numbers.selectors import get_number_audience_ids
 from ringfolk.search_index.models import EntryKind
 
 
@@ -41,11 +45,14 @@ def mark_voicemails_heard(user: User, number_id: UUID | None = None) -> None:
     """Lock the calls in id order, so that two members who do this at once cannot deadlock."""
     unheard_call_ids = filter_unheard_voicemails(user, number_id).values("call_id")
     calls = Call.objects.filter(id__in=unheard_call_ids).select_for_update(no_key=True).order_by("id")
-    call_ids = list(calls.values_list("id", flat=True))
-    voicemails = Recording.objects.filter(kind=RecordingKind.VOICEMAIL, call_id__in=call_ids)
+    number_ids_by_call_id = dict(calls.values_list("id", "number_id"))
+    voicemails = Recording.objects.filter(kind=RecordingKind.VOICEMAIL, call_id__in=number_ids_by_call_id)
     voicemails.exclude(heard_by__contains=[user.id]).update(
         heard_by=Func(F("heard_by"), Value(user.id), function="array_append")
     )
+    numbers = PhoneNumber.objects.filter(id__in=number_ids_by_call_id.values())
+    audience_ids = {user_id for number in numbers for user_id in get_number_audience_ids(number)}
+    publish_event(VOICEMAILS_HEARD, user, audience_ids)
 
 
 @transaction.atomic

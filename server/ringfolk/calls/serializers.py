@@ -185,6 +185,12 @@ class VoicemailCountSerializer(ApiSerializer):
     count = serializers.IntegerField()
 
 
+class VoicemailsHeardSerializer(ApiSerializer):
+    """The user marked all voicemails as heard, so the device must refetch its calls."""
+
+    user_id = serializers.UUIDField(source="id")
+
+
 class TransferRequestSerializer(ApiSerializer):
     """Exactly one of `callId` and `threadId`, and one of `toUserId` and, for a call, `toE164`."""
 

@@ -95,5 +95,6 @@ NUMBER_EVENTS = {
     "transcript:ready",
     "transfer:new",
     "typing:changed",
+    "voicemails:heard",
 }
 """Only admins and the members who share the number may receive these."""

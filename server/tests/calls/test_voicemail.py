@@ -130,6 +130,18 @@ def test_marking_all_heard_adds_the_member_once(call, member, member_client, tea
     assert call.get()["voicemail"]["heardBy"] == [str(teammate.id), str(member.id)]
 
 
+def test_marking_all_heard_is_published_once(call, admin, member, teammate, member_client, events):
+    call.simulate_action("voicemail", durationSec=5)
+    events.clear()
+
+    member_client.post("/api/voicemails/heard")
+    member_client.post("/api/voicemails/heard")
+
+    assert [(event.name, event.recipient_ids) for event in events.emitted] == [
+        ("voicemails:heard", {admin.id, member.id, teammate.id})
+    ]
+
+
 def test_marking_all_heard_skips_unshared_numbers(call, unshared_member):
     call.simulate_action("voicemail", durationSec=5)
 
