@@ -43,7 +43,7 @@ def update_flow(
     previous_version = flow.version
     if number_ids is not None:
         flow.assignments.all().delete()
-        for number_id in number_ids:
+        for number_id in dict.fromkeys(number_ids):
             _save_assignment(get_visible_number(user, number_id), flow)
 
     numbers = list(PhoneNumber.objects.filter(id__in=flow.number_ids))

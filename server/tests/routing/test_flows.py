@@ -160,6 +160,15 @@ def test_number_moves_from_its_previous_flow(admin_client, number):
     assert admin_client.get(f"/api/flows/{first_flow['id']}").json()["numberIds"] == []
 
 
+def test_repeated_number_id_adds_no_queries(admin_client, number, django_assert_max_num_queries):
+    flow = create_flow(admin_client, VOICEMAIL)
+
+    with django_assert_max_num_queries(50):
+        response = admin_client.patch(f"/api/flows/{flow['id']}", {"numberIds": [number.id] * 100})
+
+    assert response.json()["numberIds"] == [str(number.id)]
+
+
 def test_deleted_flow_leaves_its_number_without_one(admin_client, number):
     flow = create_flow(admin_client, VOICEMAIL, number=number)
 
