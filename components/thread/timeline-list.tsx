@@ -21,6 +21,8 @@ import { TimelineRowView } from "./timeline-row-view";
 
 /** Within this fraction of a screen from the end, the list follows new items. */
 const FOLLOW_THRESHOLD = 0.25;
+/** Scroll offsets are rounded, so the distance to the end is not always 0 there. */
+const END_TOLERANCE = 2;
 
 interface TimelineListProps {
   rows: TimelineRow[];
@@ -32,10 +34,9 @@ interface TimelineListProps {
   newerItems?: { onLoad: () => void; onJump: () => void };
 }
 
-function countScreensToEnd(event: NativeScrollEvent): number {
+function getDistanceToEnd(event: NativeScrollEvent): number {
   const { contentSize, contentOffset, layoutMeasurement } = event;
-  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distance / layoutMeasurement.height;
+  return contentSize.height - contentOffset.y - layoutMeasurement.height;
 }
 
 export function TimelineList({
@@ -54,17 +55,27 @@ export function TimelineList({
   const isAnchor = ({ content }: TimelineRow): boolean =>
     !isOutboxEntry(content) && content.id === anchorItemId;
   const [anchorIndex] = useState(() => rows.findIndex(isAnchor));
-  const isAtEndRef = useRef(anchorIndex < 0);
+  const isFollowingEndRef = useRef(anchorIndex < 0 && !newerItems);
+  const previousScrollRef = useRef({ offset: 0, contentHeight: 0 });
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const screenCount = countScreensToEnd(nativeEvent);
-    isAtEndRef.current = screenCount <= FOLLOW_THRESHOLD;
-    setIsScrolledBack(screenCount > 1);
+    const offset = nativeEvent.contentOffset.y;
+    const contentHeight = nativeEvent.contentSize.height;
+    const previous = previousScrollRef.current;
+    previousScrollRef.current = { offset, contentHeight };
+    // Added and removed rows also move the end away, but they change the content's height.
+    const isUserScrollingBack =
+      offset < previous.offset && contentHeight === previous.contentHeight;
+    const distanceToEnd = getDistanceToEnd(nativeEvent);
+    if (distanceToEnd <= END_TOLERANCE) isFollowingEndRef.current = !newerItems;
+    else if (isUserScrollingBack) isFollowingEndRef.current = false;
+    setIsScrolledBack(distanceToEnd > nativeEvent.layoutMeasurement.height);
   }
 
-  /** FlashList stops following the end when the keyboard or the composer covers much of it. */
+  /** FlashList stops following the end after a burst of rows, or when the keyboard covers much of it. */
   function keepEndVisible(): void {
-    if (isAtEndRef.current && !newerItems) listRef.current?.scrollToEnd({ animated: false });
+    if (!isFollowingEndRef.current) return;
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   // The user's own text always comes into view, however far back they had scrolled.
@@ -123,12 +134,14 @@ export function TimelineList({
         initialScrollIndex={anchorIndex >= 0 ? anchorIndex : undefined}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
+          animateAutoScrollToBottom: false,
           autoscrollToBottomThreshold: newerItems ? undefined : FOLLOW_THRESHOLD,
         }}
         onStartReached={onLoadOlder}
         onStartReachedThreshold={1}
         onEndReached={newerItems?.onLoad}
         onScroll={handleScroll}
+        onContentSizeChange={keepEndVisible}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
         contentContainerStyle={styles.content}

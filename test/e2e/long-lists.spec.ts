@@ -68,6 +68,19 @@ test("a scrolled timeline's document order is its visual order", async ({ worksp
   await expectVisualOrder(getTimeline(page).getByText(ITEM_TEXT));
 });
 
+test("an open timeline follows a burst of long texts", async ({ workspace, openApp }) => {
+  const { e164: to } = await workspace.buyNumber();
+  const { path } = await receiveText({ to, body: "Hello." });
+  const page = await openApp(workspace.admin, path);
+  await expect(getTimeline(page).getByText("Hello.")).toBeVisible();
+
+  for (let index = 0; index < 20; index++) {
+    await receiveText({ to, body: `${getItemText(index)}${"\nAnother line.".repeat(12)}` });
+  }
+
+  await expect(getTimeline(page).getByText(getItemText(19))).toBeInViewport();
+});
+
 test("the newest text stays visible when the composer grows", async ({ workspace, openApp }) => {
   const page = await openApp(workspace.admin, await receiveTexts(workspace, () => CUSTOMER_E164));
   const newestText = page.getByText(getItemText(ITEM_COUNT - 1));
