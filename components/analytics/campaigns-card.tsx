@@ -28,6 +28,7 @@ export function CampaignsCard({ campaigns }: { campaigns: Analytics["campaigns"]
             >
               <Text
                 variant="secondary"
+                maxFontSizeMultiplier={1.2}
                 color={tag ? "foreground" : "muted"}
                 numberOfLines={2}
                 className="w-1/4"
@@ -43,7 +44,13 @@ export function CampaignsCard({ campaigns }: { campaigns: Analytics["campaigns"]
                   style={{ width: `${(100 * calls.inbound) / maxCallCount}%` }}
                 />
               </View>
-              <Text variant="secondary" weight="semibold" isTabular className="min-w-11 text-right">
+              <Text
+                variant="secondary"
+                maxFontSizeMultiplier={1.2}
+                weight="semibold"
+                isTabular
+                className="min-w-11 text-right"
+              >
                 {formatCount(calls.inbound)}
               </Text>
             </View>

@@ -18,7 +18,13 @@ export function ChartCard({ title, action, children }: ChartCardProps): ReactEle
   return (
     <Card role="group" aria-label={title} className="gap-2 pt-3">
       <View className="min-h-6 flex-row items-center justify-between gap-3">
-        <Text role="heading" aria-level={2} variant="rowTitle" className="shrink">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="rowTitle"
+          maxFontSizeMultiplier={1.5}
+          className="shrink"
+        >
           {title}
         </Text>
         {action}

@@ -49,14 +49,14 @@ export function ColumnChartCard({
     <ChartCard title={title} action={toggle}>
       <View className="-mt-1.5 flex-row flex-wrap gap-x-3">
         {summary ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" maxFontSizeMultiplier={1.4} color="muted">
             {summary}
           </Text>
         ) : (
           series.map(({ name, color }, index) => (
             <View key={name} className="flex-row items-center gap-1">
               <LegendDot color={color} />
-              <Text variant="caption" color="muted">
+              <Text variant="caption" maxFontSizeMultiplier={1.4} color="muted">
                 {legendTexts[index]}
               </Text>
             </View>

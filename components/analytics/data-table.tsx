@@ -57,7 +57,12 @@ export function DataTable({
         >
           <View role="rowheader" className="flex-1 flex-row items-center gap-2">
             {row.leading}
-            <Text variant="secondary" numberOfLines={2} className="shrink">
+            <Text
+              variant="secondary"
+              maxFontSizeMultiplier={1.2}
+              numberOfLines={2}
+              className="shrink"
+            >
               {row.label}
             </Text>
           </View>

@@ -31,7 +31,7 @@ export function OutcomesCard({ calls }: { calls: Analytics["calls"] }): ReactEle
 
   return (
     <ChartCard title={t("charts.outcomes")}>
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-3">
         <View aria-hidden>
           <PieChart
             donut
@@ -47,13 +47,19 @@ export function OutcomesCard({ calls }: { calls: Analytics["calls"] }): ReactEle
           {CALL_OUTCOMES.map(({ key, color }) => (
             <View key={key} accessible className="flex-row items-center gap-1.5">
               <LegendDot color={color} />
-              <Text variant="secondary" className="flex-1">
+              <Text variant="secondary" maxFontSizeMultiplier={1.1} className="flex-1">
                 {t(`series.${key}`)}
               </Text>
-              <Text variant="secondary" weight="semibold" isTabular>
+              <Text variant="secondary" maxFontSizeMultiplier={1.1} weight="semibold" isTabular>
                 {formatCount(calls[key])}
               </Text>
-              <Text variant="caption" color="muted" isTabular className="min-w-9 text-right">
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={1.1}
+                color="muted"
+                isTabular
+                className="min-w-9 text-right"
+              >
                 {formatPercent(calls[key], calls.inbound)}
               </Text>
             </View>

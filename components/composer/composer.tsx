@@ -70,7 +70,7 @@ export function Composer({
 
   return (
     <View className="gap-1.5 px-4 pb-3 pt-2">
-      <View className="min-h-8 flex-row items-center justify-between gap-3">
+      <View className="min-h-8 flex-row items-center justify-between gap-2">
         <View className="shrink flex-row">
           {draftType === "note" && <PrivateNoteLabel />}
           {draftType === "message" && !restriction && (

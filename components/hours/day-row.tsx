@@ -87,7 +87,7 @@ export function DayRow({
       </Pressable>
       <View className="flex-1 gap-2">
         {!isOpen && (
-          <Text color="muted" className="py-2 pl-1">
+          <Text color="muted" maxFontSizeMultiplier={1.2} className="py-2 pl-1">
             {t("day.closed")}
           </Text>
         )}

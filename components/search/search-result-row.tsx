@@ -54,7 +54,13 @@ function ResultSource({ result }: { result: SearchResult }): ReactElement {
         size={13}
         color={result.type === "summary" ? "violet-text" : "muted"}
       />
-      <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.5}
+        color="muted"
+        numberOfLines={1}
+        className="shrink"
+      >
         {joinDetails(parts)}
       </Text>
     </View>
@@ -116,6 +122,7 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactElem
           <HighlightedText
             segments={contactName ? excerpt.map(joinDigitGroups) : excerpt}
             variant="secondary"
+            maxFontSizeMultiplier={1.5}
             color={contactName ? "muted" : "foreground"}
             numberOfLines={3}
           />

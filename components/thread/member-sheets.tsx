@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
+import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { ChoiceRow } from "@/components/ui/choice-row";
 import { FieldError } from "@/components/ui/field-error";
@@ -117,6 +118,11 @@ export function TransferSheet({ thread, onClose }: MemberSheetProps): ReactEleme
             role="radio"
             isChecked={member.id === target?.id}
             onPress={() => setTarget(member)}
+            badge={
+              member.id === thread.assigneeId && (
+                <Badge label={t("transfer.assigned")} tone="neutral" />
+              )
+            }
             {...getMemberRow(member)}
           />
         ))}

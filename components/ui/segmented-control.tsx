@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             }}
             className={joinClassNames(
               "flex-row items-center justify-center gap-1.5",
-              isCompact ? "min-h-7 rounded-full px-3.5" : "min-h-9 flex-auto rounded-[9px] px-1",
+              isCompact ? "min-h-7 rounded-full px-3" : "min-h-9 flex-auto rounded-[9px] px-1",
               isSelected && "bg-fill-selected",
             )}
           >

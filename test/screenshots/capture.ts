@@ -2,7 +2,7 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import { type Account, restoreAccount, signIn } from "../e2e/support/workspace";
 
@@ -50,8 +50,15 @@ async function listAxeViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Saves the page at each width in each color scheme, and checks it with axe. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Saves the page at each width in each color scheme, and checks it with axe. `expectedElement` is
+ * awaited at each width, for a state that a change of the layout reloads.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  expectedElement?: Locator,
+): Promise<void> {
   const originalViewport = page.viewportSize();
   await page.mouse.move(0, 0);
   for (const width of WIDTHS) {
@@ -59,6 +66,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     for (const colorScheme of SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await waitForStableLayout(page);
+      await expectedElement?.waitFor();
       const fileName = `${name}-${width}-${colorScheme}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       // 320 has the same elements and colors as 390.

@@ -1,3 +1,6 @@
+import type { Page as ApiPage } from "@/lib/api";
+import type { Message } from "@/lib/threads/types";
+
 import { CUSTOMER_E164, expect, simulator, test } from "../e2e/support/fixtures";
 import {
   attachPictures,
@@ -93,6 +96,31 @@ test("a thread without items", async ({ workspace, openApp }) => {
   const page = await openApp(workspace.admin, `/threads/${id}`);
   await expect(page.getByText("No messages yet")).toBeVisible();
   await captureScreen(page, "thread-empty");
+});
+
+test("a group text that one recipient did not get", async ({ workspace, openApp }) => {
+  const { api } = workspace.admin;
+  const number = await workspace.buyNumber();
+  await api.post("/contacts", { name: "Ben Carter", e164s: [CUSTOMER_E164] });
+  const { threadId } = await api.post<Message>("/messages", {
+    clientId: crypto.randomUUID(),
+    numberId: number.id,
+    counterpartE164s: [CUSTOMER_E164, "+12125550277"],
+    body: "Thursday at 9 works for us.",
+  });
+  const page = await openApp(workspace.admin, "/keypad");
+  await page.route(/\/items(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    const items = (await response.json()) as ApiPage<Message>;
+    for (const message of items.results) {
+      Object.assign(message, { status: "delivered", failedAddresses: [CUSTOMER_E164] });
+    }
+    await route.fulfill({ response, json: items });
+  });
+
+  await page.goto(`/threads/${threadId}`);
+  await expect(getTimeline(page).getByRole("button", { name: /Ben/ })).toBeVisible();
+  await captureScreen(page, "thread-group-partly-failed");
 });
 
 test("keyboard focus", async ({ openApp }) => {

@@ -26,8 +26,7 @@ export async function captureLoadingAndError(
   await captureScreen(page, `${name}-loading`);
 
   failRequests();
-  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
-  await captureScreen(page, `${name}-error`);
+  await captureScreen(page, `${name}-error`, page.getByRole("button", { name: "Retry" }));
 }
 
 /** Opens `path` while requests to `apiPath` are pending, and captures its loading and error states. */
