@@ -15,7 +15,7 @@ type ColumnChartCardProps = ChartData & {
   title: string;
   /** The table's heading for the column labels. */
   labelHeading: string;
-  /** Replaces the legend. */
+  /** A line above the legend. */
   summary?: string;
 };
 
@@ -30,7 +30,7 @@ export function ColumnChartCard({
   const [isTableShown, setIsTableShown] = useState(false);
   const { series, columns, formatValue } = chartData;
   const toggleLabel = isTableShown ? t("showChart") : t("showTable");
-  const legendTexts = series.map(({ name, total }) => `${name} ${total}`);
+  const legendTexts = series.map(({ name, total }) => (total ? `${name} ${total}` : name));
 
   const toggle = (
     <Pressable
@@ -49,10 +49,11 @@ export function ColumnChartCard({
     <ChartCard title={title} action={toggle}>
       <View className="-mt-1.5 flex-row flex-wrap gap-x-3">
         {summary ? (
-          <Text variant="caption" maxFontSizeMultiplier={1.4} color="muted">
+          <Text variant="caption" maxFontSizeMultiplier={1.4} color="muted" className="w-full">
             {summary}
           </Text>
-        ) : (
+        ) : null}
+        {series.length > 1 &&
           series.map(({ name, color }, index) => (
             <View key={name} className="flex-row items-center gap-1">
               <LegendDot color={color} />
@@ -60,8 +61,7 @@ export function ColumnChartCard({
                 {legendTexts[index]}
               </Text>
             </View>
-          ))
-        )}
+          ))}
       </View>
       {isTableShown ? (
         <DataTable
