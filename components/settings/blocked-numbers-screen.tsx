@@ -31,8 +31,6 @@ function BlockRow({ block: { address, blockedAt } }: { block: Block }): ReactNod
 
   return (
     <SettingsRow
-      icon="block"
-      tone="neutral"
       label={number}
       detail={t("since", { date: formatShortDate(blockedAt) })}
       trailing={
@@ -67,7 +65,7 @@ export function BlockedNumbersScreen(): ReactNode {
         empty={<EmptyState icon="block" title={t("emptyTitle")} message={t("emptyMessage")} />}
       >
         {(blocks) => (
-          <SettingsGroup footer={t("footer")}>
+          <SettingsGroup footer={t("footer")} dividerClassName="ml-4">
             {blocks.map((block) => (
               <BlockRow key={block.address} block={block} />
             ))}

@@ -12,6 +12,9 @@ import { Pressable } from "./pressable";
 import { Text } from "./text";
 import { TONES, type Tone } from "./tones";
 
+/** On a phone, the action moves below a longer message. */
+const MAX_SHORT_MESSAGE_LENGTH = 80;
+
 type BannerProps = {
   tone?: Tone;
   icon?: IconName;
@@ -30,6 +33,7 @@ export function Banner({
   className,
 }: BannerProps): ReactElement {
   const { tintClassName, color } = TONES[tone];
+  const isMessageLong = (message?.length ?? 0) > MAX_SHORT_MESSAGE_LENGTH;
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
@@ -39,7 +43,12 @@ export function Banner({
       )}
     >
       <View className={joinClassNames("absolute inset-0 rounded-card", tintClassName)} />
-      <View className="shrink grow basis-40 flex-row items-center gap-3">
+      <View
+        className={joinClassNames(
+          "shrink grow flex-row items-center gap-3",
+          isMessageLong ? "basis-64" : "basis-40",
+        )}
+      >
         <Icon name={icon} size={22} color={color} />
         <View className="flex-1">
           {title ? (
