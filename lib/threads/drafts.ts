@@ -25,6 +25,8 @@ interface DraftState {
 
 const EMPTY_DRAFT: Draft = { type: "message", body: "", pictures: [] };
 
+const lockedKeys = new Set<string>();
+
 function isDraftUnused({ body, pictures }: Draft): boolean {
   return body === "" && pictures.length === 0;
 }
@@ -89,9 +91,19 @@ export async function removeDraftPictures(key: string, pictures: DraftPicture[])
   await deletePictureFiles(pictures);
 }
 
-/** Moves a draft unless that would overwrite another. */
+/** Keeps `moveDraft` from moving the draft until `operation` has settled. */
+export async function withDraftLock(key: string, operation: () => Promise<void>): Promise<void> {
+  lockedKeys.add(key);
+  try {
+    await operation();
+  } finally {
+    lockedKeys.delete(key);
+  }
+}
+
+/** Moves a draft unless it is locked or would overwrite another. */
 export function moveDraft(sourceKey: string, targetKey: string): void {
-  if (!isDraftUnused(getDraft(targetKey))) return;
+  if (lockedKeys.has(sourceKey) || !isDraftUnused(getDraft(targetKey))) return;
   updateDraft(targetKey, getDraft(sourceKey));
   updateDraft(sourceKey, EMPTY_DRAFT);
 }

@@ -1,7 +1,13 @@
 import { enqueueEntry, loadAttachmentUri } from "@/lib/outbox";
 import { type PickedPicture, PictureError, shrinkPictures } from "@/lib/pictures";
 
-import { type DraftPicture, getDraft, removeDraftPictures, updateDraft } from "./drafts";
+import {
+  type DraftPicture,
+  getDraft,
+  removeDraftPictures,
+  updateDraft,
+  withDraftLock,
+} from "./drafts";
 import type { ThreadAddress } from "./types";
 
 export interface Destination extends ThreadAddress {
@@ -16,10 +22,10 @@ async function loadPicture({ id }: DraftPicture): Promise<PickedPicture> {
 }
 
 /**
- * Moves a draft into the outbox. The draft changes only after the entry is stored, so a failure
- * loses nothing, and whatever the user added in the meantime stays.
+ * The draft changes only after the entry is stored, so a failure loses nothing, and whatever the
+ * user added in the meantime stays.
  */
-export async function sendDraft(draftKey: string, destination: Destination): Promise<void> {
+async function enqueueDraft(draftKey: string, destination: Destination): Promise<void> {
   const { type, body, pictures } = getDraft(draftKey);
   const shrunkPictures = await shrinkPictures(await Promise.all(pictures.map(loadPicture)));
   await enqueueEntry({ ...destination, type, body: body.trim(), pictures: shrunkPictures });
@@ -29,4 +35,9 @@ export async function sendDraft(draftKey: string, destination: Destination): Pro
     body: laterDraft.body.startsWith(body) ? laterDraft.body.slice(body.length) : laterDraft.body,
   });
   await removeDraftPictures(draftKey, pictures);
+}
+
+/** Moves a draft into the outbox. The lock prevents a copy of it from appearing in another thread. */
+export function sendDraft(draftKey: string, destination: Destination): Promise<void> {
+  return withDraftLock(draftKey, () => enqueueDraft(draftKey, destination));
 }
