@@ -29,7 +29,6 @@ function MetricCard({
       <Text variant="caption" maxFontSizeMultiplier={1.3} color="muted">
         {label}
       </Text>
-
       <Text variant="title" maxFontSizeMultiplier={1.5}>
         {value}
       </Text>

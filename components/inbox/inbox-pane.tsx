@@ -64,7 +64,6 @@ export function InboxPane({ selectedThreadId }: { selectedThreadId?: string }): 
   const { t } = useTranslation("inbox");
   const { tab, setTab } = useInboxFilterStore();
   const numberId = useFilteredNumberId();
-
   const isWideLayout = useIsWideLayout();
   const unheardCount = useUnheardVoicemailCount(numberId);
   const tabOptions = INBOX_TABS.map((value) => ({

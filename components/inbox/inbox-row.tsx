@@ -35,7 +35,6 @@ function RowTag({ icon, label }: { icon: IconName; label: string }): ReactElemen
         maxFontSizeMultiplier={1.4}
         className="shrink"
       >
-        {" "}
         {label}
       </Text>
     </View>

@@ -13,11 +13,11 @@ import { getErrorMessage } from "@/lib/api";
 import { convertZonedTimeToInstant, getZonedDateTime } from "@/lib/format/calendar";
 import { getTimeZoneName } from "@/lib/hours";
 import { getStepTitle } from "@/lib/routing/descriptions";
+import { useMemberName } from "@/lib/members";
 import { serializeSteps } from "@/lib/routing/draft";
 import { useFlowTest } from "@/lib/routing/queries";
 import { getStepErrors } from "@/lib/routing/step-errors";
 import type { FlowDraft } from "@/lib/routing/types";
-import { useMemberName } from "@/lib/members";
 import { useDescriptionContext } from "@/lib/routing/use-description-context";
 
 import { CallPath } from "./call-path";

@@ -14,8 +14,8 @@ import { type OutboxEntry, removeEntry, retryEntry, useUploadFraction } from "@/
 import { useIsOnline } from "@/lib/query";
 
 import { Bubble } from "./bubble";
-import { NoteCard } from "./note-card";
 import { LocalPicture } from "./local-picture";
+import { NoteCard } from "./note-card";
 import { PictureGrid } from "./picture-grid";
 import { SendFailure } from "./send-failure";
 

@@ -9,10 +9,10 @@ import {
   View,
 } from "react-native";
 
-import { formatList } from "@/lib/format/name";
 import { IconButton } from "@/components/ui/icon-button";
 import { SlideIn } from "@/components/ui/slide-in";
 import { VirtualList } from "@/components/ui/virtual-list";
+import { formatList } from "@/lib/format/name";
 import { isOutboxEntry, type TimelineRow } from "@/lib/threads/timeline-rows";
 import type { NamedAddress } from "@/lib/threads/types";
 import { useThreadLabels } from "@/lib/threads/use-thread-labels";
@@ -96,6 +96,7 @@ export function TimelineList({
   }
 
   function getFailedNames({ content }: TimelineRow): string | null {
+    // A message in a cache that an earlier version stored has no `failedAddresses`.
     if (!("failedAddresses" in content) || !content.failedAddresses?.length) return null;
     return formatList(content.failedAddresses.map(getAddressName));
   }

@@ -19,7 +19,10 @@ function preventNumberWrapping(child: ReactNode): ReactNode {
   );
 }
 
-/** Keeps phone numbers on one line, and exposes the font scale limit as `data-max-font-scale`. */
+/**
+ * Keeps phone numbers on one line. Browsers ignore `maxFontSizeMultiplier`, so it is exposed as
+ * `data-max-font-scale`, which the large-text screenshots read.
+ */
 export function adaptTextProps(props: TextProps): TextProps & { dataSet: object } {
   const { children, numberOfLines, allowFontScaling, maxFontSizeMultiplier } = props;
   return {

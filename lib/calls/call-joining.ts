@@ -60,7 +60,7 @@ function connectLeg({ call: joinedCall, legId, credentials }: JoinedCall): void 
       isHeld: joinedCall.state === "onHold",
     });
     // The system ignores this for a call that it rang.
-    systemCallScreen.showOutgoingCall(buildSystemCall(joinedCall));
+    systemCallScreen.showOutboundCall(buildSystemCall(joinedCall));
   }
   receiveCall(joinedCall);
 

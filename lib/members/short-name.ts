@@ -8,8 +8,8 @@ interface NamedMember {
 /** The first name if it identifies one current member, else the full name. */
 export function getShortName({ name, isRemoved }: NamedMember, members: NamedMember[]): string {
   const firstName = getFirstName(name);
-  const namesakes = members.filter(
+  const matchingMembers = members.filter(
     (other) => !other.isRemoved && getFirstName(other.name) === firstName,
   );
-  return isRemoved || namesakes.length > 1 ? name : firstName;
+  return isRemoved || matchingMembers.length > 1 ? name : firstName;
 }

@@ -26,7 +26,7 @@ export type SystemCallEvent =
  */
 export interface SystemCallScreen {
   showInboundCall(call: SystemCall): void;
-  showOutgoingCall(call: SystemCall): void;
+  showOutboundCall(call: SystemCall): void;
   reportAnswered(callId: string): void;
   reportConnected(callId: string): void;
   reportMuted(callId: string, isMuted: boolean): void;

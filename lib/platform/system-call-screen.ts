@@ -23,7 +23,7 @@ const END_REASON_CODES: Record<SystemCallEndReason, number> = {
   failed: CONSTANTS.END_CALL_REASONS.FAILED,
 };
 
-const INCOMING_OPTIONS = { ios: { supportsGrouping: false, supportsUngrouping: false } };
+const INBOUND_CALL_OPTIONS = { ios: { supportsGrouping: false, supportsUngrouping: false } };
 
 /**
  * The last state that the system was told or has reported. callkeep echoes every command as an
@@ -53,11 +53,11 @@ class CallKeepScreen implements SystemCallScreen {
       `${display.title} · ${display.subtitle}`,
       display.e164 ? "number" : "generic",
       false,
-      INCOMING_OPTIONS,
+      INBOUND_CALL_OPTIONS,
     );
   }
 
-  showOutgoingCall(display: SystemCall): void {
+  showOutboundCall(display: SystemCall): void {
     if (this.calls.has(display.callId)) return;
     this.trackCall(display.callId, "dialing", display);
     RNCallKeep.startCall(display.callId, display.e164 ?? display.title, display.title);

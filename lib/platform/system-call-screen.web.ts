@@ -42,7 +42,7 @@ export function createSystemCallScreen(): SystemCallScreen {
         notification?.close();
       });
     },
-    showOutgoingCall(call) {
+    showOutboundCall(call) {
       joinedCallIds.add(call.callId);
     },
     reportAnswered(callId) {

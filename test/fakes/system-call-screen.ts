@@ -4,7 +4,7 @@ import type { SystemCallScreen } from "@/lib/platform/system-call-screen-types";
 export function createFakeSystemCallScreen(): SystemCallScreen {
   return {
     showInboundCall() {},
-    showOutgoingCall() {},
+    showOutboundCall() {},
     reportAnswered() {},
     reportConnected() {},
     reportMuted() {},
