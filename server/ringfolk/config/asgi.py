@@ -16,5 +16,3 @@ application = socketio.ASGIApp(socket_server, BodyLimitMiddleware(django_applica
 # would otherwise traverse them, and pause a request for about 100 ms.
 get_resolver().check()
 gc.freeze()
-# A request allocates more objects than the default threshold of 700, and frees them without the collector.
-gc.set_threshold(20_000)

@@ -1,11 +1,14 @@
 """Converts uploads to the telephone network's format, and measures audio in that format.
 
-`av` and `numpy` are imported on first use: they add 27 MB to a process, and few requests need them.
+`av` is imported on first use: it adds 15 MB to a process, and few requests need it.
 """
 
+import math
 import wave
+from array import array
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import pairwise
 from typing import IO, TYPE_CHECKING
 
 from ringfolk.core.errors import InvalidInputError
@@ -38,7 +41,8 @@ def transcode_to_telephone_wav(source: IO[bytes], destination: IO[bytes], max_du
         output.setparams((1, SAMPLE_BYTES, TELEPHONE_SAMPLE_RATE, 0, "NONE", ""))
         try:
             for frame in _decode_telephone_frames(source):
-                output.writeframesraw(frame.to_ndarray().tobytes())
+                # FFmpeg pads the plane beyond its samples.
+                output.writeframesraw(bytes(frame.planes[0])[: frame.samples * SAMPLE_BYTES])
                 if output.getnframes() > max_duration_seconds * TELEPHONE_SAMPLE_RATE:
                     raise InvalidInputError("audio_too_long", f"The audio exceeds {max_duration_seconds} s.")
         except (av.FFmpegError, OSError, ValueError) as error:
@@ -50,13 +54,11 @@ def transcode_to_telephone_wav(source: IO[bytes], destination: IO[bytes], max_du
 
 def measure_wav(file: IO[bytes]) -> AudioMeasurement:
     """Measure a 16-bit WAV file, reading one waveform bar at a time, and rewind it."""
-    import numpy as np
-
     file.seek(0)
     with wave.open(file, "rb") as audio:
         frame_count = audio.getnframes()
-        bounds = np.linspace(0, frame_count, PEAK_COUNT + 1, dtype=int)
-        levels = [_compute_level(audio.readframes(int(size))) for size in np.diff(bounds)]
+        bounds = (frame_count * index // PEAK_COUNT for index in range(PEAK_COUNT + 1))
+        levels = [_compute_level(audio.readframes(end - start)) for start, end in pairwise(bounds)]
         duration_ms = round(frame_count * 1000 / audio.getframerate())
     file.seek(0)
     scale = max(*levels, MIN_PEAK_SCALE)
@@ -65,10 +67,8 @@ def measure_wav(file: IO[bytes]) -> AudioMeasurement:
 
 def _compute_level(frames: bytes) -> float:
     """Return the root mean square of 16-bit samples."""
-    import numpy as np
-
-    samples = np.frombuffer(frames, "<i2", len(frames) // SAMPLE_BYTES).astype(np.float32)
-    return float(np.sqrt(np.mean(samples**2))) if samples.size else 0
+    samples = array("h", frames[: len(frames) // SAMPLE_BYTES * SAMPLE_BYTES])
+    return math.hypot(*samples) / math.sqrt(len(samples)) if samples else 0
 
 
 def _decode_telephone_frames(source: IO[bytes]) -> Iterator["AudioFrame"]:

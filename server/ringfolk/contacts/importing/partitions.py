@@ -8,7 +8,7 @@ from collections.abc import Iterable, Iterator, Sequence
 
 from ringfolk.contacts.importing.records import ContactRecord, RecordFile
 
-PARTITION_SIZE = 10_000
+PARTITION_SIZE = 5_000
 
 # The external id and the numbers of an existing contact.
 ContactKeys = tuple[str | None, Sequence[str]]
@@ -32,13 +32,19 @@ def find_first_related_indexes(
 ) -> list[int]:
     """Return, for each record, the index of the first one that it is directly or indirectly related to."""
     groups = DisjointSets(len(records))
-    indexes_by_key: dict[str, int] = {}
+    # A hash takes half the memory of its key. A collision only puts unrelated records in one partition.
+    indexes_by_hash: dict[int, int] = {}
     for index, record in enumerate(records):
-        keys = filter(None, [record.external_id, *record.e164s])
-        groups.join_sets([index, *(indexes_by_key.setdefault(key, index) for key in keys)])
+        hashes = hash_keys(record.external_id, record.e164s)
+        groups.join_sets([index, *(indexes_by_hash.setdefault(key_hash, index) for key_hash in hashes)])
     for external_id, e164s in contact_keys:
-        groups.join_sets([indexes_by_key[key] for key in [external_id, *e164s] if key in indexes_by_key])
+        hashes = hash_keys(external_id, e164s)
+        groups.join_sets([indexes_by_hash[key_hash] for key_hash in hashes if key_hash in indexes_by_hash])
     return [groups.find_root(index) for index in range(len(records))]
+
+
+def hash_keys(external_id: str | None, e164s: Sequence[str]) -> list[int]:
+    return [hash(key) for key in [external_id, *e164s] if key]
 
 
 class DisjointSets:
