@@ -73,21 +73,26 @@ def _build_context(call: Call, statuses_by_user_id: dict[UUID, str]) -> Context:
 
 def _save_transition(call: Call, transition: Transition) -> None:
     machine = transition.machine
-    call.version += 1
-    call.state = machine.call_state
-    call.answered_at = machine.answered_at
-    call.answered_by_id = machine.answered_by_id
-    call.routing_path = machine.routing_path
-    call.routing_log_json += dump_path(transition.path, transition.occurred_at)
-    call.deadline_at = machine.next_deadline_at
-    call.leg_ids = [leg.id for leg in machine.legs]
-    call.participant_ids = [leg.user_id for leg in machine.legs if leg.user_id]
-    if machine.final_state and machine.ended_at:
-        call.machine = call.machine_json = None
+    has_ended = bool(machine.final_state and machine.ended_at)
+    values = {
+        "version": call.version + 1,
+        "state": machine.call_state,
+        "answered_at": machine.answered_at,
+        "answered_by_id": machine.answered_by_id,
+        "routing_path": machine.routing_path,
+        "routing_log_json": call.routing_log_json + dump_path(transition.path, transition.occurred_at),
+        "deadline_at": machine.next_deadline_at,
+        "leg_ids": [leg.id for leg in machine.legs],
+        "participant_ids": [leg.user_id for leg in machine.legs if leg.user_id],
+        "machine_json": None if has_ended else MACHINE_ADAPTER.dump_python(machine, mode="json"),
+    }
+    changed_fields = [name for name, value in values.items() if getattr(call, name) != value]
+    for name in changed_fields:
+        setattr(call, name, values[name])
+    call.machine = None if has_ended else machine
+    if has_ended:
         call.ended_at = machine.ended_at
         call.end_reason = machine.end_reason
         call.duration_sec = machine.duration_seconds
-    else:
-        call.machine = machine
-        call.machine_json = MACHINE_ADAPTER.dump_python(machine, mode="json")
-    call.save()
+    # The first transition inserts the row, and the last one also stores what its effects changed.
+    call.save(update_fields=None if call.version == 1 or has_ended else changed_fields)
