@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
@@ -18,7 +18,7 @@ type SheetProps = {
   isOpen: boolean;
   title: string;
   onClose: () => void;
-  /** Stays below the scrolled content. */
+  /** Stays below the scrolled content, with a divider if the content overflows. */
   footer?: ReactNode;
   /** Pass false when the children are a virtualized list. */
   isScrollable?: boolean;
@@ -44,6 +44,10 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   const { handleProps, panelStyle } = useDragToDismiss(onClose);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  // The two heights can differ by a rounding error.
+  const isOverflowing = contentHeight - viewportHeight > 1;
 
   const contentClassName = joinClassNames("gap-4 px-5 pb-4", className);
   return (
@@ -80,13 +84,24 @@ function OpenSheet({
               keyboardShouldPersistTaps="handled"
               className="grow-0"
               contentContainerClassName={contentClassName}
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
             >
               {children}
             </ScrollView>
           ) : (
             <View className={joinClassNames("shrink", contentClassName)}>{children}</View>
           )}
-          {footer ? <View className="gap-2 px-5 pb-4 pt-2">{footer}</View> : null}
+          {footer ? (
+            <View
+              className={joinClassNames(
+                "gap-2 border-t px-5 pb-4 pt-3",
+                isOverflowing ? "border-border" : "border-transparent",
+              )}
+            >
+              {footer}
+            </View>
+          ) : null}
         </View>
       </Animated.View>
     </Overlay>
