@@ -1,4 +1,3 @@
-import type { Page as ApiPage } from "@/lib/api";
 import type { Message } from "@/lib/threads/types";
 
 import { CUSTOMER_E164, expect, simulator, test } from "../e2e/support/fixtures";
@@ -108,17 +107,11 @@ test("a group text that one recipient did not get", async ({ workspace, openApp 
     counterpartE164s: [CUSTOMER_E164, "+12125550277"],
     body: "Thursday at 9 works for us.",
   });
-  const page = await openApp(workspace.admin, "/keypad");
-  await page.route(/\/items(\?|$)/, async (route) => {
-    const response = await route.fetch();
-    const items = (await response.json()) as ApiPage<Message>;
-    for (const message of items.results) {
-      Object.assign(message, { status: "delivered", failedAddresses: [CUSTOMER_E164] });
-    }
-    await route.fulfill({ response, json: items });
-  });
+  const page = await openApp(workspace.admin, `/threads/${threadId}`);
+  await expect(getTimeline(page).getByText(/Sent$/)).toBeVisible();
+  const { providerId } = (await simulator.listSentTexts(CUSTOMER_E164)).at(-1)!;
+  await simulator.sendReceipt(providerId, "failed", CUSTOMER_E164);
 
-  await page.goto(`/threads/${threadId}`);
   await expect(getTimeline(page).getByRole("button", { name: /Ben/ })).toBeVisible();
   await captureScreen(page, "thread-group-partly-failed");
 });
