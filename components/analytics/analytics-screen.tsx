@@ -140,7 +140,7 @@ export function AnalyticsScreen(): ReactElement {
         <Select
           label={t("numberFilter")}
           isDetailHidden
-          className="max-w-36"
+          className="max-w-40"
           options={numberOptions}
           value={numberChoice}
           onChange={setNumberChoice}

@@ -123,7 +123,7 @@ it("offers no call back to a withheld number", async () => {
 it("explains a call that the user may not see", async () => {
   apiMock.onGet(CALL_PATH).reply(403, buildErrorBody("permission_denied"));
   await renderScreen(<CallDetailScreen callId={CALL_ID} title="Call" />);
-  expect(await screen.findByText(/don’t have permission/)).toBeOnTheScreen();
+  expect(await screen.findByText(/isn’t shared with you/)).toBeOnTheScreen();
 });
 
 it("offers the Inbox instead of a retry for a call that does not exist", async () => {

@@ -12,7 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { VoicemailCards } from "@/components/voicemail/voicemail-cards";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
-import { getErrorMessage, isUnavailableError } from "@/lib/api";
+import { isUnavailableError } from "@/lib/api";
 import { useIsAdmin } from "@/lib/auth";
 import { useCall } from "@/lib/calls/queries";
 import { formatDateTime } from "@/lib/format/date";
@@ -49,7 +49,7 @@ export function CallDetailScreen({ callId, title }: CallDetailScreenProps): Reac
           icon="lock"
           tone="neutral"
           title={t("unavailable.title")}
-          message={getErrorMessage(query.error)}
+          message={t("unavailable.message")}
           action={{ label: t("unavailable.action"), onPress: () => router.dismissTo("/") }}
         />
       </Screen>

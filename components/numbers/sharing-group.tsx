@@ -19,14 +19,16 @@ export function SharingGroup({ number }: { number: BusinessNumber }): ReactNode 
   const membersQuery = useMembers();
   const getRingNotice = useRingNotice(number);
   const saveNumber = useSaveNumber(number.id);
+  const isActive = number.status === "active";
+  const inviteAction = { label: t("sharing.invite"), onPress: () => router.push("/settings/team") };
 
   return (
     <QueryState query={membersQuery} skeleton={<SettingsGroupSkeleton />}>
       {(members) => (
         <SettingsGroup
           title={t("sharing.title")}
-          footer={t(number.status === "active" ? "sharing.footer" : "sharing.releasedFooter")}
-          action={{ label: t("sharing.invite"), onPress: () => router.push("/settings/team") }}
+          footer={t(isActive ? "sharing.footer" : "sharing.releasedFooter")}
+          action={isActive ? inviteAction : undefined}
         >
           {members.map((member) => (
             <ChoiceRow
