@@ -106,9 +106,13 @@ class TimezoneField(serializers.CharField):
 def parse_data(
     serializer_class: type[ApiSerializer], data: object, *, partial: bool = False
 ) -> dict[str, Any]:
-    serializer = serializer_class(data=data, partial=partial)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(_get_validator(serializer_class, partial).run_validation(data))
+
+
+@cache
+def _get_validator(serializer_class: type[ApiSerializer], partial: bool) -> ApiSerializer:
+    """A new instance would copy every field. `run_validation` stores no state, so requests share one."""
+    return serializer_class(partial=partial)
 
 
 def parse_body(serializer_class: type[ApiSerializer], request: Request) -> dict[str, Any]:

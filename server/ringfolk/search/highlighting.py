@@ -1,5 +1,7 @@
 """Cuts a result's text to an excerpt and marks the words that match the query."""
 
+import re
+from functools import lru_cache
 from typing import NamedTuple
 
 from ringfolk.search_index.tokenizer import QueryTerm, Token, iterate_phone_number_tokens, iterate_word_tokens
@@ -55,8 +57,8 @@ def _find_match_spans(text: str, terms: list[QueryTerm]) -> list[Span]:
 def _list_matching_tokens(text: str, prefixes: tuple[str, ...]) -> list[Token]:
     """Omit the words that are too far after the first match to be in the excerpt."""
     tokens: list[Token] = []
-    offset = 0
-    for word in text.split(" "):
+    for match in _compile_candidate_pattern(prefixes).finditer(text):
+        word, offset = match["word"], match.start("word")
         if tokens and offset > tokens[0].start + MAX_EXCERPT_LENGTH:
             break
         letters = word.rstrip(".,!?")
@@ -67,10 +69,16 @@ def _list_matching_tokens(text: str, prefixes: tuple[str, ...]) -> list[Token]:
                     tokens.append(Token(value, offset + start, offset + end))
         elif letters.lower().startswith(prefixes):
             tokens.append(Token(letters.lower(), offset, offset + len(letters)))
-        offset += len(word) + 1
     if any(prefix.isdigit() for prefix in prefixes):
         tokens += (token for token in iterate_phone_number_tokens(text) if token.value.startswith(prefixes))
     return tokens
+
+
+@lru_cache(maxsize=64)
+def _compile_candidate_pattern(prefixes: tuple[str, ...]) -> re.Pattern[str]:
+    """Match the next word, after skipping the plain ASCII words that start with none of `prefixes`."""
+    alternatives = "|".join(map(re.escape, prefixes))
+    return re.compile(rf"(?:(?!{alternatives})[a-z]+[.,!?]* )*+(?P<word>[^ ]+) ?", re.ASCII | re.IGNORECASE)
 
 
 def _find_excerpt_start(text: str, match_start: int) -> int:

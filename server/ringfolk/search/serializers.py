@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from ringfolk.core.dates import DayField
 from ringfolk.core.serializers import ApiSerializer
+from ringfolk.search.highlighting import Segment
 from ringfolk.search_index.models import EntryKind
 from ringfolk.threads.models import Direction
 from ringfolk.threads.serializers import CounterpartSerializer
@@ -20,6 +21,10 @@ class SearchQuerySerializer(ApiSerializer):
 class TextSegmentSerializer(ApiSerializer):
     text = serializers.CharField()
     is_match = serializers.BooleanField()
+
+    def to_representation(self, instance: Segment) -> dict[str, object]:
+        """A page has hundreds of segments, and their values need no conversion."""
+        return {"text": instance.text, "isMatch": instance.is_match}
 
 
 class SearchResultSerializer(ApiSerializer):
