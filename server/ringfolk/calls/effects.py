@@ -140,7 +140,7 @@ def _record_progress(call: Call, audience_ids: Sequence[UUID]) -> None:
 def _start_thread_change(call: Call, audience_ids: Sequence[UUID]) -> ThreadChange:
     contacts = {call.counterpart_e164: call.contact} if call.counterpart_e164 else {}
     # The transaction that creates a call has already locked its thread.
-    thread = call.thread if call.version == 1 else lock_thread(call.thread_id, call.number)
+    thread = call.thread if call.version == 1 else lock_thread(call.thread_id)
     return ThreadChange(thread, contacts=contacts, audience_ids=audience_ids)
 
 

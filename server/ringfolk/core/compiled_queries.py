@@ -4,12 +4,13 @@ Building and compiling a QuerySet takes about twice as long as PostgreSQL needs 
 """
 
 from functools import cached_property
-from typing import Any, Generic, TypeVar
+from typing import Any, Generic, TypeVar, cast
 
 from django.db import connection
 from django.db.models import Expression, Field, Lookup, Model, QuerySet
 
 ModelT = TypeVar("ModelT", bound=Model)
+Row = tuple[Any, ...]
 
 
 class Parameter(Expression):
@@ -47,30 +48,39 @@ class AnyLookup(Lookup):  # type: ignore[type-arg]
 
 
 class CompiledQuery(Generic[ModelT]):
-    """Loads the model's own columns: `queryset` cannot select related models or annotations."""
+    """`queryset` cannot select annotations or related models. `related` joins one foreign key that is set."""
 
-    def __init__(self, queryset: QuerySet[ModelT, Any]) -> None:
-        self._queryset = queryset
+    def __init__(self, queryset: QuerySet[ModelT, Any], *, related: str | None = None) -> None:
+        self._queryset = queryset.select_related(related) if related else queryset
+        self._related = related
 
     def fetch_all(self, **arguments: object) -> list[ModelT]:
         with connection.cursor() as cursor:
             cursor.execute(*self._bind_arguments(arguments))
             if not (rows := cursor.fetchall()):
                 return []
-            fields = [self._fields_by_column[column.name] for column in cursor.description]
-        names = [field.attname for field in fields]
-        return [
-            self._queryset.model.from_db(connection.alias, names, _convert_row(fields, row)) for row in rows
-        ]
+            columns = [column.name for column in cursor.description]
+        model = self._queryset.model
+        if self._related is None:
+            return _build_instances(model, columns, rows)
+
+        # The related model's columns follow the model's own.
+        related_model = cast(type[Model], model._meta.get_field(self._related).related_model)
+        start = len(columns) - len(related_model._meta.concrete_fields)
+        instances = _build_instances(model, columns[:start], [row[:start] for row in rows])
+        related_instances = _build_instances(related_model, columns[start:], [row[start:] for row in rows])
+        for instance, related_instance in zip(instances, related_instances, strict=True):
+            setattr(instance, self._related, related_instance)
+        return instances
 
     def fetch_first(self, **arguments: object) -> ModelT | None:
         return next(iter(self.fetch_all(**arguments)), None)
 
-    def fetch_rows(self, **arguments: object) -> list[tuple[Any, ...]]:
+    def fetch_rows(self, **arguments: object) -> list[Row]:
         """Return the columns of a `values_list` query, as the driver decodes them."""
         with connection.cursor() as cursor:
             cursor.execute(*self._bind_arguments(arguments))
-            rows: list[tuple[Any, ...]] = cursor.fetchall()
+            rows: list[Row] = cursor.fetchall()
         return rows
 
     def _bind_arguments(self, arguments: dict[str, object]) -> tuple[str, list[Any]]:
@@ -81,12 +91,15 @@ class CompiledQuery(Generic[ModelT]):
     def _statement_and_values(self) -> tuple[str, tuple[Any, ...]]:
         return self._queryset.query.sql_with_params()
 
-    @cached_property
-    def _fields_by_column(self) -> dict[str | None, "Field[Any, Any]"]:
-        return {field.column: field for field in self._queryset.model._meta.concrete_fields}
+
+def _build_instances(model: type[ModelT], columns: list[str], rows: list[Row]) -> list[ModelT]:
+    fields_by_column = {field.column: field for field in model._meta.concrete_fields}
+    fields = [fields_by_column[column] for column in columns]
+    names = [field.attname for field in fields]
+    return [model.from_db(connection.alias, names, _convert_row(fields, row)) for row in rows]
 
 
-def _convert_row(fields: list["Field[Any, Any]"], row: tuple[Any, ...]) -> list[Any]:
+def _convert_row(fields: list["Field[Any, Any]"], row: Row) -> list[Any]:
     """The driver decodes every column except those of fields with `from_db_value`, such as JSON."""
     return [
         field.from_db_value(value, None, connection) if hasattr(field, "from_db_value") else value

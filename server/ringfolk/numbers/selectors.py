@@ -8,7 +8,7 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
-from ringfolk.accounts.models import Role, User, Workspace
+from ringfolk.accounts.models import Role, User
 from ringfolk.accounts.selectors import IS_NOT_REMOVED, get_workspace
 from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import ConflictError, ForbiddenError, NotFoundError
@@ -21,9 +21,8 @@ AUDIENCE_QUERY = CompiledQuery(
 )
 NUMBER_QUERY = CompiledQuery(PhoneNumber.objects.filter(id=Parameter("id")))
 ACTIVE_NUMBERS_QUERY = CompiledQuery(
-    PhoneNumber.objects.filter(e164__any=Parameter("e164s"), status=NumberStatus.ACTIVE)
+    PhoneNumber.objects.filter(e164__any=Parameter("e164s"), status=NumberStatus.ACTIVE), related="workspace"
 )
-WORKSPACE_QUERY = CompiledQuery(Workspace.objects.filter(id=Parameter("id")))
 VISIBLE_NUMBERS_QUERY = CompiledQuery(
     PhoneNumber.objects.filter(
         workspace_id=Parameter("workspace_id"), shared_with__contains=Parameter("user_ids")
@@ -75,12 +74,6 @@ def require_number_access(user: User, number: PhoneNumber) -> None:
         raise ForbiddenError("number_not_shared", f"Number {number.id} is not shared with user {user.id}.")
 
 
-def get_number(number_id: UUID) -> PhoneNumber:
-    """Return the number that a stored row refers to."""
-    [number] = NUMBER_QUERY.fetch_all(id=number_id)
-    return number
-
-
 def get_visible_number(user: User, number_id: UUID) -> PhoneNumber:
     number = NUMBER_QUERY.fetch_first(id=number_id)
     if number is None:
@@ -91,10 +84,7 @@ def get_visible_number(user: User, number_id: UUID) -> PhoneNumber:
 
 
 def list_active_numbers(e164s: Iterable[str]) -> list[PhoneNumber]:
-    numbers = ACTIVE_NUMBERS_QUERY.fetch_all(e164s=list(e164s))
-    for number in numbers:
-        [number.workspace] = WORKSPACE_QUERY.fetch_all(id=number.workspace_id)
-    return numbers
+    return ACTIVE_NUMBERS_QUERY.fetch_all(e164s=list(e164s))
 
 
 def find_active_number(e164: str) -> PhoneNumber | None:

@@ -10,7 +10,6 @@ from ringfolk.core.compiled_queries import CompiledQuery, Parameter
 from ringfolk.core.errors import NotFoundError
 from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import (
-    get_number,
     get_visible_number_ids,
     require_number_access,
 )
@@ -18,10 +17,13 @@ from ringfolk.threads.counterparts import build_counterpart_key
 from ringfolk.threads.models import CounterpartStatus, Thread, ThreadState
 
 HAS_KEY = Q(number_id=Parameter("number_id"), counterpart_key=Parameter("counterpart_key"))
+HAS_ID_IN_WORKSPACE = Q(id=Parameter("id"), workspace_id=Parameter("workspace_id"))
+THREAD_BY_ID_QUERY = CompiledQuery(Thread.objects.filter(HAS_ID_IN_WORKSPACE), related="number")
 THREAD_BY_KEY_QUERY = CompiledQuery(Thread.objects.filter(HAS_KEY))
 # no_key lets other transactions insert rows that refer to the thread.
 LOCKED_THREADS = Thread.objects.select_for_update(of=["self"], no_key=True)
-LOCK_BY_ID_QUERY = CompiledQuery(LOCKED_THREADS.filter(id=Parameter("id")))
+LOCK_BY_ID_QUERY = CompiledQuery(LOCKED_THREADS.filter(id=Parameter("id")), related="number")
+LOCK_IN_WORKSPACE_QUERY = CompiledQuery(LOCKED_THREADS.filter(HAS_ID_IN_WORKSPACE), related="number")
 LOCK_BY_KEY_QUERY = CompiledQuery(LOCKED_THREADS.filter(HAS_KEY))
 
 IS_BLOCKED = Q(blocked_at__isnull=False)
@@ -72,22 +74,18 @@ def filter_inbox_threads(
 
 
 def get_visible_thread(user: User, thread_id: UUID) -> Thread:
-    return _get_accessible_thread(user, Thread.objects.all(), thread_id)
+    return _get_accessible_thread(user, THREAD_BY_ID_QUERY, thread_id)
 
 
 def lock_visible_thread(user: User, thread_id: UUID) -> Thread:
-    return _get_accessible_thread(user, LOCKED_THREADS, thread_id)
+    return _get_accessible_thread(user, LOCK_IN_WORKSPACE_QUERY, thread_id)
 
 
-def lock_thread(thread_id: UUID, number: PhoneNumber | None = None) -> Thread:
-    """Lock the row that serializes every change to the thread and to its messages.
-
-    Pass the thread's `number` if it is already loaded.
-    """
+def lock_thread(thread_id: UUID) -> Thread:
+    """Lock the row that serializes every change to the thread and to its messages."""
     thread = LOCK_BY_ID_QUERY.fetch_first(id=thread_id)
     if thread is None:
         raise Thread.DoesNotExist(f"No thread has id {thread_id}.")
-    thread.number = number or get_number(thread.number_id)
     return thread
 
 
@@ -117,10 +115,9 @@ def is_blocked(workspace_id: UUID, address: str) -> bool:
     return bool(BLOCK_QUERY.fetch_rows(workspace_id=workspace_id, address=address))
 
 
-def _get_accessible_thread(user: User, threads: QuerySet[Thread], thread_id: UUID) -> Thread:
-    try:
-        thread = threads.select_related("number").get(id=thread_id, workspace=get_workspace(user))
-    except Thread.DoesNotExist:
-        raise NotFoundError("not_found", f"No thread has id {thread_id}.") from None
+def _get_accessible_thread(user: User, query: CompiledQuery[Thread], thread_id: UUID) -> Thread:
+    thread = query.fetch_first(id=thread_id, workspace_id=get_workspace(user).id)
+    if thread is None:
+        raise NotFoundError("not_found", f"No thread has id {thread_id}.")
     require_number_access(user, thread.number)
     return thread
