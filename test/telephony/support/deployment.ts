@@ -35,6 +35,8 @@ function buildEnvironment(): NodeJS.ProcessEnv {
     DATABASE_URL: process.env.DATABASE_URL,
     MEDIA_ROOT: createWorkDirectory("media"),
     WORKSPACE_CREATORS: "*",
+    // Every test buys its own number in one workspace.
+    MAX_NUMBER_PURCHASES_PER_DAY: "1000",
     EMAIL_URL: `smtp://127.0.0.1:${MailServer.PORT}`,
     EMAIL_FROM: "ringfolk@example.com",
     ASTERISK_ARI_PASSWORD: "telephony-test",
