@@ -67,4 +67,6 @@ class ChannelDirectory:
     def read_end_time(self, leg_id: str) -> datetime | None:
         params: dict[str, str | int] = {"variable": END_TIME_VARIABLE_PREFIX + leg_id}
         variable = self._client.send_request("GET", "asterisk/variable", params, ignored_statuses=NOT_FOUND)
-        return datetime.fromtimestamp(int(variable["value"]), UTC) if variable and variable["value"] else None
+        if not (variable and variable["value"]):
+            return None
+        return datetime.fromtimestamp(float(variable["value"]), UTC)
