@@ -26,7 +26,7 @@ export function useHeardState({ id: callId, voicemail }: Call): HeardState {
   };
 }
 
-/** "Heard by Dana and Alex", or null if nobody has heard it. */
+/** "Heard by Dana and Alex", or null if no member has heard it. */
 export function useHeardByText({ heardBy }: Voicemail): string | null {
   const { t } = useTranslation("voicemail");
   const getMemberShortName = useMemberShortName();
