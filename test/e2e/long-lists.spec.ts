@@ -137,6 +137,32 @@ test("Back returns to the Inbox's scroll position", async ({ workspace, openApp 
   await expect(page.getByRole("button", { name: getItemText(30) })).toBeInViewport();
 });
 
+test("a timeline that is covered during a scroll keeps its position", async ({
+  workspace,
+  openApp,
+}) => {
+  const page = await openApp(workspace.admin, await receiveTexts(workspace, () => CUSTOMER_E164));
+  await scrollUntilVisible(page, -300, 30);
+  await page.getByRole("heading", { name: /555-0242/ }).click();
+  const addButton = page.getByRole("dialog").getByRole("button", { name: "Add contact" });
+
+  await addButton.evaluate(
+    async (button: HTMLElement, timeline) => {
+      timeline?.dispatchEvent(new Event("scroll"));
+      // React Native for Web reports a scroll once more after 100 ms. This timer follows its timer.
+      const scrollEnd = new Promise((resolve) => setTimeout(resolve, 100));
+      button.click();
+      await scrollEnd;
+    },
+    await getTimeline(page).elementHandle(),
+  );
+  await expect(page.getByLabel("Name")).toBeVisible();
+  await pressButton(page, "Back");
+
+  await expect(page.getByRole("button", { name: "Jump to latest" })).toBeVisible();
+  await expect(page.getByText(getItemText(30))).toBeInViewport();
+});
+
 test("a return to the top of the Inbox drops its later pages", async ({ workspace, openApp }) => {
   await receiveTexts(workspace, getDistinctSender);
   const page = await openApp(workspace.admin);
