@@ -11,6 +11,7 @@ from typing import IO, NamedTuple
 import orjson
 from django.db import models
 
+from ringfolk.contacts.export import NUMBER_LIKE_ID
 from ringfolk.contacts.limits import MAX_NUMBERS_PER_CONTACT, MAX_REPORTED_VALUE_COUNT, MAX_TEXT_LENGTH
 from ringfolk.contacts.text import clean_text
 from ringfolk.core.phone_numbers import find_e164
@@ -102,7 +103,8 @@ class RecordCollector:
         self, row: int, *, name: str, company: str, phone_texts: list[str], external_id: str = ""
     ) -> None:
         company = clean_text(company)
-        external_id = DECIMAL_ID.sub(r"\1", clean_text(external_id))
+        id_cell = clean_text(external_id)
+        external_id = parse_external_id(id_cell)
         name = clean_text(name) or company
         e164s, failures = parse_phone_texts(phone_texts, self.country)
         long_texts = [text for text in (name, company, external_id) if len(text) > MAX_TEXT_LENGTH]
@@ -112,7 +114,7 @@ class RecordCollector:
             self.skipped_rows.add_value(row, reason, name, value)
         elif not name:
             self.skipped_rows.add_value(row, SkipReason.MISSING_NAME, name, e164s[0])
-        elif SHORTENED_ID.fullmatch(external_id):
+        elif SHORTENED_ID.fullmatch(id_cell):
             self.skipped_rows.add_value(row, SkipReason.SCIENTIFIC_NOTATION, name, external_id)
         elif long_texts:
             self.skipped_rows.add_value(row, SkipReason.TEXT_TOO_LONG, name, long_texts[0])
@@ -128,6 +130,13 @@ class RecordCollector:
 def open_collector(country: str) -> Iterator[RecordCollector]:
     with TemporaryFile() as file:
         yield RecordCollector(country, RecordFile(file))
+
+
+def parse_external_id(cell: str) -> str:
+    """Undo the export's escaping, or else the decimal that a spreadsheet added to a whole number."""
+    if cell.startswith("'") and NUMBER_LIKE_ID.match(cell):
+        return cell.removeprefix("'")
+    return DECIMAL_ID.sub(r"\1", cell)
 
 
 def parse_phone_texts(texts: list[str], country: str) -> tuple[tuple[str, ...], list[tuple[SkipReason, str]]]:
