@@ -29,6 +29,11 @@ MAX_CALLER_DIGITS = 20
 MAX_CALLS_BETWEEN_BUSINESS_NUMBERS = 3
 
 PROVIDER_CALL_QUERY = CompiledQuery(Call.objects.filter(provider_id=Parameter("provider_id")))
+CALLER_LIVE_CALLS_QUERY = CompiledQuery(
+    filter_live_calls()
+    .filter(number_id=Parameter("number_id"), from_e164=Parameter("caller"))
+    .values_list("id")
+)
 
 
 @transaction.atomic(savepoint=False)
@@ -65,7 +70,7 @@ def receive_inbound_call(event: InboundLegArrived) -> Call | None:
         clock_offset=event.occurred_at - timezone.now(),
         flow=flow,
         greetings=get_flow_greetings(number.workspace_id, flow),
-        is_open=is_open_at(get_schedule(number.workspace), event.occurred_at),
+        is_open=not flow.has_hours_step or is_open_at(get_schedule(number.workspace), event.occurred_at),
     )
     # The first transition always changes the machine, so it inserts the row.
     advance_call(call, events.InboundCallStarted(event.leg_id, call.is_blocked))
@@ -107,10 +112,8 @@ def find_dialed_number(address: str) -> PhoneNumber | None:
 
 def _is_forwarding_loop(caller: str, number: PhoneNumber) -> bool:
     """Two business numbers that forward to each other would otherwise call each other without end."""
-    if find_active_number(caller) is None:
-        return False
-    calls = filter_live_calls().filter(number=number, from_e164=caller)
-    return calls.count() >= MAX_CALLS_BETWEEN_BUSINESS_NUMBERS
+    call_count = len(CALLER_LIVE_CALLS_QUERY.fetch_rows(number_id=number.id, caller=caller))
+    return call_count >= MAX_CALLS_BETWEEN_BUSINESS_NUMBERS and find_active_number(caller) is not None
 
 
 def _parse_caller(address: str | None, number: PhoneNumber) -> str | None:

@@ -53,14 +53,16 @@ class CompiledQuery(Generic[ModelT]):
     def __init__(self, queryset: QuerySet[ModelT, Any], *, related: str | None = None) -> None:
         self._queryset = queryset.select_related(related) if related else queryset
         self._related = related
+        self._columns: list[str] = []
 
     def fetch_all(self, **arguments: object) -> list[ModelT]:
         with connection.cursor() as cursor:
             cursor.execute(*self._bind_arguments(arguments))
             if not (rows := cursor.fetchall()):
                 return []
-            columns = [column.name for column in cursor.description]
-        model = self._queryset.model
+            # The driver builds `description` anew for each access, and the columns never change.
+            self._columns = self._columns or [column.name for column in cursor.description]
+        model, columns = self._queryset.model, self._columns
         if self._related is None:
             return _build_instances(model, columns, rows)
 

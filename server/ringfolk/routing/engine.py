@@ -215,7 +215,7 @@ def _ring_target(flow: Flow, position: Position, step: RingStep, conditions: Con
         return decision.prepend_path(PathEntry(PathEntryType.LIMIT_REACHED, step.id, e164=ring.e164))
 
     available_ids = tuple(user_id for user_id in ring.user_ids if user_id in conditions.available_user_ids)
-    skipped_ids = tuple(user_id for user_id in ring.user_ids if user_id not in available_ids)
+    skipped_ids = tuple(user_id for user_id in ring.user_ids if user_id not in conditions.available_user_ids)
     if available_ids:
         ring = replace(ring, user_ids=available_ids)
         decision = Decision(ringing_position, ring, (replace(entry, user_ids=available_ids),))

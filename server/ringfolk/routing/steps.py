@@ -103,6 +103,10 @@ class Flow:
         """A flow is immutable, so the copies of a call's state share it."""
         return self
 
+    @property
+    def has_hours_step(self) -> bool:
+        return any(isinstance(step, HoursStep) for step in self.steps)
+
     def find_step(self, step_id: str | None) -> Step | None:
         return next((step for step in self.steps if step.id == step_id), None)
 

@@ -18,8 +18,7 @@ from ringfolk.routing.choices import PathEntryType
 def apply_event(machine: CallMachine, event: events.CallEvent, context: Context) -> Transition:
     """Return the state and the side effects that follow `event`. `machine` is not modified."""
     transition = Transition(
-        # The flow is immutable and is most of the state, so the copy shares it.
-        machine=copy.deepcopy(machine, memo={id(machine.flow): machine.flow}),
+        machine=copy.deepcopy(machine),
         context=context,
         occurred_at=event.occurred_at
         if isinstance(event, voice.LegEvent)
