@@ -34,7 +34,8 @@ from ringfolk.numbers.models import PhoneNumber
 from ringfolk.numbers.selectors import can_access_number, get_visible_number, require_active_number
 from ringfolk.routing.selectors import get_flow_greetings, get_number_flow
 from ringfolk.threads.models import Transfer
-from ringfolk.threads.services import get_or_create_thread
+from ringfolk.threads.selectors import filter_assigned_threads, lock_threads
+from ringfolk.threads.services import get_or_create_thread, unassign_threads
 
 logger = logging.getLogger(__name__)
 
@@ -132,10 +133,19 @@ def cancel_transfer(user: User, call_id: UUID) -> Call:
 
 
 @transaction.atomic
-def end_user_calls(user: User, number_ids: Collection[UUID]) -> None:
-    """Take a member out of the live calls of numbers that they can no longer access."""
-    for call in lock_calls(filter_live_calls().filter(number_id__in=number_ids)):
-        advance_call(call, events.MemberLostAccess(user.id))
+def release_calls_and_threads(user_ids: Collection[UUID], number_ids: Collection[UUID]) -> None:
+    """Take members out of the live calls and assignments of numbers that they can no longer access.
+
+    Every thread is locked before the first transition, because a transition that forwards its call
+    locks a spending limit, and a new call locks its thread before that limit.
+    """
+    calls = lock_calls(filter_live_calls().filter(number_id__in=number_ids))
+    assigned_thread_ids = filter_assigned_threads(user_ids, number_ids).values_list("id", flat=True)
+    lock_threads([*assigned_thread_ids, *(call.thread_id for call in calls)])
+    unassign_threads(user_ids, number_ids)
+    for call in calls:
+        for user_id in user_ids:
+            advance_call(call, events.MemberLostAccess(user_id))
 
 
 def stop_number_recordings(number_id: UUID) -> None:

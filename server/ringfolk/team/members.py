@@ -5,14 +5,13 @@ from django.utils import timezone
 
 from ringfolk.accounts.models import Role, User, Workspace
 from ringfolk.accounts.selectors import filter_members, get_member_ids, get_workspace
-from ringfolk.calls.services import end_user_calls
+from ringfolk.calls.services import release_calls_and_threads
 from ringfolk.core.errors import ConflictError
 from ringfolk.events.publisher import publish_event, revoke_sessions
 from ringfolk.numbers.selectors import get_visible_number_ids
 from ringfolk.routing.services import remove_user_from_flows
 from ringfolk.team.events import ACCESS_CHANGED, MEMBER_UPDATED
 from ringfolk.team.numbers import publish_number
-from ringfolk.threads.services import unassign_threads
 
 DELETED_USER_NAME = "Former member"
 
@@ -57,8 +56,7 @@ def change_member_role(member: User, role: str) -> None:
     member.role = role
     member.save(update_fields=["role"])
     lost_number_ids = list(previous_number_ids - set(get_visible_number_ids(member)))
-    end_user_calls(member, lost_number_ids)
-    unassign_threads(member.id, lost_number_ids)
+    release_calls_and_threads([member.id], lost_number_ids)
     publish_member(member)
     publish_event(ACCESS_CHANGED, member, [member.id])
 
@@ -70,8 +68,7 @@ def remove_member(member: User) -> None:
     number_ids = get_visible_number_ids(member)
     member.removed_at = timezone.now()
     member.save(update_fields=["removed_at"])
-    end_user_calls(member, number_ids)
-    unassign_threads(member.id, number_ids)
+    release_calls_and_threads([member.id], number_ids)
     remove_user_from_flows(member)
     for number in workspace.numbers.select_for_update(no_key=True).filter(shared_with__contains=[member.id]):
         number.shared_with.remove(member.id)

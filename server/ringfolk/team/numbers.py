@@ -6,7 +6,7 @@ from django.db import IntegrityError, transaction
 
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_member_ids, get_workspace
-from ringfolk.calls.services import end_user_calls, stop_number_recordings
+from ringfolk.calls.services import release_calls_and_threads, stop_number_recordings
 from ringfolk.core.errors import ConflictError, InvalidInputError
 from ringfolk.core.phone_numbers import parse_phone_number
 from ringfolk.core.rate_limits import enforce_rate_limit
@@ -16,7 +16,6 @@ from ringfolk.numbers.models import NumberStatus, PhoneNumber
 from ringfolk.numbers.selectors import filter_number_audience, get_number_audience_ids, require_active_number
 from ringfolk.routing.services import assign_flow, lock_routing
 from ringfolk.team.events import ACCESS_CHANGED, NUMBER_UPDATED
-from ringfolk.threads.services import unassign_threads
 
 
 def publish_number(number: PhoneNumber) -> None:
@@ -66,9 +65,8 @@ def share_number(number: PhoneNumber, user_ids: list[UUID]) -> None:
     number.shared_with = list(dict.fromkeys(user_ids))
     number.save(update_fields=["shared_with"])
     audience = set(filter_number_audience(number))
-    for user in previous_audience - audience:
-        end_user_calls(user, [number.id])
-        unassign_threads(user.id, [number.id])
+    if unshared_ids := [user.id for user in previous_audience - audience]:
+        release_calls_and_threads(unshared_ids, [number.id])
     for user in previous_audience ^ audience:
         publish_event(ACCESS_CHANGED, user, [user.id])
 

@@ -3,7 +3,7 @@ from django.utils import timezone
 
 from ringfolk.accounts.models import Role, Session, User, Workspace
 from ringfolk.accounts.selectors import filter_members, get_member_ids
-from ringfolk.calls.services import end_user_calls
+from ringfolk.calls.services import release_calls_and_threads
 from ringfolk.core.errors import ForbiddenError
 from ringfolk.core.tasks import enqueue_on_commit
 from ringfolk.events.publisher import publish_event, revoke_sessions
@@ -34,11 +34,10 @@ def delete_workspace(workspace: Workspace) -> None:
     """End all access and release the numbers now. `purge_workspace` deletes the history and media."""
     workspace.deleted_at = timezone.now()
     workspace.save(update_fields=["deleted_at"])
-    members = list(filter_members(workspace.id))
+    member_ids = get_member_ids(workspace.id)
     filter_members(workspace.id).update(removed_at=workspace.deleted_at)
     number_ids = list(workspace.numbers.values_list("id", flat=True))
-    for member in members:
-        end_user_calls(member, number_ids)
+    release_calls_and_threads(member_ids, number_ids)
     workspace.numbers.update(status=NumberStatus.RELEASED)
     workspace.invites.all().delete()
     revoke_sessions(Session.objects.filter(user__workspace=workspace))

@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from datetime import datetime
 from enum import Enum, auto
 from uuid import UUID
@@ -24,7 +24,7 @@ from ringfolk.threads.counterparts import (
 )
 from ringfolk.threads.events import THREAD_UPDATED
 from ringfolk.threads.models import Thread, ThreadState
-from ringfolk.threads.selectors import find_thread, lock_thread
+from ringfolk.threads.selectors import filter_assigned_threads, find_thread, lock_thread
 from ringfolk.threads.snippets import Snippet
 
 
@@ -174,11 +174,9 @@ def refresh_snippet(locked_thread: Thread, snippet: Snippet) -> None:
         change.save()
 
 
-def unassign_threads(user_id: UUID, number_ids: Iterable[UUID]) -> None:
-    """Unassign the user's threads. There can be thousands, so the caller publishes one access event."""
-    Thread.objects.filter(assignee_id=user_id, number_id__in=list(number_ids)).update(
-        assignee=None, version=F("version") + 1
-    )
+def unassign_threads(user_ids: Collection[UUID], number_ids: Collection[UUID]) -> None:
+    """Unassign the users' threads. There can be thousands, so the caller publishes one access event."""
+    filter_assigned_threads(user_ids, number_ids).update(assignee=None, version=F("version") + 1)
 
 
 def _build_counterpart_error(code: str, problem: str) -> InvalidInputError:

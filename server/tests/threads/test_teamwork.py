@@ -137,7 +137,7 @@ def test_unassigning_affects_only_the_given_numbers(admin_client, workspace, mem
     lost_thread = ThreadFactory(number=number, assignee=member)
     kept_thread = ThreadFactory(number=PhoneNumberFactory(workspace=workspace), assignee=member)
 
-    unassign_threads(member.id, [number.id])
+    unassign_threads([member.id], [number.id])
 
     assert get_thread(admin_client, lost_thread.id)["assigneeId"] is None
     assert get_thread(admin_client, kept_thread.id)["assigneeId"] == str(member.id)
