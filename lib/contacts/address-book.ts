@@ -8,7 +8,7 @@ import type {
 } from "@/lib/platform/address-book-types";
 import { useIsForeground } from "@/lib/query";
 
-import { ONE_TIME_QUERY_OPTIONS } from "./imports";
+import { ONE_TIME_QUERY_OPTIONS, type SkippedValue } from "./imports";
 import { foldText } from "./sections";
 
 const PAGE_SIZE = 500;
@@ -17,11 +17,24 @@ export interface AddressBookContent {
   access: AddressBookAccess;
   entries: AddressBookEntry[];
   /** Entries without a name or without a number. */
-  skippedCount: number;
+  skippedRows: SkippedValue[];
 }
 
 function isImportable({ name, company, phoneNumbers }: AddressBookEntry): boolean {
   return (name + company).trim() !== "" && phoneNumbers.length > 0;
+}
+
+function listSkippedRows(entries: AddressBookEntry[]): SkippedValue[] {
+  return entries.flatMap((entry, index) => {
+    if (isImportable(entry)) return [];
+    const [phoneNumber] = entry.phoneNumbers;
+    return {
+      row: index + 1,
+      reason: phoneNumber === undefined ? "missing_phone_number" : "missing_name",
+      name: entry.name.trim() || entry.company.trim(),
+      value: phoneNumber ?? "",
+    };
+  });
 }
 
 async function readAddressBook(
@@ -39,7 +52,7 @@ async function readAddressBook(
     hasNextPage = page.hasNextPage && page.entries.length > 0;
   }
   const entries = allEntries.filter(isImportable);
-  return { access, entries, skippedCount: allEntries.length - entries.length };
+  return { access, entries, skippedRows: listSkippedRows(allEntries) };
 }
 
 /** Asks for access and reads every page. It reads again if access was granted in Settings. */

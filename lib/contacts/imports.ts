@@ -23,7 +23,7 @@ export type ColumnMapping = Record<string, ContactField>;
 
 export type ImportSource =
   | { kind: "file"; file: LocalFile; mapping: ColumnMapping }
-  | { kind: "addressBook"; entries: AddressBookEntry[] };
+  | { kind: "addressBook"; entries: AddressBookEntry[]; skippedRows: SkippedValue[] };
 
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
@@ -42,6 +42,16 @@ interface ImportRequest {
   dryRun: boolean;
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+}
+
+/** Entries that the device skipped are never uploaded, so the server's report omits them. */
+function addSkippedRows(report: ImportReport, skippedRows: SkippedValue[]): ImportReport {
+  return {
+    ...report,
+    rowCount: report.rowCount + skippedRows.length,
+    skippedCount: report.skippedCount + skippedRows.length,
+    skippedRows: [...report.skippedRows, ...skippedRows],
+  };
 }
 
 async function postImport(
@@ -65,7 +75,7 @@ async function postImport(
     onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
     signal,
   });
-  return response.data;
+  return addSkippedRows(response.data, source.skippedRows);
 }
 
 /** What importing `source` would do. While a changed mapping is checked, the last report remains. */

@@ -146,6 +146,15 @@ test("device import", async ({ workspace, openApp }) => {
   await captureScreen(page, "import-device-denied");
 });
 
+test("device import report", async ({ workspace, openApp }) => {
+  const page = await openApp(workspace.admin, "/contacts/import/device");
+  await page.getByRole("button", { name: "Select all" }).click();
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByRole("button", { name: "Import 98 contacts" }).click();
+  await expect(page.getByText("Import complete")).toBeVisible();
+  await captureScreen(page, "import-device-result");
+});
+
 test("contact sync", async ({ workspace, openApp }) => {
   const page = await openApp(workspace.admin, "/settings/contact-sync");
   await expect(page.getByText("Keep contacts in sync")).toBeVisible();

@@ -18,9 +18,21 @@ const ENTRIES = [
   { id: "1", name: "José Muñoz", company: "", phoneNumbers: ["(212) 555-0142"] },
   { id: "2", name: "Mom", company: "", phoneNumbers: ["718.555.0177"] },
 ];
+const INCOMPLETE_ENTRIES = [
+  { id: "3", name: "", company: "", phoneNumbers: ["(646) 555-0199"] },
+  { id: "4", name: "", company: "Hudson Supply", phoneNumbers: [] },
+];
 
 function renderImport(addressBook: AddressBook): ReturnType<typeof renderScreen> {
   return renderScreen(<DeviceImportScreen />, { services: { addressBook } });
+}
+
+async function importAllEntries(): Promise<void> {
+  await renderImport(createFakeAddressBook([...ENTRIES, ...INCOMPLETE_ENTRIES]));
+  await pressButton("Select all");
+  await pressButton("Continue");
+  await pressButton("Import 2 contacts");
+  await screen.findByText("Import complete");
 }
 
 beforeEach(() => {
@@ -78,6 +90,30 @@ test("of 4,000 entries, those without a name or a number are counted as skipped"
 
   expect(screen.getByText("3,920 of 3,920 selected")).toBeOnTheScreen();
   expect(screen.getByText(/^80 contacts are skipped/)).toBeOnTheScreen();
+});
+
+test("the report adds incomplete entries to those that the server skipped", async () => {
+  apiMock.onPost(PATH).reply(200, buildImportReport({ skippedCount: 5 }));
+
+  await importAllEntries();
+
+  expect(screen.getByText("7")).toBeOnTheScreen();
+});
+
+test("the report says why each incomplete entry was skipped", async () => {
+  await importAllEntries();
+
+  expect(screen.getByText("No name for (646) 555-0199")).toBeOnTheScreen();
+  expect(screen.getByText("Hudson Supply")).toBeOnTheScreen();
+  expect(screen.getByText("No phone number")).toBeOnTheScreen();
+});
+
+test("incomplete entries do not leave the device", async () => {
+  await importAllEntries();
+
+  expect(getRequestBodies("post", PATH).at(-1)).toMatchObject({
+    entries: [{ name: "José Muñoz" }, { name: "Mom" }],
+  });
 });
 
 test("denied access offers Settings", async () => {

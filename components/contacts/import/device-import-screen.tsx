@@ -34,12 +34,14 @@ function DeviceImport({ addressBook }: { addressBook: AddressBook }): ReactEleme
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const [isReviewing, setIsReviewing] = useState(false);
   const entries = query.data?.entries ?? [];
+  const skippedRows = query.data?.skippedRows ?? [];
   const access = query.data?.access;
 
   if (isReviewing) {
+    const selectedEntries = entries.filter(({ id }) => selectedIds.has(id));
     return (
       <ImportReview
-        source={{ kind: "addressBook", entries: entries.filter(({ id }) => selectedIds.has(id)) }}
+        source={{ kind: "addressBook", entries: selectedEntries, skippedRows }}
         onBack={() => setIsReviewing(false)}
       />
     );
@@ -105,10 +107,10 @@ function DeviceImport({ addressBook }: { addressBook: AddressBook }): ReactEleme
         isEmpty={() => entries.length === 0}
         empty={emptyState}
       >
-        {({ skippedCount }) => (
+        {() => (
           <EntryPicker
             entries={entries}
-            skippedCount={skippedCount}
+            skippedCount={skippedRows.length}
             selectedIds={selectedIds}
             onChangeSelection={setSelectedIds}
           />
