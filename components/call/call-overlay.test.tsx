@@ -247,7 +247,7 @@ describe("transfer", () => {
     await openSheet(/External number/);
     fireEvent.changeText(screen.getByLabelText("Phone number"), "911");
     await pressButton("Transfer call");
-    expect(await screen.findByText(/own dialer/)).toBeOnTheScreen();
+    expect(await screen.findByText(/can’t make emergency calls/)).toBeOnTheScreen();
   });
 
   it("shows the server's refusal in the sheet", async () => {

@@ -119,6 +119,11 @@ it("blocks the call and links to Settings when the microphone is denied", async 
   expect(apiMock.history.post).toEqual([]);
 });
 
+it("says that an emergency number opens the device's dialer", async () => {
+  await renderKeypad("911");
+  expect(screen.getByText("Emergency calls open your phone’s own dialer.")).toBeOnTheScreen();
+});
+
 it("opens the device's dialer for 911, even offline and without a microphone", async () => {
   jest.mocked(Linking.openURL).mockResolvedValue(true);
   callAudio.permission = "denied";

@@ -1,5 +1,7 @@
 import * as Linking from "expo-linking";
 
+export const CAN_OPEN_DEVICE_DIALER: boolean = true;
+
 /** Opens the device's own dialer. Resolves with false if there is none, as on most tablets. */
 export function openDeviceDialer(digits: string): Promise<boolean> {
   return Linking.openURL(`tel:${digits}`).catch(() => false);

@@ -181,3 +181,14 @@ test("a tab without focus rings and notifies until the caller hangs up", async (
       "notification closed",
     ]);
 });
+
+test("in a browser, the Keypad says to use another phone for an emergency number", async ({
+  workspace,
+  openApp,
+}) => {
+  const page = await openApp(workspace.admin, "/keypad");
+
+  for (const digit of "911") await page.getByRole("button", { name: digit, exact: true }).click();
+
+  await expect(page.getByText("For emergency calls, use another phone.")).toBeVisible();
+});

@@ -30,9 +30,12 @@ test("keypad", async ({ workspace, openApp }) => {
   await captureScreen(page, "keypad-invalid");
 
   await page.keyboard.type("1");
+  await expect(page.getByText("For emergency calls")).toBeVisible();
+  await captureScreen(page, "keypad-emergency-hint");
+
   await page.evaluate(() => (window.open = () => null));
   await getButton(page, "Call").click();
-  await expect(page.getByText("Use another phone")).toBeVisible();
+  await expect(page.getByText("Dial 911 on another phone")).toBeVisible();
   await captureScreen(page, "keypad-emergency");
 
   await page.reload();
