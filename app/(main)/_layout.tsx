@@ -9,6 +9,7 @@ import { NotificationSession } from "@/components/notifications/notification-ses
 import { Sidebar } from "@/components/shell/sidebar";
 import { MessagingSession } from "@/components/thread/messaging-session";
 import { useIsWideLayout } from "@/hooks/use-is-wide-layout";
+import { useRecordInitialHistoryEntry } from "@/hooks/use-record-initial-history-entry";
 import { useSessionStore } from "@/lib/auth";
 import { useOpenPendingLink } from "@/lib/auth/pending-link";
 import { useCurrentUserRefresh } from "@/lib/auth/queries";
@@ -18,6 +19,7 @@ import { RealtimeConnection } from "@/lib/realtime/realtime-connection";
 function MainContent(): ReactNode {
   const isWideLayout = useIsWideLayout();
   useCurrentUserRefresh();
+  useRecordInitialHistoryEntry();
   useOpenPendingLink();
   return (
     <View className="flex-1 flex-row bg-background">
