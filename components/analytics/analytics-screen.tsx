@@ -135,12 +135,13 @@ export function AnalyticsScreen(): ReactElement {
       title={t("title")}
       subtitle={formatDateRange(range.from, range.to)}
       backHref="/settings"
+      canWrapActions
     >
       {numbers.length > 1 && (
         <Select
           label={t("numberFilter")}
           isDetailHidden
-          className="max-w-40"
+          className="max-w-48"
           options={numberOptions}
           value={numberChoice}
           onChange={setNumberChoice}

@@ -1,11 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
+import { joinClassNames } from "@/lib/class-names";
 
-const VALUE_CLASS_NAME = "w-[17%] max-w-28 text-right";
-/** An upper estimate, which keeps each heading on one line at a width of 320. */
-const HEADING_CHARACTER_WIDTH = 7.5;
+const MIN_COLUMN_WIDTH = "17%";
 
 type DataTableProps = {
   label: string;
@@ -14,14 +13,18 @@ type DataTableProps = {
   rows: { key: string; label: string; leading?: ReactNode; values: string[] }[];
 };
 
+/** A value column is as wide as its heading, which depends on the font and its scale. */
 export function DataTable({
   label,
   headings: [labelHeading, ...valueHeadings],
   rows,
 }: DataTableProps): ReactElement {
-  const columnStyles = valueHeadings.map((heading) => ({
-    minWidth: heading.length * HEADING_CHARACTER_WIDTH,
-  }));
+  const [columnWidths, setColumnWidths] = useState<Record<number, number>>({});
+
+  function setColumnWidth(index: number, width: number): void {
+    setColumnWidths((widths) => ({ ...widths, [index]: width }));
+  }
+
   return (
     <View role="table" aria-label={label}>
       <View role="row" className="flex-row items-end pb-1.5">
@@ -41,8 +44,9 @@ export function DataTable({
             variant="caption"
             color="muted"
             maxFontSizeMultiplier={1.1}
-            className={VALUE_CLASS_NAME}
-            style={columnStyles[index]}
+            className={joinClassNames("text-right", index > 0 && "pl-3")}
+            style={{ minWidth: MIN_COLUMN_WIDTH }}
+            onLayout={({ nativeEvent }) => setColumnWidth(index, nativeEvent.layout.width)}
           >
             {heading}
           </Text>
@@ -59,7 +63,7 @@ export function DataTable({
             {row.leading}
             <Text
               variant="secondary"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
               numberOfLines={2}
               className="shrink"
             >
@@ -74,8 +78,8 @@ export function DataTable({
               weight="semibold"
               isTabular
               maxFontSizeMultiplier={1.1}
-              className={VALUE_CLASS_NAME}
-              style={columnStyles[index]}
+              className="text-right"
+              style={{ minWidth: columnWidths[index] ?? MIN_COLUMN_WIDTH }}
             >
               {value}
             </Text>

@@ -30,7 +30,7 @@ export function MembersCard({ members }: { members: Analytics["members"] }): Rea
         rows={members.map((member) => ({
           key: member.userId,
           label: getMemberLabel(member),
-          leading: <Avatar name={member.name} colorKey={member.userId} size={32} />,
+          leading: <Avatar name={member.name} colorKey={member.userId} size={28} />,
           values: [member.answeredCalls, member.outboundCalls, member.sentMessages].map(
             formatCount,
           ),

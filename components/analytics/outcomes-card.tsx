@@ -31,7 +31,7 @@ export function OutcomesCard({ calls }: { calls: Analytics["calls"] }): ReactEle
 
   return (
     <ChartCard title={t("charts.outcomes")}>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-center gap-3">
         <View aria-hidden>
           <PieChart
             donut
@@ -43,11 +43,11 @@ export function OutcomesCard({ calls }: { calls: Analytics["calls"] }): ReactEle
             strokeColor={colors.surface}
           />
         </View>
-        <View className="flex-1 gap-2">
+        <View className="grow gap-2">
           {CALL_OUTCOMES.map(({ key, color }) => (
             <View key={key} accessible className="flex-row items-center gap-1.5">
               <LegendDot color={color} />
-              <Text variant="secondary" maxFontSizeMultiplier={1.1} className="flex-1">
+              <Text variant="secondary" maxFontSizeMultiplier={1.1} className="grow">
                 {t(`series.${key}`)}
               </Text>
               <Text variant="secondary" maxFontSizeMultiplier={1.1} weight="semibold" isTabular>

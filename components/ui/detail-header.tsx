@@ -28,6 +28,8 @@ type DetailHeaderProps = {
   /** Makes the title and subtitle one button, whose purpose `titleHint` describes. */
   onTitlePress?: () => void;
   titleHint?: string;
+  /** Moves the actions below the title, instead of truncating it, when both do not fit. */
+  canWrapActions?: boolean;
   /** The header's actions. */
   children?: ReactNode;
 };
@@ -43,6 +45,7 @@ export function DetailHeader({
   isFullWidth,
   onTitlePress,
   titleHint,
+  canWrapActions,
   children,
 }: DetailHeaderProps): ReactElement {
   const { t } = useTranslation("ui");
@@ -54,6 +57,7 @@ export function DetailHeader({
     else router.replace(backHref);
   }
 
+  const titleClassName = canWrapActions ? "max-w-full grow" : "flex-1";
   const titleContent = (
     <>
       <View className="flex-row items-center">
@@ -100,18 +104,25 @@ export function DetailHeader({
           />
         )}
         {leading ? <View className="mr-3">{leading}</View> : null}
-        {onTitlePress ? (
-          <Pressable
-            accessibilityHint={titleHint}
-            onPress={onTitlePress}
-            className="mr-2 min-h-11 flex-1 justify-center"
-          >
-            {titleContent}
-          </Pressable>
-        ) : (
-          <View className="mr-2 flex-1">{titleContent}</View>
-        )}
-        <View className="flex-row items-center gap-2">{children}</View>
+        <View
+          className={joinClassNames(
+            "flex-1 flex-row items-center gap-x-2 gap-y-1.5",
+            canWrapActions && "flex-wrap",
+          )}
+        >
+          {onTitlePress ? (
+            <Pressable
+              accessibilityHint={titleHint}
+              onPress={onTitlePress}
+              className={joinClassNames("min-h-11 justify-center", titleClassName)}
+            >
+              {titleContent}
+            </Pressable>
+          ) : (
+            <View className={titleClassName}>{titleContent}</View>
+          )}
+          <View className="flex-row items-center gap-2">{children}</View>
+        </View>
       </View>
     </View>
   );
