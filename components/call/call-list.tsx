@@ -3,6 +3,7 @@ import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CounterpartTitle } from "@/components/thread/counterpart-title";
 import { Avatar } from "@/components/ui/avatar";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -43,26 +44,42 @@ const CallRow = memo(function CallRow({ call, onOpen }: CallRowProps): ReactElem
       >
         <Avatar name={name} colorKey={colorKey} size={48} />
         <View className="flex-1 gap-0.5">
-          <Text
-            variant="rowTitle"
+          <CounterpartTitle
+            isNumber={!name}
             color={kind === "missed" ? "danger-text" : "foreground"}
-            numberOfLines={1}
-            className="text-left"
           >
             {title}
-          </Text>
+          </CounterpartTitle>
           <View className="flex-row items-center gap-1">
             <Icon name={icon} size={14} color={TONES[tone].color} />
-            <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
+            <Text
+              variant="secondary"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              className="shrink"
+            >
               {detail}
             </Text>
           </View>
           <View className="flex-row items-center gap-1">
             <Icon name="number" size={14} color="muted" />
-            <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              className="shrink"
+            >
               {call.numberLabel}
             </Text>
-            <Text variant="caption" color="muted" numberOfLines={1} className="shrink-0">
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              className="shrink-0"
+            >
               · {time}
             </Text>
           </View>

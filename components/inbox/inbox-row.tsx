@@ -6,6 +6,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Pressable, ROW_HOVER_CLASS_NAME, type PressableProps } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { CounterpartAvatar } from "@/components/thread/counterpart-avatar";
+import { CounterpartTitle } from "@/components/thread/counterpart-title";
 import { joinClassNames } from "@/lib/class-names";
 import { formatListTimestamp } from "@/lib/format/date";
 import { useNumber } from "@/lib/numbers";
@@ -55,6 +56,7 @@ export function InboxRow({
   const { getThreadTitle, getMemberLabel } = useThreadLabels();
   const numberLabel = useNumber(numberId)?.label;
   const title = getThreadTitle(counterparts);
+  const isNumberTitle = !counterparts[0]?.name;
   const timestamp = formatListTimestamp(time);
   const assigneeName = assigneeId ? getMemberLabel(assigneeId) : null;
   const readColor = isUnread ? "foreground" : "muted";
@@ -82,16 +84,20 @@ export function InboxRow({
         {isUnread && <View className="absolute left-1.5 size-2 rounded-full bg-primary" />}
         <CounterpartAvatar counterparts={counterparts} />
         <View className="ml-3 min-h-20 flex-1 justify-center gap-0.5 border-b border-border py-2.5 pr-5">
-          <View className="flex-row items-center gap-2">
-            <Text
-              variant="rowTitle"
+          {/* Where both do not fit, a name is truncated, but a number moves the time below it. */}
+          <View
+            className={joinClassNames(
+              "flex-row items-center justify-between gap-x-2",
+              isNumberTitle && "flex-wrap",
+            )}
+          >
+            <CounterpartTitle
+              isNumber={isNumberTitle}
               weight={isUnread ? "bold" : "semibold"}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
-              className="flex-1 text-left"
+              className={isNumberTitle ? "max-w-full" : "flex-1"}
             >
               {title}
-            </Text>
+            </CounterpartTitle>
             <Text
               variant="caption"
               color={isUnread ? "primary-text" : "muted"}

@@ -15,8 +15,8 @@ export function UnheardBar({ numberId }: { numberId: string | null }): ReactElem
   if (count === 0) return null;
 
   return (
-    <View className="flex-row items-center justify-between gap-3 px-5 pb-3">
-      <Text variant="secondary" color="muted" className="shrink">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5 px-5 pb-3">
+      <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.4} className="shrink">
         {t("unheardCount", { count })}
       </Text>
       <Button

@@ -8,6 +8,7 @@ import { useCallBack } from "@/components/call/use-call-back";
 import { buildAudioTrack } from "@/components/player/audio-track";
 import { InlinePlayer } from "@/components/player/inline-player";
 import { PlayButton } from "@/components/player/play-button";
+import { CounterpartTitle } from "@/components/thread/counterpart-title";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -86,20 +87,27 @@ function RowContent({
         <Avatar name={name} colorKey={colorKey} size={48} />
         <View className="flex-1">
           <View className="min-h-12 justify-center gap-0.5 pr-11">
-            <Text
-              variant="rowTitle"
-              weight={isHeard ? "medium" : "bold"}
-              numberOfLines={1}
-              className="text-left"
-            >
+            <CounterpartTitle isNumber={!name} weight={isHeard ? "medium" : "bold"}>
               {title}
-            </Text>
+            </CounterpartTitle>
             <View className="flex-row items-center gap-1">
               <Icon name="number" size={13} color="muted" />
-              <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
+              <Text
+                variant="caption"
+                color="muted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                className="shrink"
+              >
                 {call.numberLabel}
               </Text>
-              <Text variant="caption" color="muted" numberOfLines={1} className="shrink-0">
+              <Text
+                variant="caption"
+                color="muted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                className="shrink-0"
+              >
                 · {timing}
               </Text>
             </View>
@@ -109,6 +117,7 @@ function RowContent({
               variant="secondary"
               color={!isHeard && voicemail.transcript ? "foreground" : "muted"}
               numberOfLines={isSelected ? 6 : 2}
+              maxFontSizeMultiplier={1.5}
             >
               {transcript}
             </Text>

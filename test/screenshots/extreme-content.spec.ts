@@ -1,8 +1,8 @@
 import { answerInboundCall, getButton } from "../e2e/support/calls";
 import { CUSTOMER_E164, expect, simulator, test } from "../e2e/support/fixtures";
+import { applyFontScale } from "../e2e/support/font-scale";
 import { getTimeline, receiveText } from "../e2e/support/messaging";
 import { captureScreen, signInToDemo } from "./capture";
-import { applyFontScale } from "./font-scale";
 
 const LONG_NAME = "Wilhelmina Featherstonehaugh-Cholmondeley of Greater Metropolitan";
 const RTL_CONTACT = { name: "ليلى عبد الرحمن", company: "شركة النور", e164s: [CUSTOMER_E164] };
@@ -90,6 +90,30 @@ test("the largest font scale", async ({ openApp }) => {
   await page.getByRole("button", { name: /^Incoming call/ }).dispatchEvent("click");
   await expect(page.getByText("Direction")).toBeVisible();
   await captureScreen(page, "large-text-call-detail");
+});
+
+test("call lists and tables at the largest font scale", async ({ openApp }) => {
+  const page = await openApp(await signInToDemo());
+  await applyFontScale(page);
+  for (const tabName of ["Calls", "Voicemail"]) {
+    await page.getByText(tabName, { exact: true }).click();
+    await page
+      .getByRole("button", { name: /^\(\d{3}\)/ })
+      .first()
+      .waitFor();
+    await captureScreen(page, `large-text-inbox-${tabName.toLowerCase()}`);
+  }
+
+  await page.goto("/settings/analytics");
+  await applyFontScale(page);
+  await getButton(page, "Show table: Call volume").click();
+  for (const [name, label] of [
+    ["volume", "Call volume"],
+    ["members", "Handled per member"],
+  ]) {
+    await page.getByRole("group", { name: label }).evaluate((card) => card.scrollIntoView());
+    await captureScreen(page, `large-text-analytics-${name}`);
+  }
 });
 
 test("a call at the largest font scale", async ({ workspace, openApp }) => {
