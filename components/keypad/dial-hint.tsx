@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useContactByNumber } from "@/lib/contacts";
 import type { DialInput } from "@/lib/format/phone-number";
-import { CAN_OPEN_DEVICE_DIALER } from "@/lib/platform/device-dialer";
+import { canOpenDeviceDialer } from "@/lib/platform/device-dialer";
 
 /** A number is incomplete while it is typed, so the hint waits for a pause. */
 const INVALID_HINT_DELAY_MS = 900;
@@ -40,7 +40,7 @@ export function DialHint({ digits, input, onPaste }: DialHintProps): ReactElemen
     case "emergency":
       return (
         <Text role="alert" variant="secondary" color="warning-text" className="text-center">
-          {t(CAN_OPEN_DEVICE_DIALER ? "emergencyHint" : "emergencyHintWithoutDialer")}
+          {t(canOpenDeviceDialer() ? "emergencyHint" : "emergencyHintWithoutDialer")}
         </Text>
       );
     case "valid":

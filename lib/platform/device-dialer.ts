@@ -1,6 +1,8 @@
 import * as Linking from "expo-linking";
 
-export const CAN_OPEN_DEVICE_DIALER: boolean = true;
+export function canOpenDeviceDialer(): boolean {
+  return true;
+}
 
 /** Opens the device's own dialer. Resolves with false if there is none, as on most tablets. */
 export function openDeviceDialer(digits: string): Promise<boolean> {

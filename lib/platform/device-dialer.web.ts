@@ -1,8 +1,10 @@
-export const CAN_OPEN_DEVICE_DIALER: boolean = false;
+/** A touch screen is a browser's only sign that it runs on a phone. */
+export function canOpenDeviceDialer(): boolean {
+  return window.matchMedia("(pointer: coarse)").matches;
+}
 
 /** A browser cannot tell whether a `tel:` link opened a dialer, so this never reports success. */
 export async function openDeviceDialer(digits: string): Promise<boolean> {
-  const isTouchDevice = window.matchMedia("(pointer: coarse)").matches;
-  if (isTouchDevice) window.open(`tel:${digits}`);
+  if (canOpenDeviceDialer()) window.open(`tel:${digits}`);
   return false;
 }

@@ -182,11 +182,11 @@ test("a tab without focus rings and notifies until the caller hangs up", async (
     ]);
 });
 
-test("in a browser, the Keypad says to use another phone for an emergency number", async ({
+test("on a computer, the Keypad says to use another phone for an emergency number", async ({
   workspace,
   openApp,
 }) => {
-  const page = await openApp(workspace.admin, "/keypad");
+  const page = await openApp(workspace.admin, "/keypad", { hasTouch: false });
 
   for (const digit of "911") await page.getByRole("button", { name: digit, exact: true }).click();
 

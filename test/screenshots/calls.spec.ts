@@ -30,7 +30,7 @@ test("keypad", async ({ workspace, openApp }) => {
   await captureScreen(page, "keypad-invalid");
 
   await page.keyboard.type("1");
-  await expect(page.getByText("For emergency calls")).toBeVisible();
+  await expect(page.getByText("Emergency calls open")).toBeVisible();
   await captureScreen(page, "keypad-emergency-hint");
 
   await page.evaluate(() => (window.open = () => null));
