@@ -56,7 +56,7 @@ export function InboxRow({
   const { getThreadTitle, getMemberLabel } = useThreadLabels();
   const numberLabel = useNumber(numberId)?.label;
   const title = getThreadTitle(counterparts);
-  const isNumberTitle = !counterparts[0]?.name;
+  const isNumberTitle = counterparts.length <= 1 && !counterparts[0]?.name;
   const timestamp = formatListTimestamp(time);
   const assigneeName = assigneeId ? getMemberLabel(assigneeId) : null;
   const readColor = isUnread ? "foreground" : "muted";
