@@ -108,6 +108,16 @@ test("the report says why each incomplete entry was skipped", async () => {
   expect(screen.getByText("No phone number")).toBeOnTheScreen();
 });
 
+test("the preview of a partial selection omits incomplete entries", async () => {
+  await renderImport(createFakeAddressBook([...ENTRIES, ...INCOMPLETE_ENTRIES]));
+  await userEvent.press(await screen.findByRole("checkbox", { name: /José/ }));
+
+  await pressButton("Continue");
+
+  await screen.findByRole("button", { name: "Import 2 contacts" });
+  expect(screen.queryByText("Hudson Supply")).not.toBeOnTheScreen();
+});
+
 test("incomplete entries do not leave the device", async () => {
   await importAllEntries();
 

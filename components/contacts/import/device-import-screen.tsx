@@ -39,9 +39,14 @@ function DeviceImport({ addressBook }: { addressBook: AddressBook }): ReactEleme
 
   if (isReviewing) {
     const selectedEntries = entries.filter(({ id }) => selectedIds.has(id));
+    const isWholeAddressBook = selectedEntries.length === entries.length;
     return (
       <ImportReview
-        source={{ kind: "addressBook", entries: selectedEntries, skippedRows }}
+        source={{
+          kind: "addressBook",
+          entries: selectedEntries,
+          skippedRows: isWholeAddressBook ? skippedRows : [],
+        }}
         onBack={() => setIsReviewing(false)}
       />
     );
