@@ -65,7 +65,9 @@ def test_export_imports_into_another_workspace_unchanged(member_client, foreign_
     assert summarize_contacts(foreign_client) == summarize_contacts(member_client)
 
 
-@pytest.mark.parametrize("external_id", ["7.0", "7,0", "1E+5", "1.2E+15", "'7.0", "'7", "7.05", "-7.0"])
+@pytest.mark.parametrize(
+    "external_id", ["7.0", "7,0", "1E+5", "1.2E+15", "'7.0", "'7", "7.05", "-7.0", "\u0667.0"]
+)
 def test_external_id_survives_export_and_import(member_client, foreign_admin, external_id):
     post_contact(member_client, externalId=external_id)
     foreign_client = create_client(foreign_admin)

@@ -21,8 +21,8 @@ NUMBER_SEPARATOR = re.compile(r":::|[;,|\r\n]|\s(?:/|or|&)\s|(?<=\d{4})/(?=[+(]?
 SCIENTIFIC_NOTATION = re.compile(r"\+?(?P<digits>\d(?:[.,]\d+)?)[eE]\+?(?P<exponent>\d{1,2})")
 QUANTITY = re.compile(r"(?P<integer>\+?\d{7,}|\d{1,3}(?:[,.' ]\d{3}){2,})(?:[.,]0{1,2})?")
 # The same for an external id. Shortened ids of different records would be equal, and would merge them.
-SHORTENED_ID = re.compile(r"\d(?:[.,]\d+)?E\+\d+")
-DECIMAL_ID = re.compile(r"^(\d+)[.,]0$")
+SHORTENED_ID = re.compile(r"\d(?:[.,]\d+)?E\+\d+", re.ASCII)
+DECIMAL_ID = re.compile(r"^(\d+)[.,]0$", re.ASCII)
 TEXT_FORMULA = re.compile(r'="(?P<text>.*)"')
 
 
