@@ -133,7 +133,7 @@ def cancel_transfer(user: User, call_id: UUID) -> Call:
 
 
 @transaction.atomic
-def release_calls_and_threads(user_ids: Collection[UUID], number_ids: Collection[UUID]) -> None:
+def remove_from_calls_and_threads(user_ids: Collection[UUID], number_ids: Collection[UUID]) -> None:
     """Take members out of the live calls and assignments of numbers that they can no longer access.
 
     Every thread is locked before the first transition, because a transition that forwards its call

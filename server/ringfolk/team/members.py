@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from ringfolk.accounts.models import Role, User, Workspace
 from ringfolk.accounts.selectors import filter_members, get_member_ids, get_workspace
-from ringfolk.calls.services import release_calls_and_threads
+from ringfolk.calls.services import remove_from_calls_and_threads
 from ringfolk.core.errors import ConflictError
 from ringfolk.events.publisher import publish_event, revoke_sessions
 from ringfolk.numbers.selectors import get_visible_number_ids
@@ -56,7 +56,7 @@ def change_member_role(member: User, role: str) -> None:
     member.role = role
     member.save(update_fields=["role"])
     lost_number_ids = list(previous_number_ids - set(get_visible_number_ids(member)))
-    release_calls_and_threads([member.id], lost_number_ids)
+    remove_from_calls_and_threads([member.id], lost_number_ids)
     publish_member(member)
     publish_event(ACCESS_CHANGED, member, [member.id])
 
@@ -68,7 +68,7 @@ def remove_member(member: User) -> None:
     number_ids = get_visible_number_ids(member)
     member.removed_at = timezone.now()
     member.save(update_fields=["removed_at"])
-    release_calls_and_threads([member.id], number_ids)
+    remove_from_calls_and_threads([member.id], number_ids)
     remove_user_from_flows(member)
     for number in workspace.numbers.select_for_update(no_key=True).filter(shared_with__contains=[member.id]):
         number.shared_with.remove(member.id)

@@ -6,7 +6,7 @@ from django.db import IntegrityError, transaction
 
 from ringfolk.accounts.models import User
 from ringfolk.accounts.selectors import get_member_ids, get_workspace
-from ringfolk.calls.services import release_calls_and_threads, stop_number_recordings
+from ringfolk.calls.services import remove_from_calls_and_threads, stop_number_recordings
 from ringfolk.core.errors import ConflictError, InvalidInputError
 from ringfolk.core.phone_numbers import parse_phone_number
 from ringfolk.core.rate_limits import enforce_rate_limit
@@ -66,7 +66,7 @@ def share_number(number: PhoneNumber, user_ids: list[UUID]) -> None:
     number.save(update_fields=["shared_with"])
     audience = set(filter_number_audience(number))
     if unshared_ids := [user.id for user in previous_audience - audience]:
-        release_calls_and_threads(unshared_ids, [number.id])
+        remove_from_calls_and_threads(unshared_ids, [number.id])
     for user in previous_audience ^ audience:
         publish_event(ACCESS_CHANGED, user, [user.id])
 

@@ -3,7 +3,7 @@ from django.utils import timezone
 
 from ringfolk.accounts.models import Role, Session, User, Workspace
 from ringfolk.accounts.selectors import filter_members, get_member_ids
-from ringfolk.calls.services import release_calls_and_threads
+from ringfolk.calls.services import remove_from_calls_and_threads
 from ringfolk.core.errors import ForbiddenError
 from ringfolk.core.tasks import enqueue_on_commit
 from ringfolk.events.publisher import publish_event, revoke_sessions
@@ -37,7 +37,7 @@ def delete_workspace(workspace: Workspace) -> None:
     member_ids = get_member_ids(workspace.id)
     filter_members(workspace.id).update(removed_at=workspace.deleted_at)
     number_ids = list(workspace.numbers.values_list("id", flat=True))
-    release_calls_and_threads(member_ids, number_ids)
+    remove_from_calls_and_threads(member_ids, number_ids)
     workspace.numbers.update(status=NumberStatus.RELEASED)
     workspace.invites.all().delete()
     revoke_sessions(Session.objects.filter(user__workspace=workspace))

@@ -3,7 +3,7 @@
 import pytest
 
 from dev.voice.gateway import filter_live_legs
-from ringfolk.calls.services import release_calls_and_threads
+from ringfolk.calls.services import remove_from_calls_and_threads
 from ringfolk.gateways.voice import LegEndCause
 from tests.calls.driver import CUSTOMER_E164, SECOND_CUSTOMER_E164, THIRD_CUSTOMER_E164, get_ids
 from tests.helpers import assert_error, run_concurrently
@@ -177,7 +177,7 @@ def test_devices_own_hangup_ends_the_call(call, member):
 
 
 def test_member_who_loses_access_leaves_the_customer_to_voicemail(call, number, member):
-    release_calls_and_threads([member.id], [number.id])
+    remove_from_calls_and_threads([member.id], [number.id])
 
     assert (call.get_party()["audio"], call.participant_ids) == ("voicemail", set())
 
@@ -185,6 +185,6 @@ def test_member_who_loses_access_leaves_the_customer_to_voicemail(call, number, 
 def test_member_who_loses_access_stops_ringing(line, number, member, teammate):
     call = line.receive_call()
 
-    release_calls_and_threads([member.id], [number.id])
+    remove_from_calls_and_threads([member.id], [number.id])
 
     assert call.ringing_user_ids == get_ids(teammate)
