@@ -20,6 +20,7 @@ import { formatDuration } from "@/lib/format/duration";
 import { joinDetails } from "@/lib/format/text-direction";
 
 import { CallBackButton } from "./call-back-button";
+import { CallCaption } from "./call-caption";
 import { CallDayList, type CallRowProps } from "./call-day-list";
 import { CALL_KIND_STYLES } from "./call-kinds";
 
@@ -62,27 +63,7 @@ const CallRow = memo(function CallRow({ call, onOpen }: CallRowProps): ReactElem
               {detail}
             </Text>
           </View>
-          <View className="flex-row items-center gap-1">
-            <Icon name="number" size={14} color="muted" />
-            <Text
-              variant="caption"
-              color="muted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              className="shrink"
-            >
-              {call.numberLabel}
-            </Text>
-            <Text
-              variant="caption"
-              color="muted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              className="shrink-0"
-            >
-              · {time}
-            </Text>
-          </View>
+          <CallCaption numberLabel={call.numberLabel} timing={time} />
         </View>
       </Pressable>
       <CallBackButton call={call} name={title} className="mr-1" />

@@ -4,7 +4,7 @@ import { Text, type TextProps } from "@/components/ui/text";
 import { joinClassNames } from "@/lib/class-names";
 
 const MAX_NAME_FONT_SCALE = 1.5;
-/** A truncated number identifies nobody. At this scale, it fits in a row that is 320 wide. */
+/** At this scale, a phone number fits untruncated in a row that is 320 wide. */
 const MAX_NUMBER_FONT_SCALE = 1.3;
 
 type CounterpartTitleProps = TextProps & { isNumber: boolean };

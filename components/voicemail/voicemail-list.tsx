@@ -2,6 +2,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CallCaption } from "@/components/call/call-caption";
 import { CallDayList, type CallRowProps } from "@/components/call/call-day-list";
 import { RetryButton } from "@/components/call/retry-button";
 import { useCallBack } from "@/components/call/use-call-back";
@@ -90,27 +91,7 @@ function RowContent({
             <CounterpartTitle isNumber={!name} weight={isHeard ? "medium" : "bold"}>
               {title}
             </CounterpartTitle>
-            <View className="flex-row items-center gap-1">
-              <Icon name="number" size={13} color="muted" />
-              <Text
-                variant="caption"
-                color="muted"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                className="shrink"
-              >
-                {call.numberLabel}
-              </Text>
-              <Text
-                variant="caption"
-                color="muted"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                className="shrink-0"
-              >
-                · {timing}
-              </Text>
-            </View>
+            <CallCaption numberLabel={call.numberLabel} timing={timing} />
           </View>
           {transcript && (
             <Text
